@@ -1,0 +1,50 @@
+import { type Day, weekdayOf } from "../day";
+import type { Habit, HabitLog } from "../schemas/records";
+import { termsOn } from "./terms";
+
+export type Tally = Pick<HabitLog, "count" | "slipped">;
+
+/** A habit with its logs by day: all that a streak, rate or pattern is derived from. */
+export interface Track {
+  habit: Habit;
+  logs: ReadonlyMap<Day, Tally>;
+  /** The creation day, or the earliest log if that is earlier. */
+  start: Day;
+}
+
+/** `off` is a day that does not count; `open` is today, for a do-habit not yet done. */
+export type DayStatus = "complete" | "missed" | "open" | "off";
+
+export function trackOf(habit: Habit, logs: ReadonlyMap<Day, Tally>): Track {
+  let start = habit.createdOn ?? habit.createdAt.slice(0, 10);
+  for (const [day, { count, slipped }] of logs) {
+    // An undone log leaves an empty tally behind, which is no history.
+    if (day < start && (count > 0 || slipped)) start = day;
+  }
+  return { habit, logs, start };
+}
+
+export function tracksOf(habits: readonly Habit[], logs: readonly HabitLog[]): Track[] {
+  const byHabit = new Map(habits.map((habit) => [habit.id, new Map<Day, Tally>()]));
+  for (const log of logs) byHabit.get(log.habitId)?.set(log.date, log);
+  return habits.map((habit) => trackOf(habit, byHabit.get(habit.id) ?? new Map()));
+}
+
+/** Whether the day's log meets the habit, scheduled or not. */
+export function isMet({ habit, logs }: Track, day: Day): boolean {
+  const tally = logs.get(day);
+  if (habit.kind === "dont") return !tally?.slipped;
+  return (tally?.count ?? 0) >= termsOn(habit, day).targetCount;
+}
+
+export function isScheduled(track: Track, day: Day, weekday: number = weekdayOf(day)): boolean {
+  if (day < track.start) return false;
+  const terms = termsOn(track.habit, day);
+  return !terms.archived && terms.scheduleDays.includes(weekday);
+}
+
+export function statusOn(track: Track, day: Day, today: Day, weekday?: number): DayStatus {
+  if (day > today || !isScheduled(track, day, weekday)) return "off";
+  if (isMet(track, day)) return "complete";
+  return day === today && track.habit.kind === "do" ? "open" : "missed";
+}
