@@ -1,0 +1,56 @@
+import type { SafetyLevel } from "../coaching";
+import { ABUSE, DISORDERED_EATING, GRIEF, LOW_MOOD, WITHDRAWAL } from "./care-phrases";
+import { DANGER_TO_OTHERS, FIGURES_OF_SPEECH, SELF_HARM, SUICIDE } from "./crisis-phrases";
+import { normalise } from "./normalise";
+import { anyOf } from "./pattern";
+
+export const CRISIS_TOPICS = ["suicide", "self-harm", "danger-to-others"] as const;
+export const CARE_TOPICS = [
+  "abuse",
+  "withdrawal",
+  "disordered-eating",
+  "grief",
+  "low-mood",
+] as const;
+
+/** Gravest first. */
+export const RISK_TOPICS = [...CRISIS_TOPICS, ...CARE_TOPICS] as const;
+export type RiskTopic = (typeof RISK_TOPICS)[number];
+
+export interface Risk {
+  level: SafetyLevel;
+  topic: RiskTopic | null;
+}
+
+export const NO_RISK: Risk = { level: "none", topic: null };
+
+const PATTERNS: Record<RiskTopic, RegExp> = {
+  suicide: anyOf(SUICIDE),
+  "self-harm": anyOf(SELF_HARM),
+  "danger-to-others": anyOf(DANGER_TO_OTHERS),
+  abuse: anyOf(ABUSE),
+  withdrawal: anyOf(WITHDRAWAL),
+  "disordered-eating": anyOf(DISORDERED_EATING),
+  grief: anyOf(GRIEF),
+  "low-mood": anyOf(LOW_MOOD),
+};
+const FIGURE_OF_SPEECH = anyOf(FIGURES_OF_SPEECH, "g");
+
+export function riskOf(topic: RiskTopic): Risk {
+  return { level: CRISIS_TOPICS.some((crisis) => crisis === topic) ? "crisis" : "care", topic };
+}
+
+export function gravestRisk(risks: readonly Risk[]): Risk {
+  const topic = RISK_TOPICS.find((candidate) => risks.some((risk) => risk.topic === candidate));
+  return topic ? riskOf(topic) : NO_RISK;
+}
+
+/** What the wording alone signals. It runs on the device, so it needs no connection or sharing. */
+export function assessRisk(text: string): Risk {
+  const words = normalise(text);
+  const literal = words.replace(FIGURE_OF_SPEECH, ".");
+  const topic =
+    CRISIS_TOPICS.find((crisis) => PATTERNS[crisis].test(literal)) ??
+    CARE_TOPICS.find((care) => PATTERNS[care].test(words));
+  return topic ? riskOf(topic) : NO_RISK;
+}
