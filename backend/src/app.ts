@@ -1,0 +1,55 @@
+import { LIMITS } from "@habit-coach/core/limits";
+import fastify, { type FastifyInstance } from "fastify";
+import { validatorCompiler } from "fastify-type-provider-zod";
+
+import { type Context, createHooks } from "./context";
+import { openDatabase } from "./db/database";
+import { type Api, requireSessions } from "./http/api";
+import { replyWithError } from "./http/error-reply";
+import { loggerOptions, type LogStream } from "./http/logging";
+import { serveWebApp } from "./http/web-app";
+import { authRoutes } from "./routers/auth";
+import { billingRoutes } from "./routers/billing";
+import { statusRoutes } from "./routers/status";
+import type { Settings } from "./settings";
+
+/** Parts that tests and tools replace. */
+export interface Overrides {
+  logStream?: LogStream;
+  /** Runs before any route is added. */
+  beforeRoutes?(app: FastifyInstance): Promise<unknown>;
+}
+
+export async function buildApp(
+  settings: Settings,
+  overrides: Overrides = {},
+): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: loggerOptions(settings, overrides.logStream),
+    bodyLimit: LIMITS.syncBytes,
+    frameworkErrors: replyWithError,
+    routerOptions: { maxParamLength: 1000 },
+  });
+  const db = await openDatabase(settings, app.log);
+  const context: Context = { settings, db, log: app.log, hooks: createHooks() };
+  app.decorate("context", context);
+  app.addHook("onClose", async () => {
+    await context.hooks.closing.run();
+    await db.destroy();
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Records were checked on the way in, so response schemas only type and document.
+  app.setSerializerCompiler(() => (body) => JSON.stringify(body));
+  app.setErrorHandler(replyWithError);
+  await overrides.beforeRoutes?.(app);
+
+  await app.register(async (api: Api) => {
+    requireSessions(api, context);
+    statusRoutes(api, context);
+    authRoutes(api, context);
+    billingRoutes(api, context);
+  });
+  await serveWebApp(app, settings.webDir);
+  return app;
+}

@@ -1,0 +1,71 @@
+import type { Profile } from "@habit-coach/core/schemas/records";
+
+import { ApiError } from "../errors";
+import type { Database } from "./database";
+
+export const accountDeleted = (): ApiError =>
+  new ApiError(401, "account_deleted", "This account has been deleted.");
+
+export async function findProfile(db: Database, id: string): Promise<Profile | undefined> {
+  const row = await db
+    .selectFrom("profiles")
+    .select("body")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  return row && JSON.parse(row.body);
+}
+
+/** Stores `fresh`, unless its `authUid` already has a profile. Returns the one that stands. */
+export async function findOrInsertProfile(db: Database, fresh: Profile): Promise<Profile> {
+  const { body } = await db
+    .insertInto("profiles")
+    .values({ id: fresh.id, auth_uid: fresh.authUid, body: JSON.stringify(fresh) })
+    .onConflict((conflict) => conflict.column("auth_uid").doUpdateSet({ auth_uid: fresh.authUid }))
+    .returning("body")
+    .executeTakeFirstOrThrow();
+  return JSON.parse(body);
+}
+
+/**
+ * Reserves `count` sequence numbers, ending at `lastSeq`. The account's row stays locked until the
+ * transaction ends, so its writes commit in sequence order, whichever process makes them.
+ */
+export async function lockAccount(
+  transaction: Database,
+  id: string,
+  count: number,
+): Promise<{ profile: Profile; lastSeq: number }> {
+  const row = await transaction
+    .updateTable("profiles")
+    .set((eb) => ({ last_seq: eb("last_seq", "+", count) }))
+    .where("id", "=", id)
+    .returning(["body", "last_seq"])
+    .executeTakeFirstOrThrow(accountDeleted);
+  return { profile: JSON.parse(row.body), lastSeq: row.last_seq };
+}
+
+export async function writeProfile(
+  transaction: Database,
+  profile: Profile,
+  seq: number,
+): Promise<void> {
+  await transaction
+    .updateTable("profiles")
+    .set({ body: JSON.stringify(profile), seq })
+    .where("id", "=", profile.id)
+    .execute();
+}
+
+/** Changes a profile under the account's lock, so that every device pulls the result. */
+export function updateProfile(
+  db: Database,
+  id: string,
+  change: (profile: Profile) => Profile,
+): Promise<Profile> {
+  return db.transaction().execute(async (transaction) => {
+    const { profile, lastSeq } = await lockAccount(transaction, id, 1);
+    const changed = change(profile);
+    await writeProfile(transaction, changed, lastSeq);
+    return changed;
+  });
+}
