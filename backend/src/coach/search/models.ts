@@ -30,7 +30,7 @@ export async function loadModels(options: LoadOptions = {}): Promise<Models | nu
     log("Search runs on words alone: LOCAL_MODELS is off.");
     return null;
   }
-  const worker = startWorker("embedding", { folder });
+  const worker = startWorker("embedding", { workerData: { folder } });
   try {
     await once(worker, "message");
     return modelsIn(worker);
