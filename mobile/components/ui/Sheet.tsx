@@ -1,0 +1,81 @@
+import X from "lucide-react-native/icons/x";
+import { createContext, type ReactElement, type ReactNode, use } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { corner, gap, palette, size } from "@/constants/theme";
+import { t } from "@/locales";
+
+import { Row } from "./Flex";
+import { KeyboardRoom } from "./KeyboardRoom";
+import { RoundButton } from "./RoundButton";
+import { Words } from "./Words";
+
+/** A modal draws over everything, so the app lock hides sheets through this. */
+export const SheetsHidden = createContext(false);
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={!use(SheetsHidden)}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardRoom>
+        <View style={[styles.scrim, { paddingTop: insets.top + gap.xl }]}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+            <Row style={styles.header}>
+              <Words level={2} kind="heading" style={styles.title}>
+                {title}
+              </Words>
+              <RoundButton icon={X} label={t("common.close")} onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardRoom>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    justifyContent: "flex-end",
+    alignItems: "center",
+    backgroundColor: palette.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: size.column,
+    borderTopLeftRadius: corner.xl,
+    borderTopRightRadius: corner.xl,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.track,
+    backgroundColor: palette.ground,
+  },
+  header: { padding: gap.md },
+  title: { flex: 1 },
+  content: { padding: gap.md, paddingTop: 0, gap: gap.md },
+});

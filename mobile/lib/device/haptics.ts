@@ -1,0 +1,9 @@
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
+
+export function tick(): void {
+  void selectionAsync();
+}
+
+export function celebrate(): void {
+  void notificationAsync(NotificationFeedbackType.Success);
+}
