@@ -6,8 +6,8 @@ import { fileURLToPath } from "node:url";
 import * as z from "zod";
 
 import { UsageError } from "./errors";
+import { type ModelOptions, modelOptionsFrom } from "./model-files";
 
-const flag = z.stringbool({ error: "must be true or false" });
 const count = z.coerce
   .number("must be a number")
   .int("must be a whole number")
@@ -32,8 +32,8 @@ const environmentSchema = z.object({
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info")
     .optional(),
-  MODELS_DIR: folder.default(join(homedir(), ".cache", "habit-coach", "models")),
-  MODEL_DOWNLOADS: flag.default(true),
+  LOCAL_MODELS: z.enum(["on", "off"], "must be on or off").optional(),
+  LOCAL_MODELS_DIR: folder.optional(),
   COACH_MODEL_URL: z
     .url({ protocol: /^https?$/, error: "must be an http or https address" })
     .optional(),
@@ -57,8 +57,7 @@ export interface Settings {
   /** The web export to serve, if any. */
   webDir: string | null;
   logLevel: NonNullable<Environment["LOG_LEVEL"]>;
-  /** Where the embedding and speech weights are kept, and whether missing ones are downloaded. */
-  models: { dir: string; download: boolean };
+  models: ModelOptions;
   coachModel: { url: string; model: string; key: string | null } | null;
   hourlyLimits: { signIn: number; ai: number };
 }
@@ -94,7 +93,10 @@ export function readSettings(
     databaseUrl: env.DATABASE_URL ?? null,
     webDir: localMode ? env.WEB_DIR : null,
     logLevel: env.LOG_LEVEL ?? (localMode ? "warn" : "info"),
-    models: { dir: env.MODELS_DIR, download: env.MODEL_DOWNLOADS },
+    models: modelOptionsFrom({
+      LOCAL_MODELS: env.LOCAL_MODELS,
+      LOCAL_MODELS_DIR: env.LOCAL_MODELS_DIR,
+    }),
     coachModel: coachModelOf(env),
     hourlyLimits: { signIn: env.SIGN_INS_PER_HOUR, ai: env.AI_REQUESTS_PER_HOUR },
   };

@@ -71,8 +71,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const env = {
     ...storage.env,
     LOG_LEVEL: "error",
-    MODELS_DIR: `${storage.env.DATA_DIR}/models`,
-    MODEL_DOWNLOADS: "false",
+    LOCAL_MODELS: "off",
     ...options.env,
   };
   const settings = { ...readSettings(env, { localMode: true }), webDir: null, ...options.settings };
