@@ -1,0 +1,58 @@
+import ScanFace from "lucide-react-native/icons/scan-face";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { BackHandler, Keyboard, Platform } from "react-native";
+
+import { Centred } from "@/components/states/Centred";
+import { StateCard } from "@/components/states/StateCard";
+import { Button } from "@/components/ui/Button";
+import { FieldError } from "@/components/ui/FieldError";
+import { deviceLock } from "@/lib/device/lock";
+import { t } from "@/locales";
+
+import { opensLock, recognise } from "./appLock";
+
+interface LockScreenProps {
+  inFront: boolean;
+  onUnlock: () => void;
+}
+
+export function LockScreen({ inFront, onUnlock }: LockScreenProps): ReactElement {
+  const [refused, setRefused] = useState(false);
+  // A simulated prompt would pass unseen, so it waits for the button.
+  const asked = useRef(deviceLock.simulated);
+
+  async function ask(): Promise<void> {
+    if (opensLock(await recognise())) onUnlock();
+    else setRefused(true);
+  }
+
+  useEffect(() => {
+    if (!inFront || asked.current) return;
+    asked.current = true;
+    void ask();
+  });
+
+  useEffect(() => {
+    // The keyboard's suggestions give away what was being typed.
+    Keyboard.dismiss();
+    if (Platform.OS !== "android") return;
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+
+  return (
+    <Centred>
+      <StateCard
+        icon={ScanFace}
+        title={t("lock.title")}
+        body={t(deviceLock.simulated ? "lock.simulated" : "lock.body")}
+      >
+        <FieldError message={refused ? t("lock.refused") : null} />
+        <Button label={t("lock.unlock")} onPress={ask} />
+      </StateCard>
+    </Centred>
+  );
+}

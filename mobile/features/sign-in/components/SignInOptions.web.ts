@@ -1,0 +1,1 @@
+export { LocalSignIn as SignInOptions } from "./LocalSignIn";

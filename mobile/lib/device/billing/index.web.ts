@@ -1,0 +1,1 @@
+export { pretendBilling as billing } from "./pretend";
