@@ -1,17 +1,47 @@
+import { type ChildProcess, fork } from "node:child_process";
+import { type ChildProcess, fork } from "node:child_process";
 import { createRequire } from "node:module";
+import { extname } from "node:path";
 import { pathToFileURL } from "node:url";
 import { Worker, type WorkerOptions } from "node:worker_threads";
 
+const EXTENSION = extname(import.meta.url);
+const IS_BUNDLE = EXTENSION === ".js";
+
+const scriptOf = (name: string): URL => new URL(`workers/${name}${EXTENSION}`, import.meta.url);
+const locate = (module: string): URL =>
+  pathToFileURL(createRequire(import.meta.url).resolve(module));
+
 /** Starts `workers/<name>` on its own thread, from the bundle or from source. */
 export function startWorker(name: string, options: WorkerOptions = {}): Worker {
-  if (import.meta.url.endsWith(".js")) {
-    return new Worker(new URL(`workers/${name}.js`, import.meta.url), options);
-  }
+  if (IS_BUNDLE) return new Worker(scriptOf(name), options);
   // A thread does not inherit its parent's TypeScript loader, whose CommonJS entry cannot register.
-  const commonJs = createRequire(import.meta.url).resolve("tsx/esm/api");
-  const loader = JSON.stringify(new URL("index.mjs", pathToFileURL(commonJs)));
-  const source = JSON.stringify(new URL(`workers/${name}.ts`, import.meta.url));
+  const loader = JSON.stringify(new URL("index.mjs", locate("tsx/esm/api")));
+  const source = JSON.stringify(scriptOf(name));
   const bootstrap = `(await import(${loader})).register(); await import(${source});`;
   const script = new URL(`data:text/javascript,${encodeURIComponent(bootstrap)}`);
   return new Worker(script, { ...options, execArgv: [] });
+}
+
+/** Starts `workers/<name>` as a child process. Its output is dropped, since it may quote entries. */
+export function forkWorker(name: string, args: string[]): ChildProcess {
+  return fork(scriptOf(name), args, {
+    execArgv: IS_BUNDLE ? [] : ["--import", locate("tsx").href],
+    serialization: "advanced",
+    stdio: ["ignore", "ignore", "ignore", "ipc"],
+  });
+}
+
+/**
+ * Starts `workers/<name>` as a child process. The ONNX runtime crashes a process that uses it from
+ * two threads, so every model but one runs this way.
+ */
+export function startWorkerProcess(name: string, args: string[]): ChildProcess {
+  const bundled = import.meta.url.endsWith(".js");
+  const loader = (): string => pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
+  return fork(new URL(`workers/${name}.${bundled ? "js" : "ts"}`, import.meta.url), args, {
+    execArgv: bundled ? [] : ["--import", loader()],
+    serialization: "advanced",
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+  });
 }

@@ -1,5 +1,4 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { parentPort, workerData } from "node:worker_threads";
 
 import { pipeline } from "@huggingface/transformers";
 
@@ -10,63 +9,56 @@ import {
 } from "../coach/search/embedding-protocol";
 import { withModelFiles } from "../model-files";
 
-interface Job {
-  id: number;
-  texts: string[];
+interface Job extends EmbeddingRequest {
   vectors: Float32Array[];
 }
 
-const port = parentPort!;
-const { folder } = workerData as { folder?: string };
-
-const extract = await withModelFiles(EMBEDDING_MODEL, folder, (location) =>
+const loading = withModelFiles(EMBEDDING_MODEL, process.argv[2], (location) =>
   pipeline("feature-extraction", EMBEDDING_MODEL, {
     ...location,
     dtype: "q8",
     session_options: { intraOpNumThreads: 1, interOpNumThreads: 1 },
   }),
 );
+// Each job reports the failure instead.
+loading.catch(() => {});
 
-const urgent: Job[] = [];
-const background: Job[] = [];
-let working = false;
+const jobs = new Set<Job>();
 
-const answer = (message: EmbeddingAnswer): void => port.postMessage(message);
-
-// One text at a time: a question can then cut in, and a vector never depends on its batch.
-async function advance(queue: Job[]): Promise<void> {
-  const job = queue[0]!;
-  try {
-    const text = job.texts[job.vectors.length];
-    if (text !== undefined) {
-      const output = await extract(text, { pooling: "mean", normalize: true });
-      job.vectors.push(output.data as Float32Array);
-    }
-    if (job.vectors.length < job.texts.length) return;
-    answer({ id: job.id, vectors: job.vectors });
-  } catch (error) {
-    answer({ id: job.id, error: String(error) });
-  }
-  queue.shift();
+function finish(job: Job, answer: EmbeddingAnswer): void {
+  jobs.delete(job);
+  process.send!(answer, () => {});
 }
 
+// One text at a time: a question can then cut in, and a vector never depends on its batch.
+async function advance(job: Job): Promise<void> {
+  const { id, texts, vectors } = job;
+  try {
+    const extract = await loading;
+    const text = texts[vectors.length];
+    if (text !== undefined) {
+      const output = await extract(text, { pooling: "mean", normalize: true });
+      vectors.push(output.data as Float32Array);
+    }
+    if (vectors.length === texts.length) finish(job, { id, vectors });
+  } catch (error) {
+    finish(job, { id, error: error instanceof Error ? error.message : String(error) });
+  }
+}
+
+let working = false;
 async function work(): Promise<void> {
   working = true;
-  while (urgent.length + background.length > 0) {
-    await advance(urgent.length > 0 ? urgent : background);
+  while (jobs.size > 0) {
+    const waiting = [...jobs];
+    await advance(waiting.find((job) => !job.background) ?? waiting[0]!);
     await nextTurn();
   }
   working = false;
 }
 
-port.on("message", (request: EmbeddingRequest) => {
-  if (request === "close") {
-    urgent.length = background.length = 0;
-    port.close();
-    return;
-  }
-  const queue = request.background ? background : urgent;
-  queue.push({ id: request.id, texts: request.texts, vectors: [] });
+process.on("message", (request: EmbeddingRequest) => {
+  jobs.add({ ...request, vectors: [] });
   if (!working) void work();
 });
-port.postMessage("ready");
+process.on("disconnect", () => process.exit());

@@ -1,6 +1,10 @@
 export const EMBEDDING_MODEL = "Xenova/all-MiniLM-L6-v2";
 
-export type EmbeddingRequest = { id: number; texts: string[]; background: boolean } | "close";
+export interface EmbeddingRequest {
+  id: number;
+  texts: readonly string[];
+  background: boolean;
+}
 
 export type EmbeddingAnswer =
   { id: number; vectors: Float32Array[] } | { id: number; error: string };

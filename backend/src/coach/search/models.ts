@@ -1,8 +1,5 @@
-import { once } from "node:events";
-import type { Worker } from "node:worker_threads";
-
 import { type ModelOptions, modelOptionsFrom } from "../../model-files";
-import { startWorker } from "../../workers";
+import { startWorkerProcess } from "../../workers";
 import { EMBEDDING_MODEL, type EmbeddingAnswer, type EmbeddingRequest } from "./embedding-protocol";
 
 export interface Models {
@@ -18,9 +15,66 @@ export interface LoadOptions extends Partial<ModelOptions> {
   log?: (line: string) => void;
 }
 
-interface Waiter {
-  resolve(vectors: Float32Array[]): void;
-  reject(error: Error): void;
+interface Embedder {
+  ask(request: EmbeddingRequest): Promise<EmbeddingAnswer>;
+  stop(): void;
+}
+
+function startEmbedder(folder: string | undefined, onStop: () => void): Embedder {
+  const child = startWorkerProcess("embedding", folder ? [folder] : []);
+  const waiting = new Map<number, (answer: EmbeddingAnswer) => void>();
+
+  // An idle model must not keep a finished command alive.
+  function holdWhileBusy(): void {
+    const method = waiting.size > 0 ? "ref" : "unref";
+    child[method]();
+    child.channel?.[method]();
+  }
+  function settle(answer: EmbeddingAnswer): void {
+    waiting.get(answer.id)?.(answer);
+    waiting.delete(answer.id);
+    holdWhileBusy();
+  }
+  function fail(): void {
+    for (const id of waiting.keys()) settle({ id, error: "the embedding model stopped" });
+  }
+  child.on("message", settle);
+  child.on("error", fail);
+  child.once("exit", () => {
+    onStop();
+    fail();
+  });
+
+  return {
+    ask: (request) =>
+      new Promise((resolve) => {
+        waiting.set(request.id, resolve);
+        holdWhileBusy();
+        child.send(request);
+      }),
+    stop: () => void child.kill(),
+  };
+}
+
+/** A model that dies is started again by the next call. */
+function modelsFrom(folder: string | undefined): Models {
+  let embedder: Embedder | undefined;
+  let closed = false;
+  let nextId = 0;
+  return {
+    name: EMBEDDING_MODEL,
+    async embed(texts, { background = false } = {}) {
+      if (closed) throw new Error("the embedding model is closed");
+      embedder ??= startEmbedder(folder, () => (embedder = undefined));
+      const answer = await embedder.ask({ id: nextId++, texts, background });
+      if ("error" in answer) throw new Error(answer.error);
+      return answer.vectors;
+    },
+    async close() {
+      closed = true;
+      embedder?.stop();
+    },
+  };
 }
 
 /** Null when models are turned off or their weights cannot be had. */
@@ -30,57 +84,14 @@ export async function loadModels(options: LoadOptions = {}): Promise<Models | nu
     log("Search runs on words alone: LOCAL_MODELS is off.");
     return null;
   }
-  const worker = startWorker("embedding", { workerData: { folder } });
+  const models = modelsFrom(folder);
   try {
-    await once(worker, "message");
-    return modelsIn(worker);
+    await models.embed(["Ready."]);
+    return models;
   } catch (error) {
-    log(`Search runs on words alone: ${EMBEDDING_MODEL} did not load (${String(error)}).`);
+    await models.close();
+    const reason = (error as Error).message;
+    log(`Search runs on words alone: ${EMBEDDING_MODEL} did not load (${reason}).`);
     return null;
   }
-}
-
-function modelsIn(worker: Worker): Models {
-  const waiters = new Map<number, Waiter>();
-  const send = (request: EmbeddingRequest): void => worker.postMessage(request);
-  let nextId = 0;
-  let stopped: Error | undefined;
-
-  worker.on("message", (answer: EmbeddingAnswer) => {
-    const waiter = waiters.get(answer.id);
-    waiters.delete(answer.id);
-    if (waiters.size === 0 && !stopped) worker.unref();
-    if ("vectors" in answer) waiter?.resolve(answer.vectors);
-    else waiter?.reject(new Error(answer.error));
-  });
-  worker.on("error", (error) => (stopped = error));
-  const exited = new Promise<void>((resolve) => {
-    worker.once("exit", () => {
-      stopped ??= new Error("The embedding model has stopped.");
-      for (const waiter of waiters.values()) waiter.reject(stopped);
-      waiters.clear();
-      resolve();
-    });
-  });
-  worker.unref();
-
-  return {
-    name: EMBEDDING_MODEL,
-    embed(texts, { background = false } = {}) {
-      return new Promise((resolve, reject) => {
-        if (stopped) throw stopped;
-        const id = nextId++;
-        waiters.set(id, { resolve, reject });
-        worker.ref();
-        send({ id, texts: [...texts], background });
-      });
-    },
-    // Terminating a thread while the native runtime is at work can crash the process.
-    close() {
-      stopped ??= new Error("The embedding model is closed.");
-      worker.ref();
-      send("close");
-      return exited;
-    },
-  };
 }

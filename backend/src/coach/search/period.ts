@@ -16,6 +16,8 @@ const BEFORE_ANY_JOURNAL: Day = "1970-01-01";
 const NAMED_DAY = /[a-z]{3}|\d{4}/i;
 const PAST_WEEKDAY = /^(?!next|this coming).*(?:mon|tues|wednes|thurs|fri|satur|sun)day/i;
 
+const plain = (query: string): string => query.toLowerCase().replace(/\s+/g, " ");
+
 function dayOf(date: ParsedComponents): Day {
   const part = (name: "month" | "day"): string => String(date.get(name)).padStart(2, "0");
   return `${date.get("year")}-${part("month")}-${part("day")}`;
@@ -85,7 +87,7 @@ function widened(period: Period, lead: string, today: Day): Period {
 
 /** Every period that `query` names, in reading order. None reaches past `today`. */
 export function periodsIn(query: string, today: Day): Period[] {
-  const text = query.toLowerCase().replace(/\s+/g, " ");
+  const text = plain(query);
   const periods: Period[] = [];
   let previous: Mention | undefined;
   for (const mention of mentionsIn(text, today)) {
@@ -119,5 +121,14 @@ export function periodIn(query: string, today: Day): Period | null {
     periods.find(({ first, label }) => first !== today || label !== dayLabel(today)) ??
     periods[0] ??
     null
+  );
+}
+
+/** `query` in lower case, less the words that name a period. */
+export function withoutPeriods(query: string, today: Day): string {
+  const text = plain(query);
+  return mentionsIn(text, today).reduceRight(
+    (rest, { start, end }) => rest.slice(0, start) + rest.slice(end),
+    text,
   );
 }

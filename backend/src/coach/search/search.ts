@@ -1,62 +1,95 @@
 import type { Day } from "@habit-coach/core/day";
-import MiniSearch from "minisearch";
+import { LRUCache } from "lru-cache";
 
+import {
+  createJournalIndex,
+  type IndexedEntry,
+  type JournalIndex,
+  type Searchable,
+} from "./journal-index";
 import type { Models } from "./models";
+import { periodsIn, withoutPeriods } from "./period";
+import { type Hit, rank } from "./rank";
+import { namesIn, subjectTerms } from "./terms";
+import { createVectorFiller, type VectorFiller } from "./vector-filler";
+import type { VectorStore } from "./vectors";
 
-export interface Searchable {
-  id: string;
-  date: Day;
-  text: string;
-}
-
-export interface Hit {
-  id: string;
-  /** Orders the hits of one search, and means nothing across searches. */
-  score: number;
-  /** Whether the entry is about what was asked, rather than merely the nearest there is. */
-  relevant: boolean;
-}
+export type { Searchable } from "./journal-index";
+export type { Hit } from "./rank";
 
 export interface Search {
+  /** `entries` is all that the owner has: whatever it leaves out is dropped from the index. */
   find(
     ownerId: string,
     entries: readonly Searchable[],
     query: string,
     options: { limit: number; today: Day },
   ): Promise<Hit[]>;
-  /** Resolves once every entry can be found by meaning. */
+  /** Resolves once every entry can be found by meaning. Until then, some go by words alone. */
   warm(ownerId: string, entries: readonly Searchable[]): Promise<void>;
+  /** Drops what is held in memory. */
   forget(ownerId: string): void;
 }
 
-export function createSearch(models: Models | null): Search {
-  const vectors = new Map<string, Map<string, Float32Array>>();
-  async function warm(ownerId: string, entries: readonly Searchable[]): Promise<void> {
-    const known = vectors.get(ownerId) ?? new Map<string, Float32Array>();
-    vectors.set(ownerId, known);
-    const texts = entries.map(({ text }) => text).filter((text) => !known.has(text));
-    const made = (await models?.embed(texts, { background: true })) ?? [];
-    made.forEach((vector, at) => known.set(texts[at]!, vector));
+interface Shelf {
+  index: JournalIndex;
+  filler: VectorFiller | null;
+  /** The call in hand: one owner's calls take turns, since each updates the index. */
+  turn: Promise<unknown>;
+}
+
+const MOST_QUERY_TERMS = 64;
+// An index takes some 40 times its text in memory; five years of short entries is 300,000 characters.
+const CACHE = { owners: 200, characters: 6_000_000, idleMs: 3_600_000 };
+
+export function createSearch(models: Models | null, store?: VectorStore): Search {
+  const shelves = new LRUCache<string, Shelf>({
+    max: CACHE.owners,
+    maxSize: CACHE.characters,
+    ttl: CACHE.idleMs,
+    ttlAutopurge: true,
+    dispose: (shelf) => shelf.filler?.stop(),
+  });
+
+  function withIndex<T>(
+    ownerId: string,
+    entries: readonly Searchable[],
+    use: (indexed: IndexedEntry[], shelf: Shelf) => T,
+  ): Promise<T> {
+    const shelf = shelves.get(ownerId) ?? {
+      index: createJournalIndex(),
+      filler: models && createVectorFiller(ownerId, models, store),
+      turn: Promise.resolve(),
+    };
+    const characters = entries.reduce((sum, { text }) => sum + text.length, 1);
+    shelves.set(ownerId, shelf, { size: Math.min(characters, CACHE.characters / 2) });
+    const result = shelf.turn.then(async () => {
+      const indexed = await shelf.index.update(entries);
+      await shelf.filler?.fill(indexed);
+      return use(indexed, shelf);
+    });
+    shelf.turn = result.catch(() => {});
+    return result;
   }
+
   return {
-    warm,
-    forget: (ownerId) => void vectors.delete(ownerId),
-    async find(ownerId, entries, query, { limit }) {
-      await warm(ownerId, entries);
-      const words = new MiniSearch<Searchable>({ fields: ["text"] });
-      words.addAll(entries);
-      const matches = words.search(query);
-      const byWords = new Map(matches.map(({ id, score }) => [id, score / matches[0]!.score]));
-      const [asked] = (await models?.embed([query])) ?? [];
-      return entries
-        .map(({ id, text }) => {
-          const vector = vectors.get(ownerId)?.get(text);
-          const meaning = asked?.reduce((sum, value, at) => sum + value * vector![at]!, 0) ?? 0;
-          const score = meaning + 0.3 * (byWords.get(id) ?? 0);
-          return { id, score, relevant: asked ? meaning > 0.3 : byWords.has(id) };
-        })
-        .sort((a, b) => b.score - a.score)
-        .slice(0, limit);
+    async find(ownerId, entries, query, { limit, today }) {
+      const subject = subjectTerms(withoutPeriods(query, today)).slice(0, MOST_QUERY_TERMS);
+      const names = namesIn(query);
+      const periods = periodsIn(query, today);
+      const [vector = null] = models && subject.length > 0 ? await models.embed([query]) : [];
+      return withIndex(ownerId, entries, (indexed, { index }) => {
+        const terms = subject.map((term) => ({
+          scores: index.match(term),
+          isName: names.has(term),
+        }));
+        return rank(indexed, { terms, periods, vector }, limit);
+      });
     },
+    async warm(ownerId, entries) {
+      const { filler } = await withIndex(ownerId, entries, (_, shelf) => shelf);
+      await filler?.finished();
+    },
+    forget: (ownerId) => void shelves.delete(ownerId),
   };
 }

@@ -1,0 +1,60 @@
+import type { Excerpt, IndexedEntry } from "./journal-index";
+import type { Question } from "./question";
+import { cosine } from "./vectors";
+
+export interface Verdict {
+  /** Whether the entry is about what was asked, rather than merely the nearest there is. */
+  relevant: boolean;
+  /** Relevant, or on a neighbouring subject: worth a look, but no evidence that a thing happened. */
+  near: boolean;
+  /** The line of the entry that matches best. */
+  excerpt: string;
+}
+
+/** Shares of the question's terms, with rare terms counting for more. */
+const COVERAGE = { enough: 0.6, near: 0.25 };
+/** Cosines. In a diary, unrelated lines reach 0.35, and a neighbouring subject 0.5. */
+const LIKENESS = { enough: 0.52, withSharedWords: 0.35, near: 0.3 };
+/** From here on a message is talk rather than a look-up, and no entry would hold all its words. */
+const TERMS_IN_TALK = 4;
+
+export function judgeRelevance(
+  { terms, periods, vector: asked }: Question,
+  excerptCount: number,
+): (entry: IndexedEntry) => Verdict {
+  const weighted = terms.map(({ scores }) => ({
+    scores,
+    rarity: Math.log(1 + (excerptCount + 1) / (scores.size + 1)),
+  }));
+  const rarityOf = (some: typeof weighted): number =>
+    some.reduce((sum, { rarity }) => sum + rarity, 0);
+  const unwritten = terms.filter(({ scores }) => scores.size === 0);
+  const isTalk = terms.length >= TERMS_IN_TALK;
+  const asksAboutStranger = !isTalk && unwritten.some(({ isName }) => isName);
+
+  function judge({ id, text, vector }: Excerpt): Verdict & { strength: number } {
+    const shared = weighted.filter(({ scores }) => scores.has(id));
+    const coverage = rarityOf(shared) / rarityOf(weighted);
+    const likeness = asked && vector ? cosine(asked, vector) : null;
+    const sharesFairly = coverage * terms.length >= 1 && (isTalk || unwritten.length === 0);
+    const byMeaning =
+      likeness === null
+        ? sharesFairly && shared.length >= 2
+        : likeness >= (sharesFairly ? LIKENESS.withSharedWords : LIKENESS.enough);
+    const relevant = !asksAboutStranger && (coverage >= COVERAGE.enough || byMeaning);
+    const near = relevant || coverage >= COVERAGE.near || (likeness ?? 0) >= LIKENESS.near;
+    const strength = Number(relevant) * 2 + coverage / 2 + (likeness ?? 0);
+    return { relevant, near, excerpt: text, strength };
+  }
+
+  return ({ date, excerpts }) => {
+    if (terms.length === 0) {
+      const inPeriod = periods.some(({ first, last }) => first <= date && date <= last);
+      return { relevant: inPeriod, near: inPeriod, excerpt: excerpts[0]!.text };
+    }
+    const { relevant, near, excerpt } = excerpts
+      .map(judge)
+      .reduce((best, next) => (next.strength > best.strength ? next : best));
+    return { relevant, near, excerpt };
+  };
+}
