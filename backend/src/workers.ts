@@ -1,5 +1,4 @@
 import { type ChildProcess, fork } from "node:child_process";
-import { type ChildProcess, fork } from "node:child_process";
 import { createRequire } from "node:module";
 import { extname } from "node:path";
 import { pathToFileURL } from "node:url";
@@ -29,19 +28,5 @@ export function forkWorker(name: string, args: string[]): ChildProcess {
     execArgv: IS_BUNDLE ? [] : ["--import", locate("tsx").href],
     serialization: "advanced",
     stdio: ["ignore", "ignore", "ignore", "ipc"],
-  });
-}
-
-/**
- * Starts `workers/<name>` as a child process. The ONNX runtime crashes a process that uses it from
- * two threads, so every model but one runs this way.
- */
-export function startWorkerProcess(name: string, args: string[]): ChildProcess {
-  const bundled = import.meta.url.endsWith(".js");
-  const loader = (): string => pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
-  return fork(new URL(`workers/${name}.${bundled ? "js" : "ts"}`, import.meta.url), args, {
-    execArgv: bundled ? [] : ["--import", loader()],
-    serialization: "advanced",
-    stdio: ["ignore", "ignore", "inherit", "ipc"],
   });
 }

@@ -3,8 +3,8 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Day } from "@habit-coach/core/day";
 import MiniSearch from "minisearch";
 
+import { stemsOf } from "../language/stems";
 import { excerptsOf } from "./excerpts";
-import { termsOf } from "./terms";
 import type { PackedVector } from "./vectors";
 
 export interface Searchable {
@@ -47,7 +47,7 @@ export function createJournalIndex(): JournalIndex {
 
   function add({ id, date, text }: Searchable): IndexedEntry {
     const excerpts = excerptsOf(text).map((excerpt) => {
-      const terms = termsOf(excerpt);
+      const terms = stemsOf(excerpt);
       words.add({ id: nextId, terms: terms.join(" ") });
       return { id: nextId++, text: excerpt, termCount: terms.length };
     });
@@ -55,7 +55,7 @@ export function createJournalIndex(): JournalIndex {
   }
 
   function remove({ excerpts }: IndexedEntry): void {
-    for (const { id, text } of excerpts) words.remove({ id, terms: termsOf(text).join(" ") });
+    for (const { id, text } of excerpts) words.remove({ id, terms: stemsOf(text).join(" ") });
   }
 
   return {

@@ -12,9 +12,9 @@ export interface Verdict {
 }
 
 /** Shares of the question's terms, with rare terms counting for more. */
-const COVERAGE = { enough: 0.6, near: 0.25 };
+const COVERAGE = { enough: 0.6, fair: 0.3 };
 /** Cosines. In a diary, unrelated lines reach 0.35, and a neighbouring subject 0.5. */
-const LIKENESS = { enough: 0.52, withSharedWords: 0.35, near: 0.3 };
+const LIKENESS = { enough: 0.52, withSomeWords: 0.42, near: 0.3 };
 /** From here on a message is talk rather than a look-up, and no entry would hold all its words. */
 const TERMS_IN_TALK = 4;
 
@@ -22,27 +22,27 @@ export function judgeRelevance(
   { terms, periods, vector: asked }: Question,
   excerptCount: number,
 ): (entry: IndexedEntry) => Verdict {
-  const weighted = terms.map(({ scores }) => ({
-    scores,
-    rarity: Math.log(1 + (excerptCount + 1) / (scores.size + 1)),
-  }));
-  const rarityOf = (some: typeof weighted): number =>
-    some.reduce((sum, { rarity }) => sum + rarity, 0);
+  const rarityOf = (some: Question["terms"]): number =>
+    some.reduce((sum, { scores }) => sum + Math.log(1 + (excerptCount + 1) / (scores.size + 1)), 0);
+  const totalRarity = rarityOf(terms);
   const unwritten = terms.filter(({ scores }) => scores.size === 0);
   const isTalk = terms.length >= TERMS_IN_TALK;
   const asksAboutStranger = !isTalk && unwritten.some(({ isName }) => isName);
 
   function judge({ id, text, vector }: Excerpt): Verdict & { strength: number } {
-    const shared = weighted.filter(({ scores }) => scores.has(id));
-    const coverage = rarityOf(shared) / rarityOf(weighted);
+    const shared = terms.filter(({ scores }) => scores.has(id));
+    const coverage = rarityOf(shared) / totalRarity;
     const likeness = asked && vector ? cosine(asked, vector) : null;
-    const sharesFairly = coverage * terms.length >= 1 && (isTalk || unwritten.length === 0);
-    const byMeaning =
-      likeness === null
-        ? sharesFairly && shared.length >= 2
-        : likeness >= (sharesFairly ? LIKENESS.withSharedWords : LIKENESS.enough);
-    const relevant = !asksAboutStranger && (coverage >= COVERAGE.enough || byMeaning);
-    const near = relevant || coverage >= COVERAGE.near || (likeness ?? 0) >= LIKENESS.near;
+    // A shared name alone makes two lines look alike, whatever else they say.
+    const sharesSome =
+      shared.some(({ isName }) => !isName) && (isTalk || coverage >= COVERAGE.fair);
+    const sharesMuch = (shared.length >= 2 || coverage > 0.5) && (isTalk || unwritten.length === 0);
+    const relevant =
+      !asksAboutStranger &&
+      (coverage >= COVERAGE.enough ||
+        (sharesMuch && (likeness ?? 1) >= LIKENESS.near) ||
+        (likeness ?? 0) >= (sharesSome ? LIKENESS.withSomeWords : LIKENESS.enough));
+    const near = relevant || coverage >= COVERAGE.fair || (likeness ?? 0) >= LIKENESS.near;
     const strength = Number(relevant) * 2 + coverage / 2 + (likeness ?? 0);
     return { relevant, near, excerpt: text, strength };
   }
