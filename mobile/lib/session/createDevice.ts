@@ -1,0 +1,176 @@
+import type { Profile } from "@habit-coach/core/schemas/records";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { type ApiClient, type Connection, createClient } from "../api/createClient";
+import { ApiError } from "../api/errors";
+import type { Commit } from "../store/database";
+import { forgetSyncedRecords } from "../store/deletes";
+import { createListeners } from "../store/listeners";
+import { openStore, type Store } from "../store/openStore";
+import type { Storage } from "../store/storage";
+import {
+  IDLE_STATUS,
+  startSync,
+  type SyncEngine,
+  type SyncStatus,
+  type Timing,
+} from "../sync/engine";
+import type { Credentials, Keychain } from "./credentials";
+
+export interface Session {
+  status: "loading" | "unreadable" | "signed-out" | "restoring" | "ready";
+  notice?: "expired" | "deleted";
+}
+
+export interface SessionEnd {
+  profileId: string;
+  /** The account was deleted. Otherwise, whatever exists only on this device must stay. */
+  wiped: boolean;
+}
+
+export type SignInBody = { provider: string; idToken: string } & Record<string, unknown>;
+
+/** All that the app needs from the platform, so that tests can run several devices in Node. */
+export interface Ports extends Timing, Pick<Connection, "baseUrl" | "fetch"> {
+  keychain: Keychain;
+  storageFor(profileId: string): Storage;
+  randomId(): string;
+}
+
+export interface Device {
+  client: ApiClient;
+  session: StoreApi<Session>;
+  status: StoreApi<SyncStatus>;
+  store(): Store | undefined;
+  restoreSession(): Promise<void>;
+  signIn(body: SignInBody): Promise<void>;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  syncNow(): Promise<void>;
+  /** Null when a store opens or closes. */
+  onCommit(listener: (commit: Commit | null) => void): () => void;
+  onSessionEnd(listener: (end: SessionEnd) => void | Promise<void>): () => void;
+  onSubscriptionRequired(listener: () => void): () => void;
+}
+
+export function createDevice(ports: Ports): Device {
+  const session = createStore<Session>(() => ({ status: "loading" }));
+  const status = createStore<SyncStatus>(() => ({ ...IDLE_STATUS, online: true }));
+  const commits = createListeners<Commit | null>();
+  const endings = createListeners<SessionEnd>();
+  const paywalls = createListeners();
+  let active: { token: string; store: Store; sync: SyncEngine } | undefined;
+  let transitions: Promise<unknown> = Promise.resolve();
+
+  /** Signing in, signing out and a 401 can coincide, and each must finish before the next. */
+  function inTurn(transition: () => Promise<void>): Promise<void> {
+    const done = transitions.then(transition);
+    transitions = done.catch(() => undefined);
+    return done;
+  }
+
+  const client = createClient({
+    ...ports,
+    token: () => active?.token,
+    onReachability: (online) => status.setState({ online }),
+    async onRefusal({ code }, token) {
+      if (code === "subscription_required") void paywalls.emit();
+      if (code === "unauthorized") await end(token, "expired");
+      if (code === "account_deleted") await end(token, "deleted");
+    },
+  });
+
+  function close(next: Session): void {
+    active?.sync.stop();
+    active?.store.close();
+    active = undefined;
+    session.setState(next, true);
+    void commits.emit(null);
+  }
+
+  async function open({ token, profileId }: Credentials, signedIn?: Profile): Promise<void> {
+    const store = await openStore(ports.storageFor(profileId), { ...ports, profileId });
+    if (signedIn) {
+      await store.accept("Profile", signedIn);
+      await ports.keychain.write({ token, profileId });
+    }
+    active = { token, store, sync: startSync(store, client, status, ports) };
+    const announce = (commit: Commit | null): void => {
+      if (active?.store !== store) return;
+      const next = store.ledger().restored ? "ready" : "restoring";
+      void commits.emit(commit);
+      // A store that is being emptied for sign-out is not restoring.
+      const { status: current } = session.getState();
+      if (current !== "ready" && current !== next) session.setState({ status: next }, true);
+    };
+    store.onCommit(announce);
+    announce(null);
+  }
+
+  /** The token goes last, so that if the app is killed on the way, the server says it again. */
+  function end(token: string | undefined, notice?: Session["notice"]): Promise<void> {
+    return inTurn(async () => {
+      if (!active || active.token !== token) return;
+      const { store } = active;
+      const wiped = notice === "deleted";
+      if (wiped && store.ledger().device) await store.transact("server", (on) => on.wipe());
+      if (!notice) await store.transact("server", forgetSyncedRecords);
+      await endings.emit({ profileId: store.profileId, wiped });
+      await ports.keychain.write(null);
+      close({ status: "signed-out", notice });
+    });
+  }
+
+  const restoreSession = (): Promise<void> =>
+    inTurn(async () => {
+      try {
+        const credentials = await ports.keychain.read();
+        if (credentials && credentials.token === active?.token) return;
+        close({ status: credentials ? "loading" : "signed-out" });
+        if (credentials) await open(credentials);
+      } catch (error) {
+        console.error(error);
+        close({ status: "unreadable" });
+      }
+    });
+  ports.keychain.watch?.(() => void restoreSession());
+
+  return {
+    client,
+    session,
+    status,
+    store: () => active?.store,
+    restoreSession,
+    syncNow: async () => active?.sync.syncNow(),
+    onCommit: commits.add,
+    onSessionEnd: endings.add,
+    onSubscriptionRequired: paywalls.add,
+
+    async signIn(body) {
+      type Answer = { token: string; profile: Profile };
+      const { token, profile } = await client.api<Answer>("POST", "/auth/session", { body });
+      await inTurn(async () => {
+        if (active) close({ status: "signed-out" });
+        await open({ token, profileId: profile.id }, profile);
+      });
+    },
+
+    async signOut() {
+      const token = active?.token;
+      if (status.getState().unsent > 0) await active?.sync.syncNow();
+      await end(token);
+      // Offline, the token cannot be revoked; it has left the device all the same.
+      const headers = { authorization: `Bearer ${token}` };
+      if (token) client.api("DELETE", "/auth/session", { headers }).catch(() => undefined);
+    },
+
+    async deleteAccount() {
+      const token = active?.token;
+      await client.api("DELETE", "/account").catch((error: unknown) => {
+        // An earlier try went through, and its answer was lost.
+        if (!(error instanceof ApiError && error.code === "account_deleted")) throw error;
+      });
+      await end(token, "deleted");
+    },
+  };
+}

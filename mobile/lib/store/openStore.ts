@@ -1,0 +1,77 @@
+import type { Day } from "@habit-coach/core/day";
+import type { Entity, Preferences, RecordOf } from "@habit-coach/core/schemas/records";
+import { type ListedEntity, liveOnly } from "@habit-coach/core/sync/keys";
+
+import { receiveAnswer } from "../sync/incoming";
+import { type Commit, type Database, openDatabase } from "./database";
+import { remove, removeChat } from "./deletes";
+import { type Author, type Fields, save, setHealthWritten, setPreferences } from "./edits";
+import { type Ledger, newLedger } from "./ledger";
+import { createListeners } from "./listeners";
+import { createLocalValues, type LocalValues } from "./localValues";
+import type { Storage } from "./storage";
+import { Views } from "./views";
+
+export type Updater<E extends ListedEntity> = (current: RecordOf<E> | undefined) => Fields<E>;
+
+/** One profile's data on this device. */
+export interface Store extends Pick<Database, "transact" | "close"> {
+  profileId: string;
+  views: Views;
+  locals: LocalValues;
+  ledger(): Ledger;
+  onCommit(listener: (commit: Commit) => void): () => void;
+  save<E extends ListedEntity>(entity: E, fields: Fields<E>): Promise<RecordOf<E>>;
+  update<E extends ListedEntity>(entity: E, key: string, change: Updater<E>): Promise<RecordOf<E>>;
+  remove(entity: ListedEntity, keys: readonly string[]): Promise<void>;
+  clearChat(): Promise<void>;
+  markHealthWritten(date: Day): Promise<void>;
+  savePreferences(changes: Partial<Preferences>): Promise<void>;
+  accept<E extends Entity>(entity: E, record: RecordOf<E>): Promise<void>;
+}
+
+const WIPED = newLedger("");
+
+/** Rejects, having written nothing over it, if what Today needs cannot be read. */
+export async function openStore(storage: Storage, author: Author): Promise<Store> {
+  const commits = createListeners<Commit>();
+  const database = await openDatabase(storage, author.randomId(), (commit) => {
+    views.invalidate(commit.rows);
+    void commits.emit(commit);
+  });
+  const { snapshot, transact, close } = database;
+  const views = new Views(snapshot);
+  const ledger = (): Ledger => snapshot.ledger ?? WIPED;
+  try {
+    ledger();
+    views.tracks();
+    views.records("Reflection");
+  } catch (error) {
+    close();
+    throw error;
+  }
+
+  return {
+    profileId: author.profileId,
+    views,
+    locals: createLocalValues(database, (row) => void commits.emit({ rows: [row], records: [] })),
+    ledger,
+    transact,
+    close,
+    onCommit: commits.add,
+    save: (entity, fields) => transact("local", (on) => save(on, author, entity, fields)),
+    update: (entity, key, change) =>
+      transact("local", (on) => save(on, author, entity, change(liveOnly(on.get(entity, key))))),
+    remove: (entity, keys) =>
+      transact("local", (on) => keys.forEach((key) => remove(on, entity, key, author.now()))),
+    clearChat: () => transact("local", (on) => removeChat(on, author.now())),
+    markHealthWritten: (date) => transact("local", (on) => setHealthWritten(on, date)),
+    savePreferences: (changes) => transact("local", (on) => setPreferences(on, author, changes)),
+    accept: (entity, record) =>
+      transact("server", (on) => {
+        // An answer can arrive after its account has signed out and another has signed in.
+        const owner = entity === "Profile" ? record.id : "profileId" in record && record.profileId;
+        if (!owner || owner === author.profileId) receiveAnswer(on, entity, record);
+      }),
+  };
+}
