@@ -1,5 +1,5 @@
 import { type ModelOptions, modelOptionsFrom } from "../../model-files";
-import { forkWorker } from "../../workers";
+import { startWorkerProcess } from "../../workers";
 import { EMBEDDING_MODEL, type EmbeddingAnswer, type EmbeddingRequest } from "./embedding-protocol";
 
 export interface Models {
@@ -21,7 +21,7 @@ interface Embedder {
 }
 
 function startEmbedder(folder: string | undefined, onStop: () => void): Embedder {
-  const child = forkWorker("embedding", folder ? [folder] : []);
+  const child = startWorkerProcess("embedding", folder ? [folder] : []);
   const waiting = new Map<number, (answer: EmbeddingAnswer) => void>();
 
   // An idle model must not keep a finished command alive.
