@@ -9,7 +9,7 @@ export interface Passage {
   text: string;
   themes: Theme[];
   question: string;
-  /** On death or enduring pain: never offered to someone in distress. */
+  /** On death, enduring pain or bearing with others: never offered to someone in distress. */
   sensitive: boolean;
 }
 
