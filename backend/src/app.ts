@@ -6,8 +6,10 @@ import { type Context, createHooks } from "./context";
 import { openDatabase } from "./db/database";
 import { type Api, requireSessions } from "./http/api";
 import { replyWithError } from "./http/error-reply";
+import { guardLocalMode } from "./http/local-guard";
 import { loggerOptions, type LogStream } from "./http/logging";
 import { serveWebApp } from "./http/web-app";
+import { accountRoutes } from "./routers/account";
 import { authRoutes } from "./routers/auth";
 import { billingRoutes } from "./routers/billing";
 import { statusRoutes } from "./routers/status";
@@ -42,12 +44,14 @@ export async function buildApp(
   // Records were checked on the way in, so response schemas only type and document.
   app.setSerializerCompiler(() => (body) => JSON.stringify(body));
   app.setErrorHandler(replyWithError);
+  if (settings.localMode) guardLocalMode(app);
   await overrides.beforeRoutes?.(app);
 
   await app.register(async (api: Api) => {
     requireSessions(api, context);
     statusRoutes(api, context);
     authRoutes(api, context);
+    accountRoutes(api, context);
     billingRoutes(api, context);
   });
   await serveWebApp(app, settings.webDir);

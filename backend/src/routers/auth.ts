@@ -3,6 +3,7 @@ import * as z from "zod";
 
 import type { Context } from "../context";
 import type { Api } from "../http/api";
+import { requirePairingCode } from "../http/local-guard";
 import { signInSchema } from "../services/identity/provider";
 import { createIdentityProviders } from "../services/identity/providers";
 import { revokeSession } from "../services/sessions";
@@ -21,7 +22,10 @@ export function authRoutes(api: Api, context: Context): void {
         response: { 200: z.object({ token: z.string(), profile: profileSchema }) },
       },
     },
-    (request) => signIn(context, providers, request.body),
+    async ({ body }) => {
+      await requirePairingCode(context, body.pairingCode);
+      return signIn(context, providers, body);
+    },
   );
 
   api.delete(
