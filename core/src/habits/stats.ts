@@ -48,9 +48,9 @@ export function completionBetween(track: Track, first: Day, last: Day, today: Da
   return completion;
 }
 
-/** From 0 to 1 over the last `days` days, or null when none of them counts. */
-export function rateOver(track: Track, days: number, today: Day): number | null {
-  const { complete, scheduled } = completionBetween(track, shiftDay(today, 1 - days), today, today);
+/** From 0 to 1 over the `days` days up to `last`, or null when none of them counts. */
+export function rateOver(track: Track, days: number, today: Day, last: Day = today): number | null {
+  const { complete, scheduled } = completionBetween(track, shiftDay(last, 1 - days), last, today);
   return scheduled === 0 ? null : complete / scheduled;
 }
 
@@ -58,4 +58,14 @@ export function rateOver(track: Track, days: number, today: Day): number | null 
 export function progressOn(tracks: readonly Track[], day: Day): Completion {
   const due = tracks.filter((track) => track.habit.kind === "do" && isScheduled(track, day));
   return { complete: due.filter((track) => isMet(track, day)).length, scheduled: due.length };
+}
+
+/** Days with something logged; an undone log does not count. */
+export function countLogs({ logs }: Track): number {
+  return [...logs.values()].filter(({ count, slipped }) => count > 0 || slipped).length;
+}
+
+/** A don't-habit gains history with every day that passes, logged or not. */
+export function hasHistory(track: Track, today: Day): boolean {
+  return countLogs(track) > 0 || (track.habit.kind === "dont" && track.start < today);
 }

@@ -1,0 +1,1 @@
+export { Habits as default } from "@/features/shell/screens";

@@ -1,0 +1,1 @@
+export { HabitEditor as default } from "@/features/shell/screens";

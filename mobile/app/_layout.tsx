@@ -1,0 +1,2 @@
+export { Recovery as ErrorBoundary } from "@/components/states/Recovery";
+export { RootLayout as default } from "@/features/shell/RootLayout";

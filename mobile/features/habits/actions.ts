@@ -1,0 +1,60 @@
+import type { Day } from "@habit-coach/core/day";
+import { withTerms } from "@habit-coach/core/habits/terms";
+import type { Tally } from "@habit-coach/core/habits/track";
+import type { Habit } from "@habit-coach/core/schemas/records";
+import { logKey } from "@habit-coach/core/sync/keys";
+
+import { getRecords } from "@/lib/store/records";
+import { deleteRecord, saveRecord, updateRecord } from "@/lib/store/write";
+import { getToday } from "@/lib/time/today";
+
+export interface HabitForm extends Pick<Habit, "name" | "kind" | "scheduleDays" | "targetCount"> {
+  collectionId: string | null;
+  /** Set while the user is naming a new collection. */
+  collectionName?: string;
+}
+
+async function collectionNamed(name: string): Promise<string> {
+  const collections = [...getRecords("Collection").values()];
+  const same = collections.find((other) => other.name.toLowerCase() === name.trim().toLowerCase());
+  const order = Math.max(-1, ...collections.map((other) => other.order)) + 1;
+  return (same ?? (await saveRecord("Collection", { name, order }))).id;
+}
+
+export async function saveHabit(form: HabitForm, existing?: Habit): Promise<void> {
+  const { name, kind, scheduleDays, collectionName } = form;
+  const collectionId =
+    collectionName === undefined ? form.collectionId : await collectionNamed(collectionName);
+  const terms = { scheduleDays, targetCount: kind === "do" ? form.targetCount : 1 };
+  const habit = existing
+    ? withTerms(existing, terms, getToday())
+    : { ...terms, archived: false, createdAt: new Date().toISOString(), createdOn: getToday() };
+  await saveRecord("Habit", { ...habit, name, kind, collectionId });
+}
+
+export async function setArchived(habit: Habit, archived: boolean): Promise<void> {
+  await saveRecord("Habit", withTerms(habit, { archived }, getToday()));
+}
+
+export function deleteHabit(habit: Habit): Promise<void> {
+  return deleteRecord("Habit", habit.id);
+}
+
+async function changeLog(
+  habitId: string,
+  date: Day,
+  change: (tally: Tally) => Partial<Tally>,
+): Promise<void> {
+  await updateRecord("HabitLog", logKey(habitId, date), (log) => {
+    const tally = { count: log?.count ?? 0, slipped: log?.slipped ?? false };
+    return { habitId, date, ...tally, ...change(tally) };
+  });
+}
+
+export function addToCount(habitId: string, date: Day, step: number): Promise<void> {
+  return changeLog(habitId, date, ({ count }) => ({ count: Math.max(0, count + step) }));
+}
+
+export function setSlipped(habitId: string, date: Day, slipped: boolean): Promise<void> {
+  return changeLog(habitId, date, () => ({ slipped }));
+}

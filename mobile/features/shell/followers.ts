@@ -1,0 +1,7 @@
+export interface Follower {
+  /** Returns the function that stops it. */
+  start(): () => void;
+}
+
+/** What follows from the user's writes for as long as they are signed in. No screen calls these. */
+export const FOLLOWERS: (() => Promise<Follower>)[] = [() => import("../settings/exportCleanup")];

@@ -1,0 +1,30 @@
+// Every screen but Today is its own chunk.
+import type { ComponentType } from "react";
+
+import { Centred } from "@/components/states/Centred";
+import { type Deferred, deferred } from "@/components/states/deferred";
+
+function screen(load: () => Promise<ComponentType>): Deferred<object> {
+  return deferred(load, Centred);
+}
+
+export const Habits = screen(async () => (await import("../habits/HabitsScreen")).HabitsScreen);
+export const HabitEditor = screen(
+  async () => (await import("../habits/HabitEditorScreen")).HabitEditorScreen,
+);
+export const HabitDetail = screen(
+  async () => (await import("../habits/HabitDetailScreen")).HabitDetailScreen,
+);
+export const SignIn = screen(async () => (await import("../sign-in/SignInScreen")).SignInScreen);
+export const Subscription = screen(
+  async () => (await import("../paywall/PaywallScreen")).PaywallScreen,
+);
+export const Insights = screen(
+  async () => (await import("../insights/InsightsScreen")).InsightsScreen,
+);
+export const Settings = screen(
+  async () => (await import("../settings/SettingsScreen")).SettingsScreen,
+);
+export const Onboarding = screen(
+  async () => (await import("../onboarding/OnboardingScreen")).OnboardingScreen,
+);

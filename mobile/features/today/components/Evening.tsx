@@ -1,0 +1,65 @@
+import { type Day, daysEndingOn } from "@habit-coach/core/day";
+import { reflectionStreak } from "@habit-coach/core/reflections/streak";
+import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import Flame from "lucide-react-native/icons/flame";
+import Moon from "lucide-react-native/icons/moon";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { DayDots } from "@/components/ui/DayDots";
+import { FigureBox } from "@/components/ui/FigureBox";
+import { Row } from "@/components/ui/Flex";
+import { NO_FIGURE } from "@/features/habits/format";
+import { useRecords } from "@/lib/store/records";
+import { getToday } from "@/lib/time/today";
+import { t } from "@/locales";
+
+/** The way into tonight's reflection, and how the last seven went. */
+export function Evening({ today }: { today: Day }): ReactElement {
+  const reflections = useRecords("Reflection");
+  const streak = reflectionStreak(reflections, today);
+  const week = daysEndingOn(today, 7);
+  const scores = week.flatMap((day) => reflections.get(day)?.score ?? []);
+  const mean = scores.reduce((sum, score) => sum + score, 0) / scores.length;
+
+  return (
+    <>
+      {reflections.has(today) ? (
+        <Button
+          kind="plain"
+          icon={Check}
+          label={t("today.resume")}
+          onPress={() => router.push(`/entry/${today}`)}
+        />
+      ) : (
+        <Button
+          icon={Moon}
+          label={t("today.start")}
+          onPress={() => router.push(`/reflect?date=${getToday()}`)}
+          style={{ minHeight: 68 }}
+        />
+      )}
+      <Row>
+        <FigureBox
+          label={t("today.streak")}
+          value={t("common.daysShort", { count: streak })}
+          spokenValue={t("common.days", { count: streak })}
+          good={streak > 0}
+          icon={Flame}
+        />
+        <FigureBox label={t("today.lastScore")} value={String(scores.at(-1) ?? NO_FIGURE)} />
+        <FigureBox
+          label={t("today.weekMean")}
+          value={scores.length > 0 ? mean.toFixed(1) : NO_FIGURE}
+        />
+      </Row>
+      <DayDots
+        days={week}
+        today={today}
+        isFilled={(day) => reflections.has(day)}
+        label={t("today.week", { count: scores.length })}
+      />
+    </>
+  );
+}
