@@ -13,6 +13,7 @@ import { accountRoutes } from "./routers/account";
 import { authRoutes } from "./routers/auth";
 import { billingRoutes } from "./routers/billing";
 import { statusRoutes } from "./routers/status";
+import { syncRoutes } from "./routers/sync";
 import type { Settings } from "./settings";
 
 /** Parts that tests and tools replace. */
@@ -51,6 +52,7 @@ export async function buildApp(
     requireSessions(api, context);
     statusRoutes(api, context);
     authRoutes(api, context);
+    syncRoutes(api, context);
     accountRoutes(api, context);
     billingRoutes(api, context);
   });

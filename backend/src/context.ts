@@ -1,4 +1,4 @@
-import type { Entity, Profile } from "@habit-coach/core/schemas/records";
+import type { Entity, Profile, Reflection } from "@habit-coach/core/schemas/records";
 
 import type { Database } from "./db/database";
 import type { Settings } from "./settings";
@@ -18,6 +18,13 @@ export interface Hooks {
   accountDeleted: Hook<Profile>;
   /** After a commit that changed or deleted records of these entities. */
   recordsChanged: Hook<{ profileId: string; entities: ReadonlySet<Entity> }>;
+  /** Inside the transaction that changes or deletes a reflection. `after` is null for a delete. */
+  reflectionChanging: Hook<{
+    transaction: Database;
+    profileId: string;
+    before: Reflection;
+    after: Reflection | null;
+  }>;
   /** On shutdown, before the database closes. */
   closing: Hook<void>;
 }
@@ -45,6 +52,7 @@ export function createHooks(): Hooks {
     accountDeleting: createHook(),
     accountDeleted: createHook(),
     recordsChanged: createHook(),
+    reflectionChanging: createHook(),
     closing: createHook(),
   };
 }

@@ -2,11 +2,15 @@ import { type Kysely, type Migration, Migrator, sql } from "kysely";
 
 import { isSqlite } from "./dialect";
 import { accounts } from "./migrations/001-accounts";
+import { records } from "./migrations/002-records";
+import { stores } from "./migrations/005-stores";
 import type { Tables } from "./tables";
 
 /** Run in the order of their names. A released migration never changes: add another. */
 const MIGRATIONS: Record<string, Migration> = {
   "001-accounts": accounts,
+  "002-records": records,
+  "005-stores": stores,
 };
 
 async function runMigrations(db: Kysely<Tables>): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Profile } from "@habit-coach/core/schemas/records";
+import { restamped } from "@habit-coach/core/sync/profile";
 
 import { ApiError } from "../errors";
 import type { Database } from "./database";
@@ -64,7 +65,7 @@ export function updateProfile(
 ): Promise<Profile> {
   return db.transaction().execute(async (transaction) => {
     const { profile, lastSeq } = await lockAccount(transaction, id, 1);
-    const changed = change(profile);
+    const changed = restamped(change(profile), Date.now());
     await writeProfile(transaction, changed, lastSeq);
     return changed;
   });

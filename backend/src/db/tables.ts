@@ -1,5 +1,7 @@
 import type { Generated } from "kysely";
 
+import type { PurchaseRow } from "./purchases";
+
 /** Every table. Columns are text, integers or bytes, which both databases return alike. */
 export interface Tables {
   profiles: {
@@ -14,6 +16,20 @@ export interface Tables {
   };
   /** `profile_id` turns null when the account is deleted, so that its tokens can say so. */
   sessions: { token_hash: string; profile_id: string | null; created_at: string };
+  purchases: PurchaseRow;
+  apple_grants: { profile_id: string; refresh_token: string };
+  /** One row for each key. `key` and `id` are escaped as in JSON, since PostgreSQL refuses NUL. */
+  records: {
+    profile_id: string;
+    entity: string;
+    key: string;
+    id: string;
+    seq: number;
+    /** 1 when `body` is a delete marker. */
+    deleted: number;
+    body: string;
+    lineage: string;
+  };
   rate_limits: { key: string; hour: number; used: number };
   photos: { profile_id: string; name: string; bytes: Buffer; uploaded_at: string };
   recap_audio: { profile_id: string; week_start: string; text_hash: string; bytes: Buffer };

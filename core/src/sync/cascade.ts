@@ -41,7 +41,9 @@ export function withoutQuotes(
   const citations = reply.citations?.filter((id) => id !== deleted.id);
   const others = (citations ?? []).flatMap((id) => findReflection(id) ?? []);
   const redact = (text: string): string =>
-    text.replace(QUOTATION, (whole, curly?: string, straight?: string) => {
+    text.replace(QUOTATION, (whole, curly: string | undefined, straight: string | undefined) => {
+      // Curly marks in a reply with a passage hold the passage, not the user's words.
+      if (curly !== undefined && typeof reply.passageId === "number") return whole;
       const quotation = curly ?? straight ?? "";
       const suspect = cites || ("win" in deleted && says(deleted, quotation));
       return suspect && !others.some((other) => says(other, quotation)) ? REMOVED_QUOTE : whole;
@@ -58,7 +60,10 @@ export function withoutQuotes(
 }
 
 /** What goes with a reflection. The device and the server both apply it. */
-export function consequencesOfDeleting(deleted: Reflection, read: Reader): Consequence[] {
+export function consequencesOfDeleting(
+  deleted: Reflection | Pick<Reflection, "id" | "date">,
+  read: Reader,
+): Consequence[] {
   const consequences: Consequence[] = [];
   const nextDay = shiftDay(deleted.date, 1);
   const week = mondayOf(deleted.date);

@@ -47,7 +47,7 @@ export function putAndQueue(
   const previous = transaction.get(entity, key);
   const mark = transaction.mark(entity, key);
   const dismissed = [...(mark?.dismissed ?? []), ...newlyDismissed];
-  const followsUnsentDelete = mark && isMarker(previous) && !isMarker(record);
+  const unsentDelete = mark && isMarker(previous) ? { marker: previous, write: mark.write } : null;
   transaction.put(entity, key, record);
   transaction.setMark({
     entity,
@@ -55,8 +55,7 @@ export function putAndQueue(
     write: transaction.nextNumber(),
     base: mark ? mark.base : stampOf(entity, previous),
     dismissed: dismissed.length > 0 ? dismissed : undefined,
-    deletion:
-      mark?.deletion ?? (followsUnsentDelete ? { marker: previous, write: mark.write } : undefined),
+    deletion: isMarker(record) ? undefined : (unsentDelete ?? mark?.deletion),
   });
 }
 

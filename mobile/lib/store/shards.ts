@@ -21,7 +21,7 @@ const BY_MONTH: readonly Entity[] = ["Reflection", "Brief", "PassageNote", "Week
 const CHAT_SHARDS = 64;
 
 export function logShardPrefix(habitId: string): string {
-  return `HabitLog/${encodeURIComponent(habitId)}/`;
+  return `HabitLog/${JSON.stringify(habitId)}/`;
 }
 
 export function shardNameOf(entity: Entity, key: string): string {
@@ -56,6 +56,11 @@ function unpack(habitId: string, [day, count, slipped, stamp, ownId]: PackedLog)
   return { id, habitId, date, count, slipped: slipped === 1, loggedAt } satisfies HabitLog;
 }
 
+function unpackAll(name: string, text: string): Stored[] {
+  const habitId = JSON.parse(name.slice(name.indexOf("/") + 1, name.lastIndexOf("/")));
+  return (JSON.parse(text) as PackedLog[]).map((packed) => unpack(habitId, packed));
+}
+
 export function encodeShard(name: string, shard: Shard): string {
   if (entityOfRow(name) !== "HabitLog") return JSON.stringify([...shard.values()]);
   return JSON.stringify(Array.from(shard, ([key, log]) => pack(key, log as Stored<"HabitLog">)));
@@ -63,11 +68,7 @@ export function encodeShard(name: string, shard: Shard): string {
 
 export function decodeShard(name: string, text: string): Shard {
   const entity = entityOfRow(name) as Entity;
-  const habitId = decodeURIComponent(name.split("/")[1] ?? "");
-  const records: Stored[] =
-    entity === "HabitLog"
-      ? (JSON.parse(text) as PackedLog[]).map((packed) => unpack(habitId, packed))
-      : JSON.parse(text);
+  const records: Stored[] = entity === "HabitLog" ? unpackAll(name, text) : JSON.parse(text);
   return new Map(records.map((record) => [keyOf(entity, record), record]));
 }
 

@@ -72,8 +72,8 @@ export function receiveResults(
   const { entity, key, revision } = sent.mark;
   const [first, last] = [results[0], results.at(-1)];
   if (!first || !last) throw new Error("The server left a change unanswered.");
-  // A later edit outlived the delete, so what was removed along with it is fetched again.
-  if (sent.deletes && first.status !== "refused" && !isMarker(first.record)) {
+  // Another version stands, so what was removed along with the entry is fetched again.
+  if (entity === "Reflection" && sent.deletes && first.status === "stale") {
     transaction.ledger.cursor = 0;
   }
   const mark = transaction.mark(entity, key);

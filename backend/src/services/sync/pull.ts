@@ -1,0 +1,53 @@
+import type { Database } from "../../db/database";
+import { type RawChange, selectChanges, selectHead } from "../../db/records";
+
+export interface Page {
+  changes: RawChange[];
+  cursor: number;
+  more: boolean;
+}
+
+// Small enough to arrive within the app's timeout on a slow connection.
+const PAGE_CHARACTERS = 500_000;
+const ROWS_PER_QUERY = 500;
+
+/**
+ * An account's writes commit in sequence order, so nothing can later appear at or below the
+ * latest number read here. A record that changes meanwhile moves above it, into the next page.
+ */
+export async function pullPage(
+  db: Database,
+  profileId: string,
+  since: number,
+  limit: number = Infinity,
+): Promise<Page> {
+  const { profile, lastSeq } = await selectHead(db, profileId);
+  // A cursor from beyond the end was given out before the database was restored from a backup.
+  const start = since > lastSeq ? 0 : since;
+  const changes: RawChange[] = [];
+  let cursor = start;
+  let characters = 0;
+  const isFull = (): boolean => characters >= PAGE_CHARACTERS || changes.length >= limit;
+
+  while (cursor < lastSeq && !isFull()) {
+    const range = { after: cursor, upTo: lastSeq, limit: ROWS_PER_QUERY };
+    const rows = await selectChanges(db, profileId, range);
+    for (const row of rows) {
+      if (isFull()) break;
+      changes.push(row);
+      characters += row.body.length;
+      cursor = row.seq;
+    }
+    if (rows.length < ROWS_PER_QUERY && changes.at(-1) === (rows.at(-1) ?? changes.at(-1))) {
+      cursor = lastSeq;
+    }
+  }
+  if (profile.seq > start && profile.seq <= cursor) changes.unshift(profile);
+  return { changes, cursor, more: cursor < lastSeq };
+}
+
+/** Records are stored as JSON, so they are sent without being parsed. */
+export function pageAsJson({ changes, cursor, more }: Page): string {
+  const list = changes.map(({ entity, body }) => `{"entity":"${entity}","record":${body}}`);
+  return `{"changes":[${list.join(",")}],"cursor":${cursor},"more":${more}}`;
+}

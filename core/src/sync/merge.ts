@@ -1,0 +1,170 @@
+import type { Entity, Reflection } from "../schemas/records";
+import { mergeReflections } from "./conflicts";
+import { hashOf } from "./hash";
+import { hasNaturalKey, isMarker, type Stored } from "./keys";
+import { stampAfter, stampOf, withStamp } from "./stamps";
+import type { Origin } from "./wire";
+
+/** What the server remembers of how a record came to be. */
+export interface Lineage {
+  /** Who wrote the version that stands. */
+  writer?: string;
+  /** The latest write taken into account from each device. */
+  writes?: Record<string, number>;
+  /** Fingerprints of recent changes that came with no origin, to know them again. */
+  recent?: string[];
+  /** The stamp that the standing version arrived with, if that had to be capped. */
+  claimed?: number;
+}
+
+export interface Version {
+  record: Stored;
+  lineage: Lineage;
+}
+
+export interface Arrival {
+  record: Stored;
+  origin?: Origin;
+}
+
+export interface Clock {
+  now: number;
+  /** The sender's clock as it sent. */
+  sentAt?: number;
+}
+
+/** Honest clocks differ by less than this, so their stamps are kept as they are. */
+export const CLOCK_TOLERANCE_MS = 60_000;
+
+const FINGERPRINTS_KEPT = 16;
+const SHARING_CONTROLS = ["aiSharing", "photoBackup", "recapPhotos"];
+
+/** A stamp from the future goes back by as much as the sender's clock runs ahead. */
+export function capStamp(claimed: number, { now, sentAt = now }: Clock): number {
+  if (claimed <= now + CLOCK_TOLERANCE_MS) return claimed;
+  return Math.min(now, claimed - (sentAt - now));
+}
+
+const fingerprintOf = (record: Stored): string => hashOf(JSON.stringify(record)).toString(36);
+const writerOf = ({ record, origin }: Arrival): string =>
+  origin ? `device:${origin.device}` : `id:${record.id}`;
+
+function isRepeat(entity: Entity, { lineage }: Version, arrival: Arrival): boolean {
+  const { record, origin } = arrival;
+  if (origin) return origin.write <= (lineage.writes?.[writerOf(arrival)] ?? 0);
+  return stampOf(entity, record) !== null && !!lineage.recent?.includes(fingerprintOf(record));
+}
+
+function noted(lineage: Lineage, arrival: Arrival): Lineage {
+  const { record, origin } = arrival;
+  if (origin)
+    return { ...lineage, writes: { ...lineage.writes, [writerOf(arrival)]: origin.write } };
+  const recent = [...(lineage.recent ?? []), fingerprintOf(record)].slice(-FINGERPRINTS_KEPT);
+  return { ...lineage, recent };
+}
+
+/** Equal stamps break by content, so that the order of arrival does not matter. */
+function contentOf(record: Stored): string {
+  if (isMarker(record)) return "~";
+  const fields = Object.entries(record).filter(
+    ([name]) => !/^(id|profileId|conflictCopies|healthWritten|\w+At)$/.test(name),
+  );
+  return JSON.stringify(fields.sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
+function isLater(entity: Entity, held: Version, arrival: Arrival, clock: Clock): boolean {
+  const claimed = stampOf(entity, arrival.record);
+  if (claimed === null) return true;
+  const capped = capStamp(claimed, clock);
+  // Without an origin, two capped stamps can only be put in order as they were claimed.
+  const [ours, theirs] =
+    !arrival.origin && capped !== claimed && held.lineage.claimed
+      ? [claimed, held.lineage.claimed]
+      : [capped, stampOf(entity, held.record) ?? -Infinity];
+  if (ours !== theirs) return ours > theirs;
+  // A profile sent back whole carries the stamps that it was read with.
+  if (entity === "Profile" && !arrival.origin) return true;
+  return contentOf(arrival.record) > contentOf(held.record);
+}
+
+/** Where the later stamp is the wrong answer to a conflict: whether the arrival wins instead. */
+function overruling(entity: Entity, held: Version, arrival: Arrival): boolean | undefined {
+  const { record, origin } = arrival;
+  if (!origin) return undefined;
+  if (entity === "Profile") {
+    // Sharing is turned on only by someone who has seen that it is off.
+    return SHARING_CONTROLS.includes(record.id) ? "value" in record && !record.value : undefined;
+  }
+  if (entity === "Brief" || entity === "WeeklyRecap") {
+    // A device only asks for these. The request may follow a delete, but never replaces an answer.
+    if (isMarker(record)) return undefined;
+    if (isMarker(held.record)) return true;
+    return "status" in held.record && held.record.status === "ready" ? false : undefined;
+  }
+  if (isMarker(record) === isMarker(held.record)) return undefined;
+  if (!hasNaturalKey(entity)) return isMarker(record);
+  // Two entries that share only their date: deleting one must not take the other.
+  const unrelated = origin.base === null && !held.lineage.writes?.[writerOf(arrival)];
+  const isWriting = entity === "Reflection" || entity === "PassageNote";
+  return unrelated && isWriting ? !isMarker(record) : undefined;
+}
+
+function judge(
+  entity: Entity,
+  held: Version,
+  arrival: Arrival,
+  clock: Clock,
+): { wins: boolean; concurrent: boolean } {
+  const { record, origin } = arrival;
+  // A deleted habit's logs are gone, so it cannot come back.
+  if (entity === "Habit" && isMarker(held.record)) return { wins: false, concurrent: true };
+  const sameWriter = held.lineage.writer === writerOf(arrival);
+  if (origin && (sameWriter || origin.base === stampOf(entity, held.record))) {
+    return { wins: true, concurrent: false };
+  }
+  const wins = overruling(entity, held, arrival) ?? isLater(entity, held, arrival, clock);
+  const looksLikeAnEdit = !origin && wins && (sameWriter || record.id === held.record.id);
+  return { wins, concurrent: !looksLikeAnEdit };
+}
+
+const isLiveReflection = (entity: Entity, record: Stored | undefined): record is Reflection =>
+  entity === "Reflection" && record !== undefined && !isMarker(record);
+
+/** The server's one rule for a change. `record` keeps its identity if nothing in it changed. */
+export function merge(
+  entity: Entity,
+  held: Version | undefined,
+  arrival: Arrival,
+  clock: Clock,
+): Version & { applied: boolean } {
+  const [ours, theirs] = [arrival.record, held?.record];
+  if (held && isRepeat(entity, held, arrival)) {
+    const bothLive = isLiveReflection(entity, ours) && isLiveReflection(entity, theirs);
+    if (bothLive && ours.healthWritten && !theirs.healthWritten) {
+      return { record: { ...theirs, healthWritten: true }, lineage: held.lineage, applied: true };
+    }
+    return { ...held, applied: false };
+  }
+
+  const claimed = stampOf(entity, ours) ?? clock.now;
+  const capped = capStamp(claimed, clock);
+  const { wins, concurrent } = held
+    ? judge(entity, held, arrival, clock)
+    : { wins: true, concurrent: false };
+  const stamp = wins ? stampAfter(stampOf(entity, theirs), capped) : capped;
+  const stamped = stamp === stampOf(entity, ours) ? ours : withStamp(entity, ours, stamp);
+  // Replies and briefs cite a record by id, so it keeps the one that it has.
+  const named = theirs && !isMarker(theirs) ? { ...stamped, id: theirs.id } : stamped;
+
+  let record = wins || !theirs ? named : theirs;
+  if (isLiveReflection(entity, named) && isLiveReflection(entity, theirs)) {
+    const dismissed = arrival.origin?.dismissed ?? [];
+    record = mergeReflections(theirs, named, { wins, concurrent, dismissed });
+  }
+  const lineage = noted(held?.lineage ?? {}, arrival);
+  if (wins) {
+    lineage.writer = writerOf(arrival);
+    lineage.claimed = capped === claimed ? undefined : claimed;
+  }
+  return { record, lineage, applied: wins };
+}
