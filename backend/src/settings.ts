@@ -7,6 +7,7 @@ import * as z from "zod";
 
 import { UsageError } from "./errors";
 import { type ModelOptions, modelOptionsFrom } from "./model-files";
+import { NO_STORES, readStoreSettings, type StoreSettings } from "./store-settings";
 
 const count = z.coerce
   .number("must be a number")
@@ -58,6 +59,7 @@ export interface Settings {
   webDir: string | null;
   logLevel: NonNullable<Environment["LOG_LEVEL"]>;
   models: ModelOptions;
+  stores: StoreSettings;
   coachModel: { url: string; model: string; key: string | null } | null;
   hourlyLimits: { signIn: number; ai: number };
 }
@@ -98,6 +100,7 @@ export function readSettings(
       LOCAL_MODELS_DIR: env.LOCAL_MODELS_DIR,
     }),
     coachModel: coachModelOf(env),
+    stores: localMode ? NO_STORES : readStoreSettings(variables),
     hourlyLimits: { signIn: env.SIGN_INS_PER_HOUR, ai: env.AI_REQUESTS_PER_HOUR },
   };
 }

@@ -6,6 +6,10 @@ export const signInSchema = z.object({
   idToken: z.string().trim().min(1, "Must not be empty.").max(8000),
   /** The device's IANA time zone, for a new profile. */
   timezone: z.string().max(100).optional(),
+  /** Apple: the secret whose SHA-256, in hex, is the token's nonce. */
+  nonce: z.string().max(200).optional(),
+  /** Apple: exchanged for the refresh token that deletion revokes. */
+  authorizationCode: z.string().max(2000).optional(),
   /** Needed from another device when local mode is open to the network. */
   pairingCode: z.string().max(40).optional(),
 });

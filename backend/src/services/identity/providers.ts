@@ -1,4 +1,6 @@
 import type { Context } from "../../context";
+import { createAppleProvider } from "./apple";
+import { createGoogleProvider } from "./google";
 import { localProvider } from "./local";
 import type { IdentityProvider, IdentityProviders } from "./provider";
 
@@ -8,5 +10,8 @@ export function createIdentityProviders(context: Context): IdentityProviders {
   if (context.settings.localMode) {
     providers.set("local", localProvider);
   }
+  const { apple, googleClientIds, fetch } = context.settings.stores;
+  if (apple) providers.set("apple", createAppleProvider(context, apple));
+  if (googleClientIds) providers.set("google", createGoogleProvider(googleClientIds, fetch));
   return providers;
 }
