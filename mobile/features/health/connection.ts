@@ -8,9 +8,10 @@ export const healthConnection = localValue("health-connection", false);
 
 export async function connectHealth(): Promise<HealthAccess> {
   const access = await healthStore.connect().catch((): HealthAccess => "unavailable");
-  if (access === "granted") {
+  if (access === "granted" || access === "withoutSleep") {
     await healthConnection.set(true);
-    await savePreferences({ healthConnected: true });
+    const adjusting = access === "granted" ? {} : { autoAdjustReminder: false };
+    await savePreferences({ healthConnected: true, ...adjusting });
   }
   return access;
 }

@@ -4,4 +4,9 @@ export interface Follower {
 }
 
 /** What follows from the user's writes for as long as they are signed in. No screen calls these. */
-export const FOLLOWERS: (() => Promise<Follower>)[] = [() => import("../settings/exportCleanup")];
+export const FOLLOWERS: (() => Promise<Follower>)[] = [
+  () => import("../settings/exportCleanup"),
+  () => import("../reminders/follower"),
+  () => import("../health/follower"),
+  () => import("../paywall/follower"),
+];

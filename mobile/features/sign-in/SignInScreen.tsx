@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/ui/Card";
+import { NoticeHost } from "@/components/ui/notice";
 import { Page } from "@/components/ui/Page";
 import { Words } from "@/components/ui/Words";
 import { useSession } from "@/lib/session/session";
 import { t } from "@/locales";
 
+import { HelpLink } from "./components/HelpLink";
 import { SignInOptions } from "./components/SignInOptions";
 import { Welcome } from "./components/Welcome";
 
@@ -20,6 +22,8 @@ export function SignInScreen(): ReactElement {
         </Card>
       )}
       <SignInOptions />
+      <HelpLink />
+      <NoticeHost />
     </Page>
   );
 }

@@ -22,5 +22,5 @@ export interface Billing {
   /** Opens the place where the subscription is changed or cancelled. */
   manage(): Promise<void>;
   /** Follows purchases that complete later or elsewhere. */
-  watch(): () => void;
+  watch(onFailure: (error: unknown) => void): () => void;
 }

@@ -1,6 +1,7 @@
 import type { SleepSpan } from "@habit-coach/core/reminders/sleep";
 
-export type HealthAccess = "granted" | "denied" | "unavailable";
+/** `withoutSleep`: only mindful minutes were allowed. */
+export type HealthAccess = "granted" | "withoutSleep" | "denied" | "unavailable";
 
 export interface MindfulSession {
   /** The health store keeps one session for each id, however often it is written. */

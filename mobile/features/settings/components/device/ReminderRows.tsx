@@ -16,7 +16,7 @@ import { savePreferences } from "@/lib/store/write";
 import { t } from "@/locales";
 
 async function setAutoAdjust(on: boolean): Promise<void> {
-  const access = on && !healthConnection.get() ? await connectHealth() : "granted";
+  const access = on ? await connectHealth() : "granted";
   if (access === "granted") await savePreferences({ autoAdjustReminder: on });
   else showNotice(t(`reminders.health.${access}`));
 }
