@@ -1,20 +1,36 @@
 import type { Reflection } from "../schemas/records";
+import { hashOf } from "./hash";
 
 type Copy = NonNullable<Reflection["conflictCopies"]>[number];
 
-export interface Verdict {
-  /** Whether the arriving version replaces the held one. */
-  wins: boolean;
-  /** Whether it was written without sight of the held one. */
-  concurrent: boolean;
-  /** The `completedAt` of each copy that its writer has dismissed. */
-  dismissed: readonly string[];
+const answersOf = ({ score, win, lesson, goal }: Copy): string =>
+  JSON.stringify([score, win, lesson, goal]);
+
+const fingerprintOf = (version: Copy): number => hashOf(answersOf(version));
+
+function versionsOf(entry: Reflection | undefined): Copy[] {
+  return entry ? [entry, ...(entry.conflictCopies ?? [])] : [];
 }
 
-const saysTheSame = (a: Copy, b: Copy): boolean =>
-  a.score === b.score && a.win === b.win && a.lesson === b.lesson && a.goal === b.goal;
+/** Fingerprints of the versions of an entry that the user saw and chose not to keep. */
+export function discardedBy(
+  after: Reflection | undefined,
+  before: Reflection | undefined,
+): number[] {
+  const kept = versionsOf(after).map(fingerprintOf);
+  return versionsOf(before)
+    .map(fingerprintOf)
+    .filter((fingerprint) => !kept.includes(fingerprint));
+}
 
-/** A copy is dismissed by its stamp, so no two may share one. */
+export function withoutCopies(entry: Reflection, discarded: readonly number[] = []): Reflection {
+  const copies = entry.conflictCopies ?? [];
+  const kept = copies.filter((copy) => !discarded.includes(fingerprintOf(copy)));
+  if (kept.length === copies.length) return entry;
+  return { ...entry, conflictCopies: kept.length > 0 ? kept : undefined };
+}
+
+/** Screens tell copies apart by their stamps, so no two may share one. */
 function copyOf({ score, win, lesson, goal, completedAt }: Reflection, others: Copy[]): Copy {
   const taken = new Set(others.map((copy) => Date.parse(copy.completedAt)));
   let stamp = Date.parse(completedAt);
@@ -26,25 +42,27 @@ function earliest(a: string | undefined, b: string | undefined): string | undefi
   return a && b && Date.parse(b) < Date.parse(a) ? b : (a ?? b);
 }
 
-/** One night's entry from two versions of it, losing nothing that either writer has not seen. */
+/**
+ * One night's entry from two versions of it. If they are `concurrent`, written without sight of
+ * each other, the one that loses is kept as a copy.
+ */
 export function mergeReflections(
   held: Reflection,
   arrived: Reflection,
-  { wins, concurrent, dismissed }: Verdict,
+  { wins, concurrent }: { wins: boolean; concurrent: boolean },
 ): Reflection {
   const [winner, loser] = wins ? [arrived, held] : [held, arrived];
-  const copies = (held.conflictCopies ?? []).filter((c) => !dismissed.includes(c.completedAt));
+  const copies = [...(held.conflictCopies ?? [])];
   const merged = {
     ...winner,
     healthWritten: held.healthWritten || arrived.healthWritten,
     firstCompletedAt: earliest(held.firstCompletedAt, arrived.firstCompletedAt),
   };
   if (concurrent) {
-    if (![winner, ...copies].some((kept) => saysTheSame(kept, loser))) {
-      copies.push(copyOf(loser, copies));
-    }
+    if (!copies.map(answersOf).includes(answersOf(loser))) copies.push(copyOf(loser, copies));
     if (loser.photoPath) merged.photoPath ??= loser.photoPath;
     if (loser.goalOutcome) merged.goalOutcome ??= loser.goalOutcome;
   }
-  return { ...merged, conflictCopies: copies.length > 0 ? copies : undefined };
+  const others = copies.filter((copy) => answersOf(copy) !== answersOf(winner));
+  return { ...merged, conflictCopies: others.length > 0 ? others : undefined };
 }

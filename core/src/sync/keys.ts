@@ -29,8 +29,8 @@ export function isMarker(record: object | undefined): record is Marker {
   return record !== undefined && "deleted" in record && record.deleted === true;
 }
 
-export function liveOnly<E extends Entity>(record: Stored<E> | undefined): RecordOf<E> | undefined {
-  return isMarker(record) ? undefined : record;
+export function liveOnly<R extends object>(record: R | undefined): Exclude<R, Marker> | undefined {
+  return isMarker(record) ? undefined : (record as Exclude<R, Marker>);
 }
 
 export function markerOf(id: string, key: string, stamp: number): Marker {

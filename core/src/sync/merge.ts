@@ -1,5 +1,5 @@
 import type { Entity, Reflection } from "../schemas/records";
-import { mergeReflections } from "./conflicts";
+import { mergeReflections, withoutCopies } from "./conflicts";
 import { hashOf } from "./hash";
 import { hasNaturalKey, isMarker, type Stored } from "./keys";
 import { stampAfter, stampOf, withStamp } from "./stamps";
@@ -156,10 +156,12 @@ export function merge(
   // Replies and briefs cite a record by id, so it keeps the one that it has.
   const named = theirs && !isMarker(theirs) ? { ...stamped, id: theirs.id } : stamped;
 
-  let record = wins || !theirs ? named : theirs;
-  if (isLiveReflection(entity, named) && isLiveReflection(entity, theirs)) {
-    const dismissed = arrival.origin?.dismissed ?? [];
-    record = mergeReflections(theirs, named, { wins, concurrent, dismissed });
+  const standing = isLiveReflection(entity, theirs)
+    ? withoutCopies(theirs, arrival.origin?.discarded)
+    : theirs;
+  let record = wins || !standing ? named : standing;
+  if (isLiveReflection(entity, named) && isLiveReflection(entity, standing)) {
+    record = mergeReflections(standing, named, { wins, concurrent });
   }
   const lineage = noted(held?.lineage ?? {}, arrival);
   if (wins) {

@@ -26,8 +26,8 @@ export const originSchema = z.object({
   write: z.int().min(0),
   /** The stamp, in milliseconds, of the server's version that was edited. Null if there was none. */
   base: z.int().nullable(),
-  /** The `completedAt` of each conflict copy that the user has dismissed. */
-  dismissed: z.array(instant).optional(),
+  /** Fingerprints of the versions of a reflection that this change knowingly replaces. */
+  discarded: z.array(z.int()).optional(),
 });
 
 export type Origin = z.infer<typeof originSchema>;

@@ -59,7 +59,7 @@ export function createDevice(ports: Ports): Device {
   const commits = createListeners<Commit | null>();
   const endings = createListeners<SessionEnd>();
   const paywalls = createListeners();
-  let active: { token: string; store: Store; sync: SyncEngine } | undefined;
+  let active: { token: string; store: Store; sync: SyncEngine; leaving?: boolean } | undefined;
   let transitions: Promise<unknown> = Promise.resolve();
 
   /** Signing in, signing out and a 401 can coincide, and each must finish before the next. */
@@ -80,12 +80,13 @@ export function createDevice(ports: Ports): Device {
     },
   });
 
-  function close(next: Session): void {
+  async function close(next: Session): Promise<void> {
     active?.sync.stop();
-    active?.store.close();
+    const closing = active?.store.close();
     active = undefined;
     session.setState(next, true);
     void commits.emit(null);
+    await closing;
   }
 
   async function open({ token, profileId }: Credentials, signedIn?: Profile): Promise<void> {
@@ -96,12 +97,11 @@ export function createDevice(ports: Ports): Device {
     }
     active = { token, store, sync: startSync(store, client, status, ports) };
     const announce = (commit: Commit | null): void => {
-      if (active?.store !== store) return;
-      const next = store.ledger().restored ? "ready" : "restoring";
+      // Followers must not take a store that is being emptied for entries that the user deleted.
+      if (active?.store !== store || store.ledger().signedOut) return;
       void commits.emit(commit);
-      // A store that is being emptied for sign-out is not restoring.
-      const { status: current } = session.getState();
-      if (current !== "ready" && current !== next) session.setState({ status: next }, true);
+      const next = store.ledger().restored ? "ready" : "restoring";
+      if (session.getState().status !== next) session.setState({ status: next }, true);
     };
     store.onCommit(announce);
     announce(null);
@@ -111,13 +111,12 @@ export function createDevice(ports: Ports): Device {
   function end(token: string | undefined, notice?: Session["notice"]): Promise<void> {
     return inTurn(async () => {
       if (!active || active.token !== token) return;
-      const { store } = active;
+      const { store, leaving } = active;
       const wiped = notice === "deleted";
-      if (wiped && store.ledger().device) await store.transact("server", (on) => on.wipe());
-      if (!notice) await store.transact("server", forgetSyncedRecords);
       await endings.emit({ profileId: store.profileId, wiped });
-      await ports.keychain.write(null);
-      close({ status: "signed-out", notice });
+      if (wiped && store.ledger().device) await store.transact("server", (on) => on.wipe());
+      else if (leaving) await store.transact("server", forgetSyncedRecords);
+      await ports.keychain.write(null).finally(() => close({ status: "signed-out", notice }));
     });
   }
 
@@ -126,11 +125,11 @@ export function createDevice(ports: Ports): Device {
       try {
         const credentials = await ports.keychain.read();
         if (credentials && credentials.token === active?.token) return;
-        close({ status: credentials ? "loading" : "signed-out" });
+        await close({ status: credentials ? "loading" : "signed-out" });
         if (credentials) await open(credentials);
       } catch (error) {
         console.error(error);
-        close({ status: "unreadable" });
+        await close({ status: "unreadable" });
       }
     });
   ports.keychain.watch?.(() => void restoreSession());
@@ -150,18 +149,20 @@ export function createDevice(ports: Ports): Device {
       type Answer = { token: string; profile: Profile };
       const { token, profile } = await client.api<Answer>("POST", "/auth/session", { body });
       await inTurn(async () => {
-        if (active) close({ status: "signed-out" });
+        if (active) await close({ status: "signed-out" });
         await open({ token, profileId: profile.id }, profile);
       });
     },
 
     async signOut() {
-      const token = active?.token;
-      if (status.getState().unsent > 0) await active?.sync.syncNow();
+      if (!active) return;
+      const { token, sync } = active;
+      active.leaving = true;
+      if (status.getState().unsent > 0) await sync.syncNow();
       await end(token);
       // Offline, the token cannot be revoked; it has left the device all the same.
       const headers = { authorization: `Bearer ${token}` };
-      if (token) client.api("DELETE", "/auth/session", { headers }).catch(() => undefined);
+      client.api("DELETE", "/auth/session", { headers }).catch(() => undefined);
     },
 
     async deleteAccount() {

@@ -20,7 +20,8 @@ export interface Database {
   snapshot: Snapshot;
   /** Runs one at a time. `work` runs again if another tab wrote first, so it must be pure. */
   transact<T>(origin: ChangeOrigin, work: (transaction: Transaction) => T): Promise<T>;
-  close(): void;
+  /** Finishes the writes under way and refuses any more, so that storage can be opened again. */
+  close(): Promise<void>;
 }
 
 function differences(before: Map<string, string>, after: Map<string, string>): RowChanges {
@@ -55,8 +56,10 @@ export async function openDatabase(
   let tail: Promise<unknown> = Promise.resolve();
   // A write that rejects may still have landed, so storage is read again before the next.
   let outOfDate = false;
+  let closed = false;
 
   function inTurn<T>(task: () => Promise<T>): Promise<T> {
+    if (closed) return Promise.reject(new Error("Sign in to save."));
     const result = tail.then(task);
     tail = result.catch(() => undefined);
     return result;
@@ -100,6 +103,10 @@ export async function openDatabase(
   return {
     snapshot,
     transact: (origin, work) => inTurn(() => commit(origin, work)),
-    close: () => stopWatching?.(),
+    async close() {
+      closed = true;
+      await tail;
+      stopWatching?.();
+    },
   };
 }

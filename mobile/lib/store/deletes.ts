@@ -59,4 +59,5 @@ export function forgetSyncedRecords(transaction: Transaction): void {
   );
   transaction.ledger.cursor = 0;
   transaction.ledger.restored = false;
+  transaction.ledger.signedOut = true;
 }

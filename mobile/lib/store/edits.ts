@@ -6,6 +6,7 @@ import {
   type RecordOf,
   type Reflection,
 } from "@habit-coach/core/schemas/records";
+import { discardedBy } from "@habit-coach/core/sync/conflicts";
 import {
   derivedId,
   hasNaturalKey,
@@ -42,11 +43,12 @@ export function putAndQueue(
   entity: ListedEntity,
   key: string,
   record: Stored,
-  newlyDismissed: string[] = [],
 ): void {
   const previous = transaction.get(entity, key);
   const mark = transaction.mark(entity, key);
-  const dismissed = [...(mark?.dismissed ?? []), ...newlyDismissed];
+  const entry = (version?: Stored): Reflection | undefined =>
+    entity === "Reflection" ? (liveOnly(version) as Reflection | undefined) : undefined;
+  const discarded = [...(mark?.discarded ?? []), ...discardedBy(entry(record), entry(previous))];
   const unsentDelete = mark && isMarker(previous) ? { marker: previous, write: mark.write } : null;
   transaction.put(entity, key, record);
   transaction.setMark({
@@ -54,7 +56,7 @@ export function putAndQueue(
     key,
     write: transaction.nextNumber(),
     base: mark ? mark.base : stampOf(entity, previous),
-    dismissed: dismissed.length > 0 ? dismissed : undefined,
+    discarded: discarded.length > 0 ? discarded : undefined,
     deletion: isMarker(record) ? undefined : (unsentDelete ?? mark?.deletion),
   });
 }
@@ -68,12 +70,6 @@ function carriedOver(edit: Reflection, previous: Reflection | undefined): Reflec
     healthWritten: Boolean(previous?.healthWritten || edit.healthWritten),
     conflictCopies: edit.conflictCopies ?? previous?.conflictCopies,
   };
-}
-
-function dismissedCopies(edit: Reflection, previous: Reflection | undefined): string[] {
-  const kept = new Set(edit.conflictCopies?.map((copy) => copy.completedAt));
-  const known = previous?.conflictCopies?.map((copy) => copy.completedAt) ?? [];
-  return known.filter((completedAt) => !kept.has(completedAt));
 }
 
 function checkHabitRules(transaction: Transaction, record: RecordOf<ListedEntity>): void {
@@ -101,15 +97,12 @@ export function save<E extends ListedEntity>(
     : key;
   const stamp = stampAfter(stampOf(entity, previous), now());
   let draft: object = withStamp(entity, { ...fields, id, profileId }, stamp);
-  let dismissed: string[] = [];
   if (entity === "Reflection") {
-    const before = liveOnly(transaction.get("Reflection", key)) as Reflection | undefined;
-    draft = carriedOver(draft as Reflection, before);
-    dismissed = dismissedCopies(draft as Reflection, before);
+    draft = carriedOver(draft as Reflection, liveOnly(transaction.get("Reflection", key)));
   }
   const record = RECORD_SCHEMAS[entity].parse(draft) as RecordOf<E>;
   checkHabitRules(transaction, record);
-  putAndQueue(transaction, entity, key, record, dismissed);
+  putAndQueue(transaction, entity, key, record);
   return record;
 }
 

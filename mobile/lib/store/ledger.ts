@@ -26,6 +26,8 @@ export interface Ledger {
   cursor: number;
   /** Whether the first pull has reached the end. */
   restored: boolean;
+  /** Set at sign-out, so that no answer still on its way, in any tab, stores synced text again. */
+  signedOut?: boolean;
   /** By `markId`, oldest first. */
   queue: Record<string, QueueMark>;
 }

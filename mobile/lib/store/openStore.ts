@@ -30,7 +30,7 @@ export interface Store extends Pick<Database, "transact" | "close"> {
   accept<E extends Entity>(entity: E, record: RecordOf<E>): Promise<void>;
 }
 
-const WIPED = newLedger("");
+const WIPED: Ledger = { ...newLedger(""), signedOut: true };
 
 /** Rejects, having written nothing over it, if what Today needs cannot be read. */
 export async function openStore(storage: Storage, author: Author): Promise<Store> {
@@ -46,8 +46,9 @@ export async function openStore(storage: Storage, author: Author): Promise<Store
     ledger();
     views.tracks();
     views.records("Reflection");
+    await transact("server", (on) => delete on.ledger.signedOut);
   } catch (error) {
-    close();
+    await close();
     throw error;
   }
 
@@ -71,7 +72,8 @@ export async function openStore(storage: Storage, author: Author): Promise<Store
       transact("server", (on) => {
         // An answer can arrive after its account has signed out and another has signed in.
         const owner = entity === "Profile" ? record.id : "profileId" in record && record.profileId;
-        if (!owner || owner === author.profileId) receiveAnswer(on, entity, record);
+        if (on.ledger.signedOut || (owner && owner !== author.profileId)) return;
+        receiveAnswer(on, entity, record);
       }),
   };
 }

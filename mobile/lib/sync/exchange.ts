@@ -3,8 +3,16 @@ import type { ChangeResult, PullResponse, PushResponse } from "@habit-coach/core
 import type { ApiClient } from "../api/createClient";
 import { ApiError } from "../api/errors";
 import type { Store } from "../store/openStore";
+import type { Transaction } from "../store/transaction";
 import { receivePage, receiveResults } from "./incoming";
 import { nextBatch, type Parcel } from "./outgoing";
+
+function whileSignedIn<T>(store: Store, work: (transaction: Transaction) => T): Promise<T> {
+  return store.transact("server", (transaction) => {
+    if (transaction.ledger.signedOut) throw new Error("Signed out.");
+    return work(transaction);
+  });
+}
 
 async function send(api: ApiClient["api"], batch: Parcel[], now: number): Promise<ChangeResult[]> {
   const changes = batch.flatMap((parcel) => parcel.changes);
@@ -25,10 +33,10 @@ export async function pushAll(
   now: () => number,
 ): Promise<void> {
   for (;;) {
-    const batch = await store.transact("server", (on) => nextBatch(on, store.profileId));
+    const batch = await whileSignedIn(store, (on) => nextBatch(on, store.profileId));
     if (batch.length === 0) return;
     const results = await send(api, batch, now());
-    await store.transact("server", (transaction) => {
+    await whileSignedIn(store, (transaction) => {
       const unread = [...results];
       for (const parcel of batch) {
         receiveResults(transaction, parcel, unread.splice(0, parcel.changes.length));
@@ -41,7 +49,7 @@ export async function pullAll(store: Store, api: ApiClient["api"]): Promise<void
   for (let more = true; more;) {
     const since = store.ledger().cursor;
     const page = await api<PullResponse>("GET", `/sync?since=${since}`);
-    await store.transact("server", (transaction) => receivePage(transaction, since, page));
+    await whileSignedIn(store, (transaction) => receivePage(transaction, since, page));
     more = page.more || store.ledger().cursor !== page.cursor;
   }
 }

@@ -15,12 +15,12 @@ function isOlder(entity: Entity, record: Stored, held: Stored | undefined): bool
 function takeProfile(transaction: Transaction, arrived: Profile): void {
   const held = transaction.get("Profile", arrived.id) as Profile | undefined;
   if (isOlder("Profile", arrived, held)) return;
-  const profile = { ...arrived, fieldStamps: { ...arrived.fieldStamps } };
+  const profile = { ...arrived };
   for (const mark of Object.values(transaction.ledger.queue)) {
     if (mark.entity !== "Profile" || !held) continue;
     const field = mark.key as keyof Preferences;
     Object.assign(profile, { [field]: held[field] });
-    profile.fieldStamps[field] = held.fieldStamps?.[field];
+    profile.fieldStamps = { ...profile.fieldStamps, [field]: held.fieldStamps?.[field] };
   }
   transaction.put("Profile", arrived.id, profile);
 }

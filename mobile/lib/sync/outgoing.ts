@@ -17,15 +17,15 @@ export interface Parcel {
 const BATCH_BYTES = LIMITS.syncBytes / 8;
 
 function changesOf(transaction: Transaction, profileId: string, mark: QueueMark): PushedChange[] {
-  const { entity, key, write, base, dismissed, deletion } = mark;
-  const origin = { device: transaction.ledger.device, write, base, dismissed };
+  const { entity, key, write, base, discarded, deletion } = mark;
+  const origin = { device: transaction.ledger.device, write, base, discarded };
   if (entity === "Profile") {
     const profile = transaction.get(entity, profileId) as Profile;
     const field = key as keyof Preferences;
     const fieldStamps = { [field]: profile.fieldStamps?.[field] };
     return [{ entity, origin, record: { [field]: profile[field], fieldStamps } }];
   }
-  // The server keeps the conflict copies; the device only says which were dismissed.
+  // The server keeps the conflict copies; the device only says which were discarded.
   const record = { ...transaction.get(entity, key), conflictCopies: undefined } as Stored;
   const change = { entity, origin, record };
   if (!deletion) return [change];

@@ -4,6 +4,7 @@ import {
   hasNaturalKey,
   keyOf,
   type ListedEntity,
+  type Marker,
   splitLogKey,
   type Stored,
 } from "@habit-coach/core/sync/keys";
@@ -20,7 +21,12 @@ import * as z from "zod";
 export type Refusal = Extract<ChangeResult, { status: "refused" }>;
 
 /** `key` is unknown for a delete that names its record by id alone. */
-export type ListedChange = { entity: ListedEntity; key?: string; record: Stored; origin?: Origin };
+export type ListedChange = {
+  entity: ListedEntity;
+  key?: string;
+  record: Stored<ListedEntity>;
+  origin?: Origin;
+};
 export type ParsedChange =
   ListedChange | { entity: "Profile"; change: ProfileChange; origin?: Origin };
 
@@ -47,7 +53,7 @@ function parse(input: unknown, profileId: string): ParsedChange {
   if (record.deleted === true) {
     const marker = markerSchema.extend({ key: keySchemaOf(entity).optional() }).parse(record);
     const key = hasNaturalKey(entity) ? marker.key : marker.id;
-    return { entity, origin, key, record: { ...marker, key } as Stored };
+    return { entity, origin, key, record: { ...marker, key } as Marker };
   }
   const owned = RECORD_SCHEMAS[entity].parse({ ...record, profileId });
   return { entity, origin, key: keyOf(entity, owned), record: owned };

@@ -1,0 +1,217 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
+import { shiftDay } from "@habit-coach/core/day";
+import { RECORD_SCHEMAS } from "@habit-coach/core/schemas/records";
+import { isMarker, keyOf } from "@habit-coach/core/sync/keys";
+import { expect, vi } from "vitest";
+
+import { listRecords } from "../../backend/src/db/records";
+import { sha256 } from "../../backend/src/services/sessions";
+import { pullPage } from "../../backend/src/services/sync/pull";
+import { saveServerRecord } from "../../backend/src/services/sync/server-records";
+import type { TestServer } from "../../backend/test/server";
+import { seededRandom } from "../../bench/journal";
+import { FATES, Network } from "./network";
+import { Oracle, type Outcome } from "./oracle";
+import { Phone } from "./phone";
+import { TOKENS, USER_ACTIONS } from "./user";
+
+const MINUTE = 60_000;
+const YEAR = 365 * 24 * 60 * MINUTE;
+const CLOCK_OFFSETS = [0, 0, 0, 0, 30_000, 120 * MINUTE, -120 * MINUTE, YEAR, -YEAR];
+const ROUNDS = 3;
+const STEPS_PER_ROUND = 150;
+
+export interface Host {
+  server: TestServer;
+  restart(): Promise<void>;
+  /** Makes the server fail in the middle of its next transaction that changes a reflection. */
+  failNextTransaction: boolean;
+}
+
+/** Three phones on one account, and everything that can go wrong between them. */
+export class World {
+  private readonly random: () => number;
+  private readonly oracle = new Oracle();
+  private readonly network = new Network(() => this.host.server.app);
+  private readonly phones = ["a", "b", "c"].map((name) => new Phone(name, this.network.fetch));
+  private profileId = "";
+  private step = 0;
+
+  constructor(
+    private readonly seed: number,
+    private readonly host: Host,
+    /** How often each thing happened, over all seeds. */
+    private readonly tally: Map<string, number>,
+  ) {
+    this.random = seededRandom(Math.imul(seed, 2654435761));
+  }
+
+  private pick = <T>(items: readonly T[]) => items[Math.floor(this.random() * items.length)];
+
+  private weighted<T>(choices: [number, T][]) {
+    let roll = this.random() * choices.reduce((sum, [weight]) => sum + weight, 0);
+    return choices.find(([weight]) => (roll -= weight) < 0)![1];
+  }
+
+  private count<T extends string>(event: T) {
+    this.tally.set(event, (this.tally.get(event) ?? 0) + 1);
+    return event;
+  }
+
+  /** A phone's storage answers within one turn of the event loop, unless its power is cut. */
+  private outcomeOf = async (write: Promise<unknown>) => {
+    const settled = write.then(
+      (): Outcome => "stored",
+      (): Outcome => "failed",
+    );
+    const outcome = await Promise.race([settled, nextTurn<Outcome>("cut off")]);
+    this.count(`write ${outcome}`);
+    return outcome;
+  };
+
+  private async use(phone: Phone) {
+    if (!phone.alive || phone.session.status === "unreadable") return void phone.launch();
+    if (phone.session.status === "signed-out") {
+      return void phone.signIn(`user ${this.seed}`).catch(() => undefined);
+    }
+    if (phone.session.status !== "ready") return void phone.sync();
+    const { oracle, pick, outcomeOf } = this;
+    const moment = { step: this.step, rightClock: phone.clockOffset === 0 };
+    await this.weighted(USER_ACTIONS)({ phone, oracle, pick, outcomeOf, moment });
+  }
+
+  private async moveNetwork() {
+    const waiting = this.network.inFlight.length;
+    if (waiting === 0) return;
+    const fates = Object.entries(FATES).map(([fate, weight]) => [weight, fate] as [number, any]);
+    await this.network.resolve(
+      Math.floor(this.random() * waiting),
+      this.count(this.weighted(fates)),
+    );
+  }
+
+  private async coachQuotesAnEntry() {
+    const { context } = this.host.server;
+    const entries = await listRecords(context.db, this.profileId, "Reflection");
+    const entry = this.pick(entries.sort((a, b) => a.date.localeCompare(b.date)));
+    if (!entry) return;
+    const [id, text, citations] = [`reply ${this.step}`, `You wrote "${entry.win}".`, [entry.id]];
+    const createdAt = new Date().toISOString();
+    const reply = { id, role: "coach" as const, text, citations, createdAt };
+    await saveServerRecord(context, this.profileId, "CoachMessage", reply);
+    const brief = { id, date: shiftDay(entry.date, 1), focus: text, actions: [], citations };
+    await saveServerRecord(context, this.profileId, "Brief", { ...brief, status: "ready" });
+  }
+
+  private async mishap(phone: Phone) {
+    const { host, network } = this;
+    const after = Math.floor(this.random() * 5);
+    const mishaps: [number, [string, () => unknown]][] = [
+      [3, ["app killed", () => phone.kill()]],
+      [3, ["power cut", () => (phone.disk.fault = { kind: "power-cut", after })]],
+      [4, ["storage error", () => (phone.disk.fault = { kind: "error", after })]],
+      [1, ["sign-out", () => void (phone.alive && phone.device.signOut().catch(() => undefined))]],
+      [1, ["401", () => this.revoke(phone)]],
+      [1, ["server failure in a transaction", () => (host.failNextTransaction = true)]],
+      [0.1, ["server restart", () => host.restart()]],
+      [5, ["late request", () => network.strays.length && network.deliverStray(0)]],
+    ];
+    const [name, strike] = this.weighted(mishaps);
+    this.count(name);
+    await strike();
+  }
+
+  private revoke({ credentials }: Phone) {
+    const sessions = this.host.server.context.db.deleteFrom("sessions");
+    return sessions.where("token_hash", "=", sha256(credentials?.token ?? "")).execute();
+  }
+
+  private async drain() {
+    for (await nextTurn(); this.network.inFlight.length > 0; await nextTurn()) {
+      await this.network.resolve(0, "delivered");
+    }
+  }
+
+  /** The faults stop, and every phone syncs until it has nothing to send or fetch. */
+  private async calm() {
+    this.host.failNextTransaction = false;
+    for (const phone of this.phones) phone.disk.fault = undefined;
+    await this.drain();
+    for (const phone of [...this.phones, ...this.phones, ...this.phones]) {
+      if (!phone.alive || phone.session.status === "unreadable") await phone.launch();
+      if (phone.session.status === "signed-out") void phone.signIn(`user ${this.seed}`);
+      await this.drain();
+      void phone.sync();
+      await this.drain();
+    }
+  }
+
+  private async check() {
+    const { changes, more } = await pullPage(this.host.server.context.db, this.profileId, 0);
+    expect(more).toBe(false);
+    const live = changes
+      .map(({ entity, body }) => ({ entity, record: JSON.parse(body) }))
+      .filter(({ record }) => !isMarker(record));
+    const onServer = (entity: any) =>
+      new Map(
+        live
+          .filter((c) => c.entity === entity)
+          .map(({ record }) => [keyOf(entity, record), record]),
+      );
+
+    for (const phone of this.phones) {
+      expect(phone.status, phone.name).toMatchObject({ unsent: 0, error: null });
+      for (const entity of Object.keys(RECORD_SCHEMAS) as any[]) {
+        expect(phone.store.views.records(entity), `${entity} on ${phone.name}`).toEqual(
+          onServer(entity),
+        );
+      }
+    }
+    const nights = onServer("Reflection");
+    for (const date of this.oracle.mindful) expect(nights.get(date).healthWritten).toBe(true);
+    for (const { record } of live) {
+      const ids = [...nights.values()].map(({ id }) => id);
+      for (const cited of record.citations ?? []) expect(ids).toContain(cited);
+      if (record.habitId) expect([...onServer("Habit").keys()]).toContain(record.habitId);
+      if (record.conflictCopies) this.count("conflict copy");
+    }
+    this.oracle.settle(
+      new Map(
+        live.map(({ entity, record }) => [
+          `${entity}/${keyOf(entity, record)}`,
+          TOKENS[entity]?.(record) ?? [],
+        ]),
+      ),
+    );
+  }
+
+  async run() {
+    vi.setSystemTime("2027-03-02T21:00:00Z");
+    for (const phone of this.phones) phone.clockOffset = this.pick(CLOCK_OFFSETS);
+    await this.calm();
+    this.profileId = this.phones[0].store.profileId;
+
+    for (let round = 0; round < ROUNDS; round++) {
+      for (let step = 0; step < STEPS_PER_ROUND; step++, this.step++) {
+        vi.setSystemTime(Date.now() + 2 * MINUTE);
+        const phone = this.pick(this.phones);
+        await this.weighted<() => unknown>([
+          [38, () => this.use(phone)],
+          [14, () => void (phone.alive && phone.sync())],
+          [36, () => this.moveNetwork()],
+          [10, () => this.mishap(phone)],
+          [2, () => this.coachQuotesAnEntry()],
+        ])();
+        await nextTurn();
+      }
+      await this.calm();
+      await this.check();
+    }
+    // The requests that are still on their way arrive last of all, and must change nothing.
+    while (this.network.strays.length > 0) await this.network.deliverStray(0);
+    for (const phone of this.phones) phone.kill();
+    await this.calm();
+    await this.check();
+  }
+}
