@@ -9,4 +9,5 @@ export const FOLLOWERS: (() => Promise<Follower>)[] = [
   () => import("../reminders/follower"),
   () => import("../health/follower"),
   () => import("../paywall/follower"),
+  () => import("../coach/follower"),
 ];

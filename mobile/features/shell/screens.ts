@@ -28,3 +28,5 @@ export const Settings = screen(
 export const Onboarding = screen(
   async () => (await import("../onboarding/OnboardingScreen")).OnboardingScreen,
 );
+export const Brief = screen(async () => (await import("../brief/BriefScreen")).BriefScreen);
+export const Passage = screen(async () => (await import("../passage/PassageScreen")).PassageScreen);
