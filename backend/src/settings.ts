@@ -61,7 +61,7 @@ export interface Settings {
   models: ModelOptions;
   stores: StoreSettings;
   coachModel: { url: string; model: string; key: string | null } | null;
-  hourlyLimits: { signIn: number; ai: number };
+  hourlyLimits: { signIn: number; receipt: number; ai: number };
 }
 
 function readEnvironment(env: NodeJS.ProcessEnv): Environment {
@@ -79,11 +79,35 @@ function coachModelOf(env: Environment): Settings["coachModel"] {
   return null;
 }
 
+function requireStorage({ DATABASE_URL, DATA_DIR }: NodeJS.ProcessEnv): void {
+  if (DATABASE_URL?.trim() || DATA_DIR?.trim()) return;
+  throw new UsageError("Set DATABASE_URL for PostgreSQL, or DATA_DIR for SQLite.");
+}
+
+/** Runs every reader, so that one error names all that is amiss. */
+function readAll<T extends unknown[]>(...readers: { [K in keyof T]: () => T[K] }): T {
+  const problems: string[] = [];
+  const values = readers.map((read) => {
+    try {
+      return read();
+    } catch (error) {
+      if (!(error instanceof UsageError)) throw error;
+      return problems.push(error.message);
+    }
+  });
+  if (problems.length > 0) throw new UsageError(problems.join("\n"));
+  return values as T;
+}
+
 export function readSettings(
   variables: NodeJS.ProcessEnv,
   { localMode, network = false }: { localMode: boolean; network?: boolean },
 ): Settings {
-  const env = readEnvironment(variables);
+  const [env, , stores] = readAll(
+    () => readEnvironment(variables),
+    () => localMode || requireStorage(variables),
+    () => (localMode ? NO_STORES : readStoreSettings(variables)),
+  );
   // HOST is ignored in local mode: some shells export it, and it must not open the server.
   const localHost = network ? "0.0.0.0" : "127.0.0.1";
   return {
@@ -100,7 +124,11 @@ export function readSettings(
       LOCAL_MODELS_DIR: env.LOCAL_MODELS_DIR,
     }),
     coachModel: coachModelOf(env),
-    stores: localMode ? NO_STORES : readStoreSettings(variables),
-    hourlyLimits: { signIn: env.SIGN_INS_PER_HOUR, ai: env.AI_REQUESTS_PER_HOUR },
+    stores,
+    hourlyLimits: {
+      signIn: env.SIGN_INS_PER_HOUR,
+      receipt: env.SIGN_INS_PER_HOUR,
+      ai: env.AI_REQUESTS_PER_HOUR,
+    },
   };
 }

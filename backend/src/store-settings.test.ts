@@ -14,15 +14,15 @@ test("with nothing set, every setting is named", () => {
 });
 
 test("either platform is enough", () => {
-  expect(readStoreSettings(only(/^APPLE/))).toMatchObject({ play: null, googleClientIds: null });
+  expect(readStoreSettings(only(/^(APPLE|GOOGLE)/))).toMatchObject({ play: null });
   expect(readStoreSettings(only(/^(PLAY|GOOGLE)/))).toMatchObject({
     apple: null,
     googleClientIds: ["ios.apps.test", "web.apps.test"],
   });
 });
 
-test("Android needs Google sign-in", () => {
-  expect(() => readStoreSettings(only(/^PLAY/))).toThrow("GOOGLE_CLIENT_IDS is not set.");
+test.each([/^APPLE/, /^PLAY/])("%s needs Google sign-in", (platform) => {
+  expect(() => readStoreSettings(only(platform))).toThrow("GOOGLE_CLIENT_IDS is not set.");
 });
 
 test("all that is missing or wrong is named at once", () => {

@@ -92,12 +92,12 @@ export function readStoreSettings(variables: NodeJS.ProcessEnv): StoreSettings {
 
   const apple = read(appleSchema);
   const play = read(playSchema);
-  // Google is the only way to sign in on Android.
-  const google = read(googleSignInSchema, namesOf(playSchema).some(given));
+  // The app offers Google sign-in on both platforms.
+  const google = read(googleSignInSchema, namesOf(appleSchema, playSchema).some(given));
   if (problems.length === 0 && !apple && !play) {
     problems.push(
       "Sign-in and billing are not set up. Set one of these groups, or both (see docs/stores.md).",
-      `For iOS: ${namesOf(appleSchema).join(", ")}`,
+      `For iOS: ${namesOf(googleSignInSchema, appleSchema).join(", ")}`,
       `For Android: ${namesOf(googleSignInSchema, playSchema).join(", ")}`,
     );
   }

@@ -23,7 +23,7 @@ export function billingRoutes(api: Api, context: Context): void {
         response: { 200: z.object({ profile: profileSchema }) },
       },
     },
-    async ({ account, body }) => ({ profile: await billing.verify(account.profileId, body) }),
+    async ({ account, body }) => ({ profile: await billing.verify(account.profile, body) }),
   );
 
   api.post(

@@ -8,7 +8,11 @@ import { sha256 } from "./sessions";
 type Limited = keyof Settings["hourlyLimits"];
 
 const MS_PER_HOUR = 3_600_000;
-const WORDING: Record<Limited, string> = { signIn: "sign-ins", ai: "coach requests" };
+const WORDING: Record<Limited, string> = {
+  signIn: "sign-ins",
+  receipt: "purchase checks",
+  ai: "coach requests",
+};
 
 /**
  * Counts one use in this clock hour, and refuses past the limit. The count goes by the sign-in

@@ -11,13 +11,14 @@ import {
   purchasesToRecheck,
 } from "../../db/purchases";
 import { ApiError } from "../../errors";
+import { spendAllowance } from "../rate-limits";
 import { applyPurchases, recordPurchase, type Report } from "./entitlement";
 import { setLocalPlan } from "./local";
 import { invalidReceipt, type StoreName, type StoreNotice } from "./store";
 import { createStores } from "./stores";
 
 export interface Billing {
-  verify(profileId: string, receipt: Receipt): Promise<Profile>;
+  verify(profile: Profile, receipt: Receipt): Promise<Profile>;
   /** Safe to repeat and in any order, since the store is asked afresh each time. */
   handleNotice(store: StoreName, notice: StoreNotice): Promise<void>;
   /** Catches the renewals, lapses and refunds whose notifications never came. */
@@ -52,8 +53,10 @@ export function createBilling(context: Context): Billing {
   }
 
   return {
-    async verify(profileId, receipt) {
+    async verify({ id: profileId, authUid }, receipt) {
       if (receipt.store === "local") return setLocalPlan(context, profileId, receipt.planId);
+      // The stores give each app a quota, which one account must not use up.
+      await spendAllowance(context, "receipt", authUid);
       const store = await stores(receipt.store);
       const purchaseId = await store.purchaseOfReceipt(receipt.purchaseToken);
       const report = await ask({ store: receipt.store, purchase_id: purchaseId });

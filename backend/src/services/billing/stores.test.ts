@@ -88,6 +88,13 @@ test("Google: cancelled and past its expiry is a lapse", async () => {
   expect((await verify("google", sale.id)).status).toBe(422);
 });
 
+test("one account cannot use up a store's quota", async () => {
+  const eager = await world.signIn("google");
+  const tries = Array.from({ length: 61 }, () => verify("apple", "made-up", eager));
+  const refused = (await Promise.all(tries)).find(({ status }) => status === 429);
+  expect(refused?.body.error.message).toMatch(/30 purchase checks an hour/);
+});
+
 test("production takes no pretend purchase, and local mode no real one", async () => {
   const pretend = await user.call("POST", "/billing/verify", { store: "local", planId: "annual" });
   expect(pretend.body.error.message).toMatch(/local mode only/);
