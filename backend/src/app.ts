@@ -12,13 +12,17 @@ import { serveWebApp } from "./http/web-app";
 import { accountRoutes } from "./routers/account";
 import { authRoutes } from "./routers/auth";
 import { billingRoutes } from "./routers/billing";
+import { photoRoutes } from "./routers/photos";
+import { recapAudioRoutes } from "./routers/recap-audio";
 import { statusRoutes } from "./routers/status";
 import { syncRoutes } from "./routers/sync";
+import type { Voice } from "./services/speech/voice";
 import type { Settings } from "./settings";
 
 /** Parts that tests and tools replace. */
 export interface Overrides {
   logStream?: LogStream;
+  voice?: Voice;
   /** Runs before any route is added. */
   beforeRoutes?(app: FastifyInstance): Promise<unknown>;
 }
@@ -54,6 +58,8 @@ export async function buildApp(
     authRoutes(api, context);
     syncRoutes(api, context);
     accountRoutes(api, context);
+    photoRoutes(api, context);
+    recapAudioRoutes(api, context, overrides.voice);
     billingRoutes(api, context);
   });
   await serveWebApp(app, settings.webDir);

@@ -3,10 +3,10 @@ import { sql } from "kysely";
 import type { Database } from "./database";
 import { isSqlite } from "./dialect";
 
-/**
- * Leaves no trace of deleted rows in SQLite's files, whose log holds earlier copies of each page.
- * PostgreSQL reclaims them by its own vacuum.
- */
+/** Leaves no trace of deleted rows in SQLite's files. PostgreSQL reclaims them by itself, later. */
 export async function eraseDeletedRows(db: Database): Promise<void> {
-  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (!isSqlite(db)) return;
+  // secure_delete misses the copies that rows leave behind when they move between pages.
+  await sql`vacuum`.execute(db);
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -6,6 +6,7 @@ import type {
   RawServerDefault,
 } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import * as z from "zod";
 
 import type { Context } from "../context";
 import { type Account, accountOfToken } from "../services/sessions";
@@ -32,13 +33,20 @@ declare module "fastify" {
   }
 }
 
+/** A body that is a file. */
+export function bytesSchema(mediaType: string): z.ZodType<Buffer, Buffer> {
+  return z
+    .custom<Buffer>(Buffer.isBuffer, `Send the file as ${mediaType}.`)
+    .meta({ type: "string", contentMediaType: mediaType });
+}
+
 /** Every route of `api` needs a token, before its body is read, unless it is marked public. */
-export function requireSessions(api: Api, { db }: Context): void {
+export function requireSessions(api: Api, context: Context): void {
   api.decorateRequest("account");
   api.addHook("onRequest", async (request, reply) => {
-    reply.header("cache-control", "no-store");
+    reply.header("cache-control", "no-store").header("x-content-type-options", "nosniff");
     if (request.routeOptions.config.public) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-    request.account = await accountOfToken(db, token ?? "");
+    request.account = await accountOfToken(context, token ?? "");
   });
 }

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from "node:crypto";
 
 import type { Profile } from "@habit-coach/core/schemas/records";
 
+import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { accountDeleted } from "../db/profiles";
 import { ApiError } from "../errors";
@@ -12,6 +13,8 @@ export interface Account {
   profile: Profile;
   tokenHash: string;
 }
+
+const unauthorized = (): ApiError => new ApiError(401, "unauthorized", "Sign in to continue.");
 
 export const sha256 = (text: string): string => createHash("sha256").update(text).digest("hex");
 
@@ -28,7 +31,7 @@ export async function createSession(db: Database, profileId: string): Promise<st
   return token;
 }
 
-export async function accountOfToken(db: Database, token: string): Promise<Account> {
+export async function accountOfToken({ db, settings }: Context, token: string): Promise<Account> {
   const tokenHash = sha256(token);
   const row = await db
     .selectFrom("sessions")
@@ -36,9 +39,11 @@ export async function accountOfToken(db: Database, token: string): Promise<Accou
     .select("profiles.body")
     .where("token_hash", "=", tokenHash)
     .executeTakeFirst();
-  if (!row) throw new ApiError(401, "unauthorized", "Sign in to continue.");
+  if (!row) throw unauthorized();
   if (row.body === null) throw accountDeleted();
   const profile: Profile = JSON.parse(row.body);
+  // A database that began in local mode must not bring its pretend subscribers into production.
+  if (!settings.localMode && /^(local|sample):/.test(profile.authUid)) throw unauthorized();
   return { profileId: profile.id, profile, tokenHash };
 }
 
