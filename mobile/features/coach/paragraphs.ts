@@ -26,3 +26,12 @@ const DATE = /(\b\d{1,2} [A-Z][a-z]{2}\b(?: \d{4}\b)?)/;
 export function splitAtDates(prose: string): string[] {
   return prose.split(DATE);
 }
+
+const LONGEST_QUOTE = 300;
+
+/** The user's own words, fit to stand in a message: not too long, and ending in a stop. */
+export function asSentence(words: string): string {
+  const letters = [...words.trim()];
+  if (letters.length > LONGEST_QUOTE) return `${letters.slice(0, LONGEST_QUOTE).join("")}…`;
+  return /[.!?…]$/.test(words.trim()) ? words.trim() : `${words.trim()}.`;
+}

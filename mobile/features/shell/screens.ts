@@ -30,3 +30,5 @@ export const Onboarding = screen(
 );
 export const Brief = screen(async () => (await import("../brief/BriefScreen")).BriefScreen);
 export const Passage = screen(async () => (await import("../passage/PassageScreen")).PassageScreen);
+export const Coach = screen(async () => (await import("../coach/CoachScreen")).CoachScreen);
+export const CoachKnows = screen(async () => (await import("../coach/KnowsScreen")).KnowsScreen);

@@ -1,0 +1,1 @@
+export { CoachKnows as default } from "@/features/shell/screens";

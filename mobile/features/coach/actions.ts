@@ -1,0 +1,74 @@
+import type { Outcome, PlaybookId } from "@habit-coach/core/coaching";
+import { shiftDay } from "@habit-coach/core/day";
+import type { CoachMessage, Plan, PlanOffer, Reflection } from "@habit-coach/core/schemas/records";
+
+import { aiQueue, amendRequests, enqueue } from "@/lib/ai/queue";
+import { api } from "@/lib/api/client";
+import { localValue } from "@/lib/store/local";
+import { getRecords } from "@/lib/store/records";
+import { clearCoachMessages, saveRecord } from "@/lib/store/write";
+import { getToday } from "@/lib/time/today";
+
+import { exchangesOf, guidanceOf } from "./conversation";
+
+export const chatDraft = localValue("chatDraft", "");
+export const playbookLeftAt = localValue<string | null>("playbookLeftAt", null);
+export const plansSetAside = localValue<readonly string[]>("plansSetAside", []);
+
+export async function sendMessage(text: string, playbook?: PlaybookId): Promise<void> {
+  const exchanges = exchangesOf(getRecords("CoachMessage"));
+  const { left } = guidanceOf(exchanges, aiQueue.get(), playbookLeftAt.get());
+  const { id } = await saveRecord("CoachMessage", {
+    role: "user",
+    text: text.trim(),
+    // After the last message, even if that came from a device whose clock runs fast.
+    createdAt: new Date(Math.max(Date.now(), (exchanges.at(-1)?.at ?? 0) + 1)).toISOString(),
+    date: getToday(),
+  });
+  await enqueue({ kind: "coach", subject: id, playbook: playbook ?? (left ? "none" : undefined) });
+}
+
+export function askForReply(messageId: string): Promise<void> {
+  return enqueue({ kind: "coach", subject: messageId });
+}
+
+export function stopReplies(): Promise<void> {
+  return amendRequests(({ kind, problem }) => kind === "coach" && !problem, {
+    problem: { code: "stopped", message: "" },
+  });
+}
+
+export async function clearConversation(): Promise<void> {
+  await clearCoachMessages();
+  await Promise.all([playbookLeftAt.set(null), plansSetAside.set([])]);
+}
+
+export async function reportReply(messageId: string, reason: string): Promise<void> {
+  await api("POST", "/ai/report", { body: { messageId, reason: reason.trim() || undefined } });
+}
+
+/** Derived, so that two taps or two devices make one plan. */
+export function planIdOf(message: CoachMessage): string {
+  return `${message.id}:plan`;
+}
+
+export function commitToPlan(message: CoachMessage, offer: PlanOffer): Promise<Plan> {
+  const today = getToday();
+  return saveRecord("Plan", {
+    ...offer,
+    id: planIdOf(message),
+    messageId: message.id,
+    createdOn: today,
+    // A plan taken up late still gets a day to be tried.
+    checkOn: offer.checkOn > today ? offer.checkOn : shiftDay(today, 1),
+  });
+}
+
+export function answerPlan(plan: Plan, outcome: Outcome | null): Promise<Plan> {
+  return saveRecord("Plan", { ...plan, outcome });
+}
+
+/** A goal's answer is kept in the reflection of the night after it was set. */
+export function answerGoal(nightAfter: Reflection, outcome: Outcome | null): Promise<Reflection> {
+  return saveRecord("Reflection", { ...nightAfter, goalOutcome: outcome });
+}

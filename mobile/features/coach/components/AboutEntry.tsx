@@ -1,0 +1,50 @@
+import type { Day } from "@habit-coach/core/day";
+import type { Reflection } from "@habit-coach/core/schemas/records";
+import type { ReactElement } from "react";
+
+import { Card } from "@/components/ui/Card";
+import { Words } from "@/components/ui/Words";
+import { longDate, shortDate } from "@/lib/text/dates";
+import { t } from "@/locales";
+
+import { asSentence } from "../paragraphs";
+import type { Send } from "../send";
+import { openEntry } from "./CitedEntries";
+import { Suggestions } from "./Suggestions";
+
+const ANSWERS = ["win", "lesson", "goal"] as const;
+
+interface AboutEntryProps {
+  entry: Reflection;
+  today: Day;
+  send: Send;
+}
+
+/** The opening after "Talk it over": the entry, and ways into it. */
+export function AboutEntry({ entry, today, send }: AboutEntryProps): ReactElement {
+  const date = shortDate(entry.date, today);
+  const messages: Parameters<Send>[] = [[t("coach.starters.latest-entry", { date })]];
+  if (entry.goal.trim()) {
+    const goal = asSentence(entry.goal);
+    messages.push([t("coach.opening.goal.planMessage", { goal }), "if-then"]);
+  }
+  messages.push([t("coach.opening.about.review", { date }), "evening-review"]);
+  return (
+    <>
+      <Words level={2} kind="heading">
+        {t("coach.opening.about.title", { date: longDate(entry.date, today) })}
+      </Words>
+      <Card
+        eyebrow={t("coach.opening.about.eyebrow", { score: entry.score })}
+        onPress={() => openEntry(entry.date)}
+      >
+        {ANSWERS.filter((answer) => entry[answer].trim()).map((answer) => (
+          <Words key={answer} kind="small" tone="soft" numberOfLines={3}>
+            <Words kind="label">{t(`coach.opening.about.${answer}`)}</Words> {entry[answer].trim()}
+          </Words>
+        ))}
+      </Card>
+      <Suggestions messages={messages} send={send} />
+    </>
+  );
+}
