@@ -150,6 +150,14 @@ export const coachMessageSchema = z.object({
   writer: writer.optional(),
   /** Where the guided conversation stands after this message. */
   playbook: z.object({ id: z.enum(PLAYBOOKS), stage: z.int().min(0) }).nullish(),
+  /** On a supportive reply: what it responds to, so that the next replies stay careful. */
+  concern: z
+    .object({
+      level: z.enum(["care", "crisis"]),
+      topic: z.string().max(40).nullable(),
+      raisedOn: day,
+    })
+    .nullish(),
 });
 
 /** An aim or a constraint that the user wants the coach to keep in mind. */

@@ -1,0 +1,116 @@
+import type { Track } from "@habit-coach/core/habits/track";
+import type { Passage } from "@habit-coach/core/passages";
+import type { Reflection } from "@habit-coach/core/schemas/records";
+import { wordsOf } from "@habit-coach/core/words";
+
+import { present } from "../gather/fact";
+import { sayDay } from "../language/wording";
+import { periodsIn } from "../search/period";
+import { moodAt } from "./clauses";
+import { latestPast } from "./dates";
+import { checkDate, checkRetelling } from "./events";
+import { type Evidence, Unsupported } from "./evidence";
+import { checkHabits } from "./habits";
+import { checkNumbers } from "./numbers";
+import { checkQuotations, entryWords, type Sourced } from "./quotations";
+import { read, type Reading } from "./reading";
+
+export type Verdict =
+  | { passed: true; text: string; entries: Reflection[]; passage: Passage | undefined }
+  | { passed: false; reason: string };
+
+const ADDRESS =
+  /\bhttps?:\/\/\S+|\bwww\.\S+|\b[\w.-]+@[\w-]+\.\w+|\b[\w-]+\.(?:com|net|org|io)\b/gi;
+const NAMED_MONTH =
+  /\b(?:in|since|during) (?:(?:January|February|March|April|May|June|July|August|September|October|November|December)(?: \d{4})?|(?:19|20)\d\d)\b/gi;
+const LIFTED_WORDS = 7;
+
+/** Deleting an entry finds its quotations by their double quotation marks, and a date needs its year. */
+function repaired({ sentence }: Reading, sources: Sourced[], today: string): string {
+  const edits = sources.flatMap(({ quotation, entry, date }) => {
+    if (!entry) return [];
+    const isSingle = !/["“]/.test(sentence[quotation.start]!);
+    const misleads = date && latestPast(date, today) !== entry.date;
+    return present([
+      isSingle && { ...quotation, text: `"${quotation.text}"` },
+      misleads && { ...date, text: sayDay(entry.date, today) },
+    ]);
+  });
+  return [...new Map(edits.map((edit) => [edit.start, edit])).values()]
+    .sort((a, b) => b.start - a.start)
+    .reduce((text, edit) => text.slice(0, edit.start) + edit.text + text.slice(edit.end), sentence);
+}
+
+/** Entries whose wording the sentence repeats without saying so. */
+function liftedFrom({ bare }: Reading, { entries }: Evidence): Reflection[] {
+  const words = wordsOf(bare);
+  const runs = words
+    .slice(LIFTED_WORDS - 1)
+    .map((_, at) => ` ${words.slice(at, at + LIFTED_WORDS).join(" ")} `);
+  return present([entries.find((entry) => runs.some((run) => entryWords(entry).includes(run)))]);
+}
+
+/** "You started in March 2019", when the journal begins years later. */
+function checkMonths({ bare, clauses }: Reading, { history, said }: Evidence): void {
+  const { today, entries, tracks } = history;
+  const [start = today] = present([entries[0]?.date, ...tracks.map((track) => track.start)]).sort();
+  for (const match of bare.matchAll(NAMED_MONTH)) {
+    const [period] = periodsIn(match[0].replace(/^\w+/, "in"), today);
+    const isTheirs = said.some((text) =>
+      text.includes(match[0].replace(/^\w+ /, "").split(" ")[0]!),
+    );
+    if (!isTheirs && moodAt(clauses, match.index) === "claim" && (!period || period.last < start)) {
+      throw new Unsupported("a time before the journal began");
+    }
+  }
+}
+
+/** Checks the sentences of one reply, in order. */
+export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
+  const { history, given, asked } = evidence;
+  let carried: Track | undefined;
+
+  function verify(sentence: string): Verdict {
+    const isGiven = (text: string): boolean => given.some((wording) => wording.includes(text));
+    if (sentence.match(ADDRESS)?.some((address) => !isGiven(address.replace(/\W+$/, "")))) {
+      throw new Unsupported("an address that the app did not supply");
+    }
+    // Help-line numbers are digits too.
+    const lines = (sentence.match(/\b\d{3,4}(?: \d{2,3})*\b|\b\d\d \d\d \d\d\b/g) ?? []).filter(
+      (line) => /\b(?:call|text|ring|dial|phone|line|Samaritans)/i.test(sentence) && isGiven(line),
+    );
+    const reading = read(
+      lines.reduce((text, line) => text.replace(line, "§".repeat(line.length)), sentence),
+      history,
+    );
+    const sources = checkQuotations(reading, evidence);
+    const dated = reading.dates
+      .filter((date) => !sources.some((source) => source.date === date))
+      .map((date) => checkDate(reading, date, evidence));
+    const pointedTo = present([...sources.map(({ entry }) => entry), ...dated]);
+    const retold = checkRetelling(reading, evidence);
+    checkMonths(reading, evidence);
+    checkHabits(reading, evidence);
+    checkNumbers(reading, evidence, { pointedTo, carried });
+    carried = reading.habits.at(-1)?.track ?? carried;
+
+    const restated = asked
+      .filter(({ text }) => text === sentence)
+      .flatMap(({ entries = [] }) => entries);
+    return {
+      passed: true,
+      text: repaired({ ...reading, sentence }, sources, history.today),
+      entries: present([...pointedTo, retold, ...restated, ...liftedFrom(reading, evidence)]),
+      passage: sources.find(({ passage }) => passage)?.passage,
+    };
+  }
+
+  return (sentence) => {
+    try {
+      return verify(sentence);
+    } catch (error) {
+      if (error instanceof Unsupported) return { passed: false, reason: error.message };
+      throw error;
+    }
+  };
+}

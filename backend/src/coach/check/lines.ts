@@ -1,0 +1,56 @@
+import { sentenceEnd } from "../language/sentences";
+
+/** One sentence of a model's output, with the white space that came before it. */
+export interface Line {
+  text: string;
+  gap: " " | "\n" | "\n\n";
+}
+
+/** The last chunk of an output that hit its length limit, so its last sentence may be unfinished. */
+export const TRUNCATED = "\u0003";
+
+const THINKING = /<(think|thinking|reasoning)>[\s\S]*?<\/\1>/gi;
+const STILL_THINKING = /<(?:think|thinking|reasoning)>/i;
+const MARKER = /\[(?:crisis|care|passage[^\]]{0,12})\]/i;
+
+function lineOf(raw: string): Line {
+  const lead = /^\s*/.exec(raw)![0];
+  const text = raw
+    .trim()
+    .replace(/^#{1,4} |^> /, "")
+    .replace(/^[*•] /, "- ")
+    .replace(
+      /\*\*|__|(?<![\w*])\*(?=\S)|(?<=\S)\*(?![\w*])|`(?=Plan|If |\d)|(?<=[\w.])`(?=\s|$)/g,
+      "",
+    );
+  return { text, gap: /\n\s*\n/.test(lead) ? "\n\n" : lead.includes("\n") ? "\n" : " " };
+}
+
+/** A marker stands alone, wherever the model put it. */
+function firstEnd(text: string): number {
+  const end = sentenceEnd(text);
+  const marker = MARKER.exec(text);
+  if (!marker || (end !== -1 && end <= marker.index)) return end;
+  const before = text.slice(0, marker.index);
+  if ((before.match(/["“”]/g)?.length ?? 0) % 2 === 1) return end;
+  return before.trim() ? marker.index : marker.index + marker[0].length;
+}
+
+/** Whole sentences as they complete, without reasoning blocks or Markdown. */
+export async function* linesOf(chunks: AsyncIterable<string>): AsyncGenerator<Line> {
+  let pending = "";
+  for await (const chunk of chunks) {
+    if (chunk === TRUNCATED) {
+      if (/[.!?]["”]?\s*$/.test(pending)) break;
+      return;
+    }
+    pending = (pending + chunk).replace(THINKING, "");
+    if (STILL_THINKING.test(pending)) continue;
+    for (let end = firstEnd(pending); end !== -1; end = firstEnd(pending)) {
+      yield lineOf(pending.slice(0, end));
+      pending = pending.slice(end);
+    }
+  }
+  const rest = pending.split(STILL_THINKING)[0]!;
+  if (rest.trim()) yield lineOf(rest);
+}

@@ -1,0 +1,197 @@
+import type { Track } from "@habit-coach/core/habits/track";
+
+import { type Fact, present } from "../gather/fact";
+import { habitDays, recentDays } from "../gather/habit-days";
+import { habitPeriodFact, recordFact, weekdayRecordFact } from "../gather/habit-facts";
+import * as scores from "../gather/score-facts";
+import { habitDetail, habitSummary } from "../gather/standing";
+import { activeTracks } from "../history";
+import { stemSet } from "../language/stems";
+import { weekdaysIn } from "../language/wording";
+import type { Period } from "../search/calendar";
+import { periodsIn } from "../search/period";
+import { clauseAt } from "./clauses";
+import type { Evidence } from "./evidence";
+import type { Figure } from "./figures";
+import { untrackedIn } from "./habits";
+import { nearestTo, type Reading } from "./reading";
+
+function stretchesIn(text: string, today: string): Period[] {
+  const named = periodsIn(text, today).filter(
+    ({ first, last, label }) => first !== last || !/^\d/.test(label),
+  );
+  // "This week" and "last month" are also how people say the last 7 and the last 30 days.
+  const loose = /\b(?:this|last|past) (week|month)\b/i.exec(text)?.[1]?.toLowerCase();
+  if (!loose) return named;
+  const rolling = scores.lastDays(loose === "week" ? 7 : 30, today);
+  return [
+    ...named,
+    rolling,
+    ...(/\blast (?:week|month)/i.test(text) ? [scores.periodBefore(rolling)] : []),
+  ];
+}
+
+/** The periods that a figure is said of: its clause's, else its sentence's and the one before. */
+function periodsOf(reading: Reading, figure: Figure, today: string): Period[] {
+  const clause = clauseAt(reading.clauses, figure.start);
+  const own = stretchesIn(clause.text, today);
+  const compares = /\b(?:against|versus|compared|from|than|before|above|below|previous)\b/i.test(
+    clause.text,
+  );
+  if (own.length > 0 && !compares) return own;
+  const all = stretchesIn(reading.bare.slice(0, clause.end), today);
+  const leadsIn =
+    clause.start > 0 && !/\b(?:you|your)\b/i.test(reading.bare.slice(0, clause.start));
+  if (compares) return [...all, ...all.map(scores.periodBefore)];
+  return leadsIn ? all : [];
+}
+
+function habitFacts(
+  track: Track,
+  figure: Figure,
+  scope: Scope,
+  { history, facts }: Evidence,
+): Fact[] {
+  const { today } = history;
+  const { periods, weekdays } = scope;
+  const days = habitDays(track, today);
+  const whole = figure.of ?? 0;
+  const windows = [
+    days,
+    recentDays(track, today),
+    ...periods.map(({ first, last }) => days.filter(({ day }) => day >= first && day <= last)),
+  ];
+  const general = [
+    ...facts.filter(({ habitId }) => habitId === track.habit.id),
+    ...habitSummary(track, history),
+    ...habitDetail(track, history),
+  ];
+  if (weekdays.length > 0 && !scope.otherDays) {
+    const onWeekday = weekdays.flatMap((weekday) => {
+      const latest = whole > 0 ? [days.filter((day) => day.weekday === weekday).slice(-whole)] : [];
+      return [...windows, ...latest].map((window) => weekdayRecordFact(track, weekday, window));
+    });
+    return present([
+      ...onWeekday,
+      ...general.filter(({ text }) => weekdaysIn(text).some((day) => weekdays.includes(day))),
+    ]);
+  }
+  const latest =
+    whole > 0 && whole <= days.length ? [recordFact(track, today, days.slice(-whole))] : [];
+  if (periods.length === 0 || figure.kind.endsWith("streak")) return [...general, ...latest];
+  return [
+    ...periods.map((period) => habitPeriodFact(track, period, today)),
+    ...general.filter(({ span }) => periods.some(({ first }) => first === span?.first)),
+    ...(scope.namesItsWindow ? latest : []),
+  ];
+}
+
+interface Scope {
+  periods: Period[];
+  weekdays: number[];
+  otherDays: boolean;
+  namesItsWindow: boolean;
+}
+
+function scoreFacts(
+  scope: Scope,
+  track: Track | undefined,
+  { history, facts, asked }: Evidence,
+  bare: string,
+): Fact[] {
+  const { periods, weekdays } = scope;
+  const byHabit = facts.filter(({ habitId }) => habitId && (!track || habitId === track.habit.id));
+  if (
+    /\b(?:on|the) (?:the )?days\b|\bdays (?:you|when|with)|\bwhen you\b|\bother days\b|\bwithout\b|\w+ing days\b|\bgoes with\b/i.test(
+      bare,
+    ) &&
+    weekdays.length === 0
+  )
+    return byHabit;
+  if (weekdays.length > 0) {
+    return present([
+      ...weekdays.map((weekday) => scores.weekdayScoreFact(history.entries, [weekday])),
+      scores.weekdayScoreFact(history.entries, weekdays),
+      scores.meanFact(history, null),
+      ...asked.filter(({ text }) => weekdaysIn(text).some((day) => weekdays.includes(day))),
+    ]);
+  }
+  if (periods.length > 0) {
+    const gaps = periods.flatMap((one) =>
+      [scores.periodBefore(one), ...periods].map((other) =>
+        scores.comparisonFact(history, one, other),
+      ),
+    );
+    const extremes = /\b(?:best|high|low|worst|peak)/i.test(bare)
+      ? (["best", "worst"] as const)
+      : [];
+    return [
+      ...periods.map((period) => scores.meanFact(history, period)),
+      ...present(gaps).map(({ text }) => ({ text: text.replace(/ your average.*/, "") })),
+      ...periods.flatMap((period) =>
+        extremes.flatMap((one) => scores.extremeDayFacts(history, period, one)),
+      ),
+    ];
+  }
+  const lately =
+    /\b(?:recent|lately|now|before|up|down|from|rose|fell|risen|dropped|climbed)/i.test(bare);
+  const overall = facts.filter(({ habitId, span }) => !habitId && span && lately);
+  return [...asked, ...overall, ...(track ? byHabit : []), scores.meanFact(history, null)];
+}
+
+/**
+ * The facts that a figure may rest on: those about the habit, period and weekday that its sentence
+ * names. `carried` is the habit that earlier sentences were about.
+ */
+export function factsFor(
+  reading: Reading,
+  figure: Figure,
+  evidence: Evidence,
+  carried: Track | undefined,
+): Fact[] {
+  const { history, facts } = evidence;
+  const clause = clauseAt(reading.clauses, figure.start).text;
+  const plural = /\b\w+days\b/gi;
+  const scope: Scope = {
+    periods: periodsOf(reading, figure, history.today),
+    weekdays: /\bweekends\b/i.test(clause)
+      ? [6, 0]
+      : weekdaysIn(
+          ((figure.kind === "score" ? reading.bare : clause).match(plural) ?? []).join(" "),
+        ),
+    otherDays: /^\W*other\b/.test(reading.bare.slice(figure.end)),
+    namesItsWindow: /last|past/i.test(reading.bare.slice(figure.start, figure.end)),
+  };
+  const ownSubject =
+    /\b(?:reflect|journal|entr(?:y|ies)|goals?|written|wrote|mention|lesson)/i.test(clause);
+  const named = (
+    nearestTo(reading, figure.start, reading.habits, ({ at }) => at) ?? reading.habits[0]
+  )?.track;
+  if (figure.kind === "score" || figure.kind === "gap")
+    return scoreFacts(scope, named, evidence, reading.bare);
+
+  const unbound = facts.filter(({ habitId }) => !habitId);
+  const untracked = untrackedIn(clause, evidence);
+  if (untracked.length > 0)
+    return unbound.filter(({ text }) => untracked.some((stem) => stemSet(text).has(stem)));
+  if (ownSubject) {
+    const inPeriod = scope.periods.map((period) => scores.meanFact(history, period));
+    const aboutEntries = /\bentr|reflections/i.test(clause) && !/mention|about/i.test(clause);
+    return aboutEntries && inPeriod.length > 0
+      ? [...inPeriod, ...evidence.asked]
+      : [...unbound, ...inPeriod];
+  }
+  if (named) return habitFacts(named, figure, scope, evidence);
+
+  const asked = history.tracks.filter(({ habit }) =>
+    evidence.asked.some(({ habitId }) => habitId === habit.id),
+  );
+  const likely = carried ? [carried] : asked.length > 0 ? asked : activeTracks(history);
+  const isBare = figure.kind.endsWith("streak") || figure.kind === "ratio";
+  return [
+    ...(isBare || carried
+      ? unbound
+      : [...evidence.asked, ...unbound.filter(({ entries }) => entries?.length)]),
+    ...likely.flatMap((track) => habitFacts(track, figure, scope, evidence)),
+  ];
+}

@@ -1,0 +1,157 @@
+import type { PlaybookId } from "@habit-coach/core/coaching";
+import type { Track } from "@habit-coach/core/habits/track";
+
+import type { Conversation } from "../conversation";
+import type { Question } from "../gather/question";
+import { activeTracks, type History } from "../history";
+import { habitsIn } from "../language/habit-names";
+import { wordCount } from "../language/wording";
+import type { Library, Obstacle, Playbook, Request } from "../library";
+import type { Models } from "../search/models";
+import { advance, begin, type Guided, isClosing, underWay } from "./guided";
+import { createMatcher, type Match } from "./matcher";
+import { asksForAdvice, type ShortMove, shortMoveOf } from "./short-moves";
+
+/** `guide` is a stage of a playbook, `revise` answers a plan on offer, and `open` is all the rest. */
+export type Move = ShortMove | Request | "past" | "guide" | "revise" | "open";
+
+export interface Choice {
+  move: Move;
+  guided: Guided | null;
+  /** The habit that the talk is about. */
+  focus: Track | undefined;
+  obstacle: Obstacle | undefined;
+}
+
+export interface Situation {
+  history: History;
+  conversation: Conversation;
+  question: Question;
+  chip: PlaybookId | "none" | undefined;
+}
+
+export interface Chooser {
+  choose(situation: Situation): Promise<Choice>;
+  warm(): Promise<unknown>;
+}
+
+type Intent = Match<Request | Playbook>;
+
+const LIKELY = 0.4;
+const CLEAR = 0.55;
+const UNMISTAKABLE = 0.72;
+const ABOUT_THEMSELVES = /\b(?:I|me|my|mine|myself|we|our)\b/i;
+const REFERS_BACK = /\b(?:it|that|this|them|those)\b|^(?:why|and|so|how come|what about)\b/i;
+const NAMES_A_STOIC = /\b(?:stoics?|stoicism|marcus aurelius|seneca|epictetus)\b/i;
+const A_HABIT_IS_THE_SUBJECT: readonly Move[] = ["progress", "commitments", "lessons"];
+
+function requestOf({ question }: Situation, { item, score }: Intent): Move | null {
+  const { form, text, track, periods, terms } = question;
+  if (NAMES_A_STOIC.test(text) && !question.aboutWriting) return "passage";
+  const request = typeof item === "string" && score >= LIKELY ? item : null;
+  const isPersonal = ABOUT_THEMSELVES.test(text.replace(/\b(?:tell|give|write|show) me\b/i, ""));
+  if (request === "off-topic" && !track && (score >= UNMISTAKABLE || !isPersonal)) return request;
+  if (form) {
+    const isFigure = form !== "recall" && form !== "ever";
+    const isBroad = !isFigure && periods.length === 0 && terms.length <= 1;
+    const yields = request && score >= (isBroad ? CLEAR : UNMISTAKABLE) && request !== "success";
+    const tooSpecific = request && A_HABIT_IS_THE_SUBJECT.includes(request) && track;
+    const namesAFigure = isFigure && /^(?:when|how (?:many|often)|what was)/i.test(text);
+    return yields && !tooSpecific && !namesAFigure && periods.length === 0 ? request : "past";
+  }
+  if (asksForAdvice(text)) return "advice";
+  if (request === "progress" && track) return "past";
+  if (request === "success") return /\?|\b(?:not|never|but)\b|n['’]t/i.test(text) ? null : request;
+  return request !== "off-topic" && score >= CLEAR ? request : null;
+}
+
+function focusOf(situation: Situation, guided: Guided | null): Track | undefined {
+  const { question, conversation, history } = situation;
+  const named = (text = ""): Track | undefined => habitsIn(text, activeTracks(history))[0]?.track;
+  if (guided?.isNew && !REFERS_BACK.test(question.text)) return question.track;
+  if (guided && !guided.isNew && named(guided.answers.aim)) return named(guided.answers.aim);
+  if (question.track) return question.track;
+  const followsOn = guided || REFERS_BACK.test(question.text) || question.terms.length <= 1;
+  const { lastReply, messages } = conversation;
+  if (!followsOn || lastReply?.date !== history.today) return undefined;
+  return (
+    named(messages.findLast(({ role }) => role === "user")?.text) ?? named(lastReply.plan?.action)
+  );
+}
+
+export function createChooser(library: Library, models: Models | null): Chooser {
+  const playbooks = Object.values(library.playbooks);
+  const intents = createMatcher<Request | Playbook>(
+    [...(Object.keys(library.requests) as Request[]), ...playbooks],
+    (item) => (typeof item === "string" ? library.requests[item] : item.examples),
+    models,
+  );
+  const obstacles = createMatcher(library.obstacles, ({ examples }) => examples, models);
+
+  async function route(situation: Situation): Promise<Pick<Choice, "move" | "guided">> {
+    const { question, conversation, chip, history } = situation;
+    const { text } = question;
+    if (chip === "none") return { move: "leave", guided: null };
+    const called = chip
+      ? library.playbooks[chip]
+      : playbooks.find(({ calledBy }) =>
+          calledBy.some((name) => text.toLowerCase().includes(name)),
+        );
+    const current = underWay(conversation, library);
+    if (called && (chip || (!current && !question.form) || wordCount(text) <= 6)) {
+      const hasSubject = question.track || wordCount(text) > 9;
+      return { move: "guide", guided: begin(called, hasSubject ? text : null) };
+    }
+
+    const asking = current && !isClosing(current) ? current : null;
+    const short = shortMoveOf(text);
+    if (asking && (short === "accept" || short === "decline" || short === "unsure")) {
+      return { move: "guide", guided: advance(asking, text) };
+    }
+    const endsIt = short === "leave" || short === "thanks" || short === "accept";
+    if (short) return { move: short, guided: endsIt ? null : current };
+
+    const ranked = await intents.rank(text);
+    const request = requestOf(situation, ranked[0]!);
+    const nearest = ranked.find((one): one is Match<Playbook> => typeof one.item !== "string")!;
+    const isQuestion = question.form !== null || text.includes("?");
+    const subject = habitsIn(current?.answers.aim ?? "", history.tracks)[0]?.track;
+    const otherHabit = subject && question.track && question.track !== subject;
+    const isStale = conversation.lastReply?.date !== history.today;
+    const changesSubject =
+      nearest.score >= CLEAR && (isStale || (otherHabit && !asking) || (isQuestion && !request));
+
+    if (asking && request === "advice") {
+      return { move: "guide", guided: { ...asking, stage: asking.playbook.stages.length } };
+    }
+    const interrupts = request && (isQuestion || !asking || request === "passage");
+    if (interrupts) return { move: request, guided: asking };
+    if (asking && !changesSubject) return { move: "guide", guided: advance(asking, text) };
+    if (conversation.lastReply?.plan && !changesSubject && nearest.score < UNMISTAKABLE) {
+      return { move: "revise", guided: current };
+    }
+    if (nearest.score >= LIKELY) return { move: "guide", guided: begin(nearest.item, text) };
+    if (!ABOUT_THEMSELVES.test(text) && !question.track) {
+      return { move: isQuestion && !REFERS_BACK.test(text) ? "off-topic" : "open", guided: null };
+    }
+    const wants = /\bI(?: want| need| would like|['’]d like| wish| hope)\b/i.test(text);
+    if (!wants) return { move: "open", guided: null };
+    return { move: "guide", guided: begin(library.playbooks.grow, text) };
+  }
+
+  return {
+    warm: () => Promise.all([intents.warm(), obstacles.warm()]),
+    async choose(situation) {
+      const { move, guided } = await route(situation);
+      const told = guided?.answers.obstacle ?? guided?.answers.aim;
+      const trouble = move === "guide" && told ? told : situation.question.text;
+      const [nearest] = await obstacles.rank(trouble);
+      return {
+        move,
+        guided,
+        focus: focusOf(situation, guided),
+        obstacle: nearest && nearest.score >= LIKELY ? nearest.item : undefined,
+      };
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { wordsOf } from "@habit-coach/core/words";
+
+const whole = (source: string): RegExp =>
+  new RegExp(
+    `^(?:(?:${source})(?: (?:please|coach|then|there|again|now|so much|a lot))*(?: |$))+$`,
+  );
+
+/** Turns of talk that have a handful of fixed forms. They are matched on lower-case words. */
+const SHORT_MOVES = [
+  [
+    "smaller",
+    /\b(?:make (?:it|that|this|the plan) (?:even |a bit |much )?(?:smaller|easier|shorter|simpler)|something (?:smaller|easier))\b|^(?:even |still )?smaller\b|^(?:(?:that|it|thats|this) )?(?:is |feels |seems |sounds )?(?:still )?too (?:much|big|hard|ambitious)(?: for me)?$/,
+  ],
+  [
+    "leave",
+    /^(?:(?:ok|okay|no|please|lets|can we|i want to|id like to) )*(?:stop|cancel|quit|leave it|drop it|never ?mind|forget it|not now|maybe later|(?:stop|leave|end|quit) (?:this|the|that)(?: exercise| method)?|(?:talk about )?something else|change the subject)(?: please| for now| thanks)?$/,
+  ],
+  [
+    "greeting",
+    whole(
+      "hi|hello|hey|hiya|howdy|yo|good (?:morning|afternoon|evening)|morning|evening|how are you|what up",
+    ),
+  ],
+  [
+    "accept",
+    whole(
+      "yes|yeah|yep|yup|sure|ok|okay|alright|all right|fine|great|perfect|deal|agreed|done|good idea|(?:that )?sounds (?:good|great|right|doable)|(?:that|it) (?:works|would work|could work|will work)(?: for me)?|i (?:can|will|could) do (?:that|it)|ill (?:do|try) (?:that|it)|i will|let do (?:it|that)|i commit|go on|i think so",
+    ),
+  ],
+  [
+    "thanks",
+    /^(?:(?:ok|okay|great|yes|perfect|good|cool|brilliant|lovely) )*(?:(?:thanks|thank you|thx|cheers|ta)(?: (?!but|how|what|when|why|can)\w+){0,5}|that (?:helps|helped|was helpful|is helpful)|bye|goodbye|good ?night|see you(?: \w+)?)$/,
+  ],
+  [
+    "decline",
+    /^(?:no|nope|nah|not really|no thanks|i dont think so|(?:no )?(?:that|it) (?:wont|wouldnt|doesnt|will not) work(?: for me)?|(?:no )?i cant(?: do that)?)$/,
+  ],
+  [
+    "unsure",
+    /^(?:(?:hmm+|um+|honestly|really|well) )*(?:i (?:really )?(?:dont|do not) know|dont know|(?:i am |im )?not sure|(?:i have )?no idea|dunno|idk|maybe|nothing|you tell me|hmm+|i guess)(?: really| yet)?$/,
+  ],
+] as const;
+
+export type ShortMove = (typeof SHORT_MOVES)[number][0];
+
+const ASKS_FOR_ADVICE =
+  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me a plan|how (?:do|can|could|should) i|best way to|stop asking)\b/;
+
+export function shortMoveOf(text: string): ShortMove | null {
+  const words = wordsOf(text).join(" ");
+  if (words === "") return "unsure";
+  if (words.length > 200) return null;
+  return SHORT_MOVES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+}
+
+export const asksForAdvice = (text: string): boolean =>
+  ASKS_FOR_ADVICE.test(wordsOf(text).join(" "));

@@ -1,0 +1,85 @@
+import type { Track } from "@habit-coach/core/habits/track";
+import { LIMITS } from "@habit-coach/core/limits";
+import type { Reflection } from "@habit-coach/core/schemas/records";
+
+import { activeTracks, type History, searchables } from "../history";
+import type { Search } from "../search/search";
+import { answerFacts } from "./answer";
+import { explanations } from "./diagnosis";
+import { type Fact, present } from "./fact";
+import { habitPeriodFact } from "./habit-facts";
+import type { Question } from "./question";
+import { entriesIn, extremeDayFacts, trendFacts } from "./score-facts";
+import { habitDetail, habitSummary, standingFacts } from "./standing";
+
+/** What a writer is given. Within each list, the most useful comes first. */
+export interface Gathered {
+  /** Computed for this request. */
+  facts: Fact[];
+  /** Found for this request. */
+  found: Reflection[];
+  standing: Fact[];
+  recent: Reflection[];
+}
+
+const MOST_FOUND = 10;
+
+export interface Found {
+  relevant: Reflection[];
+  /** The relevant ones, then those on a neighbouring subject. */
+  near: Reflection[];
+}
+
+export async function findEntries(
+  search: Search,
+  { journal, entries, today }: History,
+  query: string,
+): Promise<Found> {
+  const options = { limit: MOST_FOUND, today };
+  const hits = await search.find(journal.profile.id, searchables(entries), query, options);
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const relevant = present(hits.map((hit) => hit.relevant && byId.get(hit.id)));
+  const others = present(hits.map((hit) => hit.near && !hit.relevant && byId.get(hit.id)));
+  return { relevant, near: [...relevant, ...others] };
+}
+
+export function gatherAround(history: History, facts: Fact[], found: Reflection[]): Gathered {
+  return {
+    facts: facts.filter(({ text }, at) => facts.findIndex((fact) => fact.text === text) === at),
+    found: [...new Set([...facts.flatMap(({ entries = [] }) => entries), ...found])],
+    standing: standingFacts(history),
+    recent: history.entries.slice(-LIMITS.recentReflections).reverse(),
+  };
+}
+
+export function gatherForMessage(
+  history: History,
+  question: Question,
+  { focus, found }: { focus: Track | undefined; found: Found },
+): Gathered {
+  const { today } = history;
+  const [period] = question.periods;
+  const isStretch = period && period.first !== period.last;
+  const facts = [
+    ...(question.form ? answerFacts(history, question, found.near) : []),
+    ...(focus ? [...habitSummary(focus, history), ...habitDetail(focus, history)] : []),
+    ...(isStretch
+      ? [
+          ...trendFacts(history, period),
+          ...extremeDayFacts(history, period, "best"),
+          ...extremeDayFacts(history, period, "worst"),
+          ...(focus ? [focus] : activeTracks(history)).map((track) =>
+            habitPeriodFact(track, period, today),
+          ),
+        ]
+      : []),
+  ];
+  const explaining = focus ? explanations(history, focus).map(({ entry }) => entry) : [];
+  const ofThePeriod = period ? entriesIn(history, period).slice(-7) : [];
+  return gatherAround(history, facts, [
+    ...(question.form ? found.near : []),
+    ...explaining,
+    ...found.near,
+    ...ofThePeriod,
+  ]);
+}

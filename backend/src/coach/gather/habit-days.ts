@@ -1,0 +1,45 @@
+import { type Day, dayFromNumber, dayNumber, weekdayOfNumber } from "@habit-coach/core/day";
+import { statusOn, type Track } from "@habit-coach/core/habits/track";
+
+export interface HabitDay {
+  day: Day;
+  weekday: number;
+  kept: boolean;
+}
+
+const RECENT_DAYS = 12;
+const RECENT_DAYS_OF_A_DAILY_HABIT = 14;
+const daysByTrack = new WeakMap<Track, { today: Day; days: HabitDay[] }>();
+
+/** The scheduled days that are settled, oldest first. */
+export function habitDays(track: Track, today: Day): readonly HabitDay[] {
+  const known = daysByTrack.get(track);
+  if (known?.today === today) return known.days;
+  const days: HabitDay[] = [];
+  for (let number = dayNumber(track.start), end = dayNumber(today); number <= end; number++) {
+    const [day, weekday] = [dayFromNumber(number), weekdayOfNumber(number)];
+    const status = statusOn(track, day, today, weekday);
+    if (status === "complete" || status === "missed") {
+      days.push({ day, weekday, kept: status === "complete" });
+    }
+  }
+  daysByTrack.set(track, { today, days });
+  return days;
+}
+
+export function recentDays(track: Track, today: Day): readonly HabitDay[] {
+  const daily = track.habit.scheduleDays.length === 7;
+  return habitDays(track, today).slice(daily ? -RECENT_DAYS_OF_A_DAILY_HABIT : -RECENT_DAYS);
+}
+
+export const missesIn = (days: readonly HabitDay[]): HabitDay[] => days.filter(({ kept }) => !kept);
+
+export const keptShare = (days: readonly HabitDay[]): number =>
+  days.length === 0 ? 1 : 1 - missesIn(days).length / days.length;
+
+/** The habits with something to go on, the least kept lately first. */
+export function weakestFirst(tracks: readonly Track[], today: Day): Track[] {
+  return tracks
+    .filter((track) => habitDays(track, today).length > 0)
+    .sort((a, b) => keptShare(recentDays(a, today)) - keptShare(recentDays(b, today)));
+}

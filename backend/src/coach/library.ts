@@ -1,0 +1,142 @@
+import { readFileSync } from "node:fs";
+
+import { type PlaybookId, PLAYBOOKS, THEMES } from "@habit-coach/core/coaching";
+import * as z from "zod";
+
+import { assetPath } from "../assets";
+
+const lines = z.array(z.string().min(1));
+const themes = z.array(z.enum(THEMES));
+
+/** What the user's answer to a stage supplies. */
+const slot = z.enum([
+  "aim",
+  "outcome",
+  "obstacle",
+  "reason",
+  "exception",
+  "rating",
+  "confidence",
+  "action",
+  "cue",
+  "note",
+]);
+
+/** What the built-in writer brings in from the record. */
+const exhibit = z.enum([
+  "record",
+  "related",
+  "goal",
+  "exception",
+  "pattern",
+  "trend",
+  "week",
+  "weakest",
+  "strength",
+  "comeback",
+  "today",
+  "long-view",
+  "advice",
+  "passage",
+]);
+
+const playbookSchema = z.object({
+  name: z.string(),
+  when: z.string(),
+  calledBy: lines,
+  examples: lines.min(1),
+  themes,
+  sources: lines.default([]),
+  /** When the record already shows the trouble, the first reply may go straight to a plan. */
+  offersEarly: z.boolean().default(false),
+  opens: z.array(exhibit),
+  stages: z
+    .array(
+      z.object({ slot, guide: z.string(), shows: z.array(exhibit), say: lines, ask: lines.min(1) }),
+    )
+    .min(1)
+    .max(5),
+  closing: z.object({
+    guide: z.string(),
+    say: lines,
+    triggeredBy: z.enum(["cue", "obstacle"]),
+    cue: z.string().optional(),
+  }),
+});
+
+const obstacleSchema = z.object({
+  examples: lines.min(1),
+  themes,
+  advice: lines.min(1),
+  cue: z.string(),
+  action: z.string(),
+  /** Its remedy is a smaller version of whatever the user meant to do. */
+  shrinks: z.boolean().default(false),
+});
+
+const request = z.enum([
+  "progress",
+  "patterns",
+  "commitments",
+  "lessons",
+  "advice",
+  "passage",
+  "success",
+  "about",
+  "off-topic",
+]);
+
+const PROMPTS = [
+  "coach",
+  "chat",
+  "method",
+  "closing",
+  "smaller",
+  "care",
+  "crisis",
+  "brief",
+  "recap",
+  "patterns",
+  "gentle",
+  "direct",
+] as const;
+
+export type Slot = z.infer<typeof slot>;
+export type Exhibit = z.infer<typeof exhibit>;
+export type Request = z.infer<typeof request>;
+export type Obstacle = z.infer<typeof obstacleSchema>;
+export type Playbook = z.infer<typeof playbookSchema> & { id: PlaybookId };
+
+/** Everything under assets/coach: the part of the coach that is edited without code. */
+export interface Library {
+  playbooks: Record<PlaybookId, Playbook>;
+  obstacles: Obstacle[];
+  requests: Record<Request, string[]>;
+  prompts: Record<(typeof PROMPTS)[number], string>;
+}
+
+const read = (file: string): string => readFileSync(assetPath(`coach/${file}`), "utf8").trim();
+
+function readData<S extends z.ZodType>(file: string, schema: S): z.output<S> {
+  try {
+    return schema.parse(JSON.parse(read(file)));
+  } catch (error) {
+    const cause = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    throw new Error(`assets/coach/${file} cannot be used: ${cause}`);
+  }
+}
+
+export function loadLibrary(): Library {
+  const playbooks = PLAYBOOKS.map((id) => [
+    id,
+    { id, ...readData(`playbooks/${id}.json`, playbookSchema) },
+  ]);
+  return {
+    playbooks: Object.fromEntries(playbooks),
+    obstacles: readData("obstacles.json", z.array(obstacleSchema)),
+    requests: readData("requests.json", z.record(request, lines.min(1))),
+    prompts: Object.fromEntries(
+      PROMPTS.map((name) => [name, read(`prompts/${name}.md`)]),
+    ) as Library["prompts"],
+  };
+}

@@ -1,0 +1,20 @@
+import type { Passage } from "@habit-coach/core/passages";
+
+import type { Choice } from "./choose/choose";
+import type { Conversation } from "./conversation";
+import type { Found } from "./gather/gather";
+import type { Question } from "./gather/question";
+import type { History } from "./history";
+import type { Library } from "./library";
+
+/** All that has been gathered and chosen for one chat reply. Both writers start from it. */
+export interface Turn extends Choice {
+  /** The user's message, as typed. */
+  text: string;
+  history: History;
+  conversation: Conversation;
+  question: Question;
+  found: Found;
+  passages: Passage[];
+  library: Library;
+}

@@ -1,0 +1,84 @@
+import type { Day } from "@habit-coach/core/day";
+import type { Passage } from "@habit-coach/core/passages";
+
+import { passageParagraph } from "../../choose/passages";
+import type { Message } from "../../conversation";
+import { append, type Draft, emptyDraft, textOf } from "../../draft";
+import { type Fact, quoteFact } from "../../gather/fact";
+import type { Excerpt } from "../../language/excerpt";
+import { wordCount } from "../../language/wording";
+
+/** Builds a reply that says nothing the conversation has heard already. */
+export interface Composer {
+  draft: Draft;
+  /** States a fact even if it was said before: the user has asked for it. */
+  answer(fact: Fact): void;
+  /** States a fact that is new and fits. */
+  mention(fact: Fact | null | undefined | false): boolean;
+  /** Quotes the first excerpt whose entry has not been cited. */
+  quote(excerpts: readonly (Excerpt | undefined)[]): Excerpt | undefined;
+  /** Says the first wording that is new, or nothing. */
+  say(...wordings: readonly string[]): boolean;
+  /** Says the first wording that is new, or else the one heard longest ago. */
+  insist(...wordings: readonly string[]): void;
+  passage(passage: Passage | undefined): boolean;
+  paragraph(): void;
+}
+
+/** Evidence stops here, which leaves a closing step and a question within 120 words. */
+export const CHAT_EVIDENCE_WORDS = 85;
+
+export function createComposer(
+  today: Day,
+  replies: readonly Message[],
+  mostWords: number,
+): Composer {
+  const draft = emptyDraft();
+  const heard = replies.map(({ text }) => text).join("\n");
+  const cited = new Set(replies.flatMap(({ citations = [] }) => citations));
+  let gap = " ";
+
+  // Without its first word, so that "You ran…" is known again as "…who ran…".
+  const isNew = (text: string): boolean =>
+    !`${heard}\n${textOf(draft)}`.includes(text.replace(/^You /, ""));
+  const fits = (text: string): boolean => wordCount(`${textOf(draft)} ${text}`) <= mostWords;
+
+  function add({ text, entries = [] }: Fact): true {
+    append(draft, text, gap);
+    draft.entries.push(...entries);
+    gap = " ";
+    return true;
+  }
+
+  const composer: Composer = {
+    draft,
+    answer: add,
+    mention: (fact) => (fact && isNew(fact.text) && fits(fact.text) ? add(fact) : false),
+    quote: (excerpts) =>
+      excerpts.find(
+        (excerpt) =>
+          excerpt &&
+          isNew(excerpt.text) &&
+          !cited.has(excerpt.entry.id) &&
+          composer.mention(quoteFact(excerpt, today)),
+      ),
+    say(...wordings) {
+      const text = wordings.find(isNew);
+      return text ? add({ text }) : false;
+    },
+    insist(...wordings) {
+      const [text] = wordings.toSorted((a, b) => heard.lastIndexOf(a) - heard.lastIndexOf(b));
+      if (text) add({ text });
+    },
+    passage(passage) {
+      if (!passage || draft.passageId !== null || !fits(passage.text)) return false;
+      composer.paragraph();
+      add({ text: passageParagraph(passage) });
+      composer.paragraph();
+      draft.passageId = passage.id;
+      return true;
+    },
+    paragraph: () => void (gap = "\n\n"),
+  };
+  return composer;
+}

@@ -1,0 +1,151 @@
+import { REFLECTIONS_FOR_PATTERNS } from "@habit-coach/core/patterns/find";
+
+import { answerFacts } from "../../gather/answer";
+import * as commitments from "../../gather/commitment-facts";
+import { explanations, weakWeekday } from "../../gather/diagnosis";
+import { quoteFact } from "../../gather/fact";
+import { missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
+import { recordFact } from "../../gather/habit-facts";
+import * as scores from "../../gather/score-facts";
+import { dueTodayFact, patternFacts } from "../../gather/standing";
+import { activeTracks } from "../../history";
+import { excerptOf, type Field } from "../../language/excerpt";
+import { entriesCounted, uncapitalised, wordCount } from "../../language/wording";
+import type { Turn } from "../../turn";
+import type { Composer } from "./composer";
+
+const ANSWER_WORDS = 115;
+
+export const NOTHING_YET =
+  "I find no entries yet, so I have nothing of yours to go on. Tonight's reflection takes about three minutes and will change that.";
+
+function quoteLatest({ history }: Turn, out: Composer, fields: readonly Field[]): void {
+  out.quote(
+    history.entries
+      .slice(-5)
+      .reverse()
+      .map((entry) => excerptOf(entry, fields)),
+  );
+}
+
+export function answerPast(turn: Turn, out: Composer): void {
+  const { history, question, found } = turn;
+  const facts = answerFacts(history, question, found.near);
+  if (facts.length === 0) return describeProgress(turn, out);
+  let words = 0;
+  for (const fact of facts) {
+    words += wordCount(fact.text);
+    if (words > ANSWER_WORDS && fact !== facts[0]) break;
+    out.answer(fact);
+  }
+  const wantsAReading = /\bwhy\b|\bhow(?:'s| is| am| are)\b/i.test(question.text);
+  if (question.track && wantsAReading) out.quote(explanations(history, question.track));
+}
+
+export function describeProgress(turn: Turn, out: Composer): void {
+  const { history } = turn;
+  const { today, entries } = history;
+  const ranked = weakestFirst(activeTracks(history), today);
+  const [weakest, steadiest] = [ranked[0], ranked.at(-1)];
+  if (entries.length === 0) out.answer({ text: NOTHING_YET });
+  else
+    scores
+      .trendFacts(history, scores.lastDays(entries.length > 20 ? 14 : 7, today))
+      .forEach(out.answer);
+  if (entries.length < REFLECTIONS_FOR_PATTERNS) quoteLatest(turn, out, ["win", "lesson", "goal"]);
+
+  const isShaky = weakest && missesIn(recentDays(weakest, today)).length > 0;
+  if (steadiest && (steadiest !== weakest || !isShaky)) out.mention(recordFact(steadiest, today));
+  if (!weakest || !isShaky) {
+    if (entries.length >= REFLECTIONS_FOR_PATTERNS) quoteLatest(turn, out, ["win", "lesson"]);
+    return void out.say("What would you most like to improve next?");
+  }
+  out.paragraph();
+  out.mention({ text: `The soft spot is this: ${uncapitalised(recordFact(weakest, today).text)}` });
+  out.mention(weakWeekday(weakest, today)?.facts[0]);
+  if (!out.quote(explanations(history, weakest))) quoteLatest(turn, out, ["lesson", "win"]);
+  out.say(`Shall we make a plan for ${weakest.habit.name}?`);
+}
+
+export function describePatterns(
+  { history, focus, text }: Pick<Turn, "history" | "focus" | "text">,
+  out: Composer,
+): void {
+  const { entries } = history;
+  const side = /\b(?:worst|bad|drag|low|down|hurt)/i.test(text) ? "worst" : "best";
+  if (entries.length < REFLECTIONS_FOR_PATTERNS) {
+    out.answer({
+      text: `Patterns need ${REFLECTIONS_FOR_PATTERNS} entries, and you have ${entriesCounted(entries.length)} so far.`,
+    });
+    if (entries.length > 0) scores.extremeDayFacts(history, null, side).forEach(out.mention);
+    return;
+  }
+  const all = patternFacts(history);
+  const facts = all.filter(({ habitId }) => !focus || habitId === focus.habit.id).slice(0, 2);
+  if (facts.length === 0) {
+    out.answer({
+      text: `${focus ? `${focus.habit.name} does not go` : "No habit goes"} with clearly better or worse days so far.`,
+    });
+  }
+  facts.forEach(out.answer);
+  if (!focus) {
+    out.mention(entries.length >= 21 && scores.extremeWeekdayFact(entries, side));
+    out.quote(
+      scores
+        .extremeEntries(entries.slice(-60), side)
+        .reverse()
+        .map((entry) => excerptOf(entry, side === "best" ? ["win", "lesson"] : ["lesson", "win"])),
+    );
+  }
+  const strongest = facts.find(
+    ({ pattern }) => pattern.direction === "best" && !pattern.otherDaysAreOff,
+  );
+  const name = history.tracks.find(({ habit }) => habit.id === strongest?.habitId)?.habit.name;
+  out.paragraph();
+  if (facts.length > 0) out.say("This shows what goes together, not what causes what.");
+  if (name) out.say(`To test it, protect ${name} for a week and watch your scores.`);
+}
+
+export function describeCommitments({ history }: Turn, out: Composer): void {
+  const { today } = history;
+  const due = commitments.duePlanFacts(history);
+  due.forEach(out.answer);
+  const [unkept] = commitments.unkeptGoalFacts(history);
+  if (unkept) out.answer(unkept);
+  out.mention(
+    commitments.goalRecordFact(history, scores.lastDays(30, today), "In the last 30 days"),
+  );
+  const goal = commitments.openGoal(history);
+  if (goal && goal.entry !== unkept?.latest.entry) out.mention(quoteFact(goal, today));
+  out.mention(commitments.otherPlanFacts(history).at(-1));
+  out.mention(dueTodayFact(history));
+  if (out.draft.pieces.length === 0) {
+    return out.insist(
+      "I find no goal or plan open. The goal in tonight's reflection becomes your next commitment.",
+    );
+  }
+  out.paragraph();
+  if (due.length > 0) out.say("How did that plan go?");
+  else if (unkept)
+    out.say(
+      "A goal that keeps coming back either matters or needs dropping. What has stopped you so far?",
+    );
+}
+
+export function describeLessons(turn: Turn, out: Composer): void {
+  const { history } = turn;
+  if (history.entries.length === 0) return out.insist(NOTHING_YET);
+  const recurring = [
+    ...commitments.recurringLessonFacts(history),
+    ...commitments.unkeptGoalFacts(history).slice(0, 1),
+  ];
+  recurring.forEach(out.answer);
+  if (recurring.length > 0) {
+    return void out.say(
+      "What keeps coming back has been understood and not yet planned for. Which would you like to turn into a plan?",
+    );
+  }
+  out.answer({ text: "No lesson has come up three times in nearly the same words." });
+  quoteLatest(turn, out, ["lesson"]);
+  quoteLatest(turn, out, ["lesson"]);
+}

@@ -1,0 +1,166 @@
+import { duePlans } from "@habit-coach/core/commitments";
+import { dayRange, shiftDay, weekdayOf } from "@habit-coach/core/day";
+import { isScheduled, statusOn, type Track } from "@habit-coach/core/habits/track";
+import type { Habit } from "@habit-coach/core/schemas/records";
+
+import type { IfThen } from "../../draft";
+import { openGoal } from "../../gather/commitment-facts";
+import { ownFix, weakWeekday } from "../../gather/diagnosis";
+import type { History } from "../../history";
+import { habitKeywords } from "../../language/habit-names";
+import { actionIn, cueIn, obstacleCue } from "../../language/intentions";
+import { sharedStems } from "../../language/stems";
+import { isLasting, isVerb, plainVerb } from "../../language/verbs";
+import { uncapitalised, WEEKDAYS, wordCount } from "../../language/wording";
+import type { Turn } from "../../turn";
+
+const AGAINST_AN_URGE: IfThen = {
+  cue: "the urge comes",
+  action: "I wait ten minutes and do something with my hands",
+};
+const FIRST_STEP = "I take the first step, for five minutes";
+const AMOUNT =
+  /\b(\d+|an?|two|three|five|ten|fifteen|twenty|thirty|half an)([ -])(minutes?|mins?|hours?|pages?|km|kilomet\w+|miles?|words|push-?ups)\b/i;
+const TINY: [RegExp, string][] = [
+  [/^page/i, "one page"],
+  [/^(?:km|kilo)/i, "one kilometre"],
+  [/^mile/i, "half a mile"],
+  [/^word/i, "fifty words"],
+  [/^push/i, "two push-ups"],
+];
+const SURE_ENOUGH = 7;
+const RATINGS = "zero one two three four five six seven eight nine ten".split(" ");
+
+export function habitAction({ name }: Habit): string {
+  const words = name.split(/\s+/);
+  if (isVerb(words[0]!) && (words.length > 1 || isLasting(name))) return `I ${uncapitalised(name)}`;
+  const verb = plainVerb(words.at(-1)!);
+  return verb && isLasting(verb) ? `I ${verb}` : `I get ${name} done`;
+}
+
+/** The next step down. It ends at merely getting ready, and then stays there. */
+export function smaller(action: string): string {
+  if (/may stop there$/.test(action)) return action;
+  const [whole, count = "", joiner, unit = ""] = AMOUNT.exec(action) ?? [];
+  const phrase = action.replace(/^I /, "").replace(/,? for (?:just )?\w+ minutes$| more$/, "");
+  const getReady = `I only get ready to ${phrase}, and may stop there`;
+  if (whole && /^(?:min|hour)/i.test(unit)) {
+    if (/^(?:two|2|1)$/i.test(count) && /^min/i.test(unit)) return getReady;
+    const minutes = /^(?:five|three|[345])$/i.test(count) && /^min/i.test(unit) ? "two" : "five";
+    return action.replace(
+      whole,
+      joiner === "-" || !/s$|^hour/i.test(unit) ? `${minutes}-minute` : `${minutes} minutes`,
+    );
+  }
+  const tiny = TINY.find(([pattern]) => pattern.test(unit))?.[1];
+  if (whole && tiny && !action.includes(tiny)) return action.replace(whole, tiny);
+  if (/\b(?:one page|one kilometre|fifty words)\b/.test(action)) return getReady;
+  if (/^get .+ done$/.test(phrase)) return `I give ${phrase.slice(4, -5)} five minutes`;
+  const lasts = phrase
+    .split(" ")
+    .slice(0, 4)
+    .some((word, at) => isLasting(word) && (at === 0 || phrase.startsWith("go ")));
+  return lasts
+    ? `I ${phrase} for five minutes`
+    : `I spend two minutes getting ready to ${phrase}, and may stop there`;
+}
+
+/** The number in "maybe a 6", from 0 to 10. */
+export function ratingIn(text: string): number | null {
+  const word = new RegExp(
+    `\\b(?:10|\\d|${RATINGS.join("|")})\\b(?![:.]\\d| ?[ap]m| ?min)`,
+    "i",
+  ).exec(text)?.[0];
+  if (!word || wordCount(text) > 12) return null;
+  return /\d/.test(word) ? Number(word) : RATINGS.indexOf(word.toLowerCase());
+}
+
+export const lacksConfidence = (text = ""): boolean =>
+  (ratingIn(text) ?? SURE_ENOUGH) < SURE_ENOUGH;
+
+/** The next chance at it, which for a restart is within a day whatever the schedule says. */
+function nextChance({ today, now }: History, track?: Track): string {
+  const hour = Number(now.slice(11, 13));
+  const isOpen = !track || statusOn(track, today, today) === "open";
+  if (isOpen && hour >= 4 && hour < 18)
+    return hour < 12 ? "I finish lunch today" : "I finish dinner today";
+  const next = dayRange(shiftDay(today, 1), shiftDay(today, 7)).find(
+    (day) => !track || isScheduled(track, day),
+  );
+  const isTomorrow = !next || next === shiftDay(today, 1);
+  return `I finish breakfast ${isTomorrow ? "tomorrow" : `on ${WEEKDAYS[weekdayOf(next)]}`}`;
+}
+
+/** What the record itself suggests for a habit. */
+export function habitPlan({ history, library }: Turn, track: Track): IfThen {
+  const { habit } = track;
+  const weak = weakWeekday(track, history.today)?.weekday;
+  if (habit.kind === "dont") {
+    const keywords = habitKeywords(habit);
+    const known = library.obstacles.find(({ cue }) => sharedStems(cue, keywords) > 0);
+    const { cue, action } = known ?? AGAINST_AN_URGE;
+    return { cue: weak === undefined ? cue : `${cue} on ${WEEKDAYS[weak]}`, action };
+  }
+  const action = habitAction(habit);
+  if (weak === undefined) return { cue: nextChance(history, track), action: smaller(action) };
+  const slot = ownFix(history, weak)?.slot;
+  if (slot) return { cue: `it is ${WEEKDAYS[weak]} ${slot}`, action };
+  return {
+    cue: `it is ${WEEKDAYS[weak]} lunchtime`,
+    action: /lunch/i.test(habit.name) ? smaller(action) : action,
+  };
+}
+
+/** What they are trying to do, when they have named no step. */
+function intention(turn: Turn, aim: string): string | null {
+  const { focus, history } = turn;
+  if (focus?.habit.kind === "do") return habitAction(focus.habit);
+  const due = duePlans(history.journal.plans, history.today).at(-1);
+  return actionIn(aim) ?? (/\b(?:it|plan|that|said)\b/i.test(aim) && due ? due.action : null);
+}
+
+/** A plan from the user's own answers, with the record and the obstacle's remedy filling any gap. */
+export function planOf(turn: Turn): IfThen {
+  const { guided, focus, obstacle, history, text } = turn;
+  const answers = guided?.answers ?? { aim: text };
+  const closing = guided?.playbook.closing;
+  const own =
+    actionIn(answers.action ?? "") ?? (answers.rating ? actionIn(answers.exception ?? "") : null);
+  const intended = intention(turn, answers.aim ?? "") ?? actionIn(answers.outcome ?? "");
+  const suggested = focus && habitPlan(turn, focus);
+  const remedy = obstacle && (obstacle.shrinks && intended ? smaller(intended) : obstacle.action);
+
+  const named = cueIn(answers.cue ?? "") ?? (own && cueIn(answers.action ?? ""));
+  const trouble = obstacleCue(answers.obstacle ?? "") ?? obstacle?.cue;
+  const unparsed =
+    answers.cue &&
+    wordCount(answers.cue) <= 6 &&
+    obstacleCue(answers.cue)?.replace(/(.+) gets? in the way$/, "it is time for $1");
+  const meetsTheObstacle =
+    closing?.triggeredBy === "obstacle"
+      ? Boolean(answers.obstacle) || !suggested
+      : !own && !suggested && Boolean(remedy);
+  if (!own && !named && !meetsTheObstacle && suggested) return suggested;
+
+  const goal = actionIn(openGoal(history)?.text ?? "");
+  const action =
+    own ??
+    remedy ??
+    (intended && smaller(intended)) ??
+    suggested?.action ??
+    (answers.aim ? null : goal) ??
+    FIRST_STEP;
+  const cue =
+    named ||
+    (meetsTheObstacle && trouble) ||
+    unparsed ||
+    closing?.cue ||
+    (focus?.habit.kind === "dont" && suggested?.cue) ||
+    nextChance(history, focus);
+  return { cue, action: lacksConfidence(answers.confidence) ? smaller(action) : action };
+}
+
+export function goalPlan(history: History, goal: string): IfThen | null {
+  const action = actionIn(goal);
+  return action ? { cue: cueIn(goal) ?? nextChance(history), action } : null;
+}
