@@ -15,6 +15,8 @@ export interface Lineage {
   recent?: string[];
   /** The stamp that the standing version arrived with, if that had to be capped. */
   claimed?: number;
+  /** The stamp at which it won a tie, before it was stamped after the version that it replaced. */
+  tiedAt?: number;
 }
 
 export interface Version {
@@ -72,6 +74,9 @@ function contentOf(record: Stored): string {
   return JSON.stringify(fields.sort(([a], [b]) => (a < b ? -1 : 1)));
 }
 
+const rankOf = (entity: Entity, { record, lineage }: Version): number =>
+  lineage.tiedAt ?? stampOf(entity, record) ?? -Infinity;
+
 function isLater(entity: Entity, held: Version, arrival: Arrival, clock: Clock): boolean {
   const claimed = stampOf(entity, arrival.record);
   if (claimed === null) return true;
@@ -80,7 +85,7 @@ function isLater(entity: Entity, held: Version, arrival: Arrival, clock: Clock):
   const [ours, theirs] =
     !arrival.origin && capped !== claimed && held.lineage.claimed
       ? [claimed, held.lineage.claimed]
-      : [capped, stampOf(entity, held.record) ?? -Infinity];
+      : [capped, rankOf(entity, held)];
   if (ours !== theirs) return ours > theirs;
   // A profile sent back whole carries the stamps that it was read with.
   if (entity === "Profile" && !arrival.origin) return true;
@@ -166,6 +171,8 @@ export function merge(
   const lineage = noted(held?.lineage ?? {}, arrival);
   if (wins) {
     lineage.writer = writerOf(arrival);
+    const wonATie = held && concurrent && stamp !== capped && capped >= rankOf(entity, held);
+    lineage.tiedAt = wonATie ? capped : undefined;
     lineage.claimed = capped === claimed ? undefined : claimed;
   }
   return { record, lineage, applied: wins };

@@ -17,7 +17,7 @@ export async function overwrite(
 ): Promise<void> {
   const held = await account.get(entity, key);
   const stamp = stampAfter(stampOf(entity, held?.record), now);
-  const lineage = { ...held?.lineage, writer: "server", claimed: undefined };
+  const lineage = { writer: "server", writes: held?.lineage.writes, recent: held?.lineage.recent };
   if (record) account.put(entity, key, { record: withStamp(entity, record, stamp), lineage });
   else if (held && !isMarker(held.record)) {
     account.put(entity, key, { record: markerOf(held.record.id, key, stamp), lineage });
