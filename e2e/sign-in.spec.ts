@@ -44,3 +44,16 @@ test("an ended session says why", async ({ page, newAccount }) => {
     page.getByText(/deleted. A store subscription goes on until you cancel/),
   ).toBeVisible();
 });
+
+test("a server open to the network asks for its pairing code", async ({ page }) => {
+  const config = { localMode: true, needsPairingCode: true };
+  await page.route("**/config", (route) => route.fulfill({ json: config }));
+  const error = { code: "invalid_request", message: "pairingCode: Wrong code." };
+  await page.route("**/auth/session", (route) => route.fulfill({ status: 400, json: { error } }));
+  await page.goto("/");
+  await page.getByLabel("Pairing code").fill(" 1234 5678");
+  const request = page.waitForRequest("**/auth/session");
+  await submitName(page, "Ada");
+  expect((await request).postDataJSON()).toMatchObject({ pairingCode: "12345678" });
+  await expect(page.getByRole("alert")).toHaveText("Wrong code.");
+});

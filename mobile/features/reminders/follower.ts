@@ -35,33 +35,44 @@ async function offerReminders(): Promise<void> {
   await askToRemind();
 }
 
+let signedIn = false;
+/** What the device holds, so that an unchanged plan is not sent again. */
+let scheduled: string | undefined;
+
+const schedule = inTurn(async () => {
+  const now = new Date();
+  const written = getRecords("Reflection");
+  const time = reminderTimeOf(getProfile());
+  const next = signedIn
+    ? remindersAhead(time, localTimeOf(now), (night) => written.has(night))
+    : [];
+  const state = JSON.stringify([next, now.getTimezoneOffset(), useReminderPermission.getState()]);
+  if (state === scheduled) return;
+  await reminders.replace(next);
+  scheduled = state;
+});
+
+const followSleep = inTurn(readSleep);
+
+async function refresh(): Promise<void> {
+  await followSleep();
+  await schedule();
+}
+
+function wake(): void {
+  void checkReminderPermission();
+  void refresh();
+}
+
+onSessionEnd(() => {
+  signedIn = false;
+  return schedule();
+});
+
 /** Keeps the device's reminders in step with the chosen time, sleep and the nights written. */
 export function start(): () => void {
-  let scheduled: string | undefined;
-  let ended = false;
-
-  const schedule = inTurn(async () => {
-    const now = new Date();
-    const written = getRecords("Reflection");
-    const time = reminderTimeOf(getProfile());
-    const next = ended ? [] : remindersAhead(time, localTimeOf(now), (night) => written.has(night));
-    const state = JSON.stringify([next, now.getTimezoneOffset(), useReminderPermission.getState()]);
-    if (state === scheduled) return;
-    await reminders.replace(next);
-    scheduled = state;
-  });
-  const followSleep = inTurn(readSleep);
-
-  async function refresh(): Promise<void> {
-    await followSleep();
-    await schedule();
-  }
-
-  function wake(): void {
-    void checkReminderPermission();
-    void refresh();
-  }
-
+  signedIn = true;
+  scheduled = undefined;
   const stops = [
     onRecordsChanged((changes) => {
       if (changes.some(({ entity }) => entity === "Profile")) void refresh();
@@ -74,10 +85,6 @@ export function start(): () => void {
     onForeground(wake),
     onNewDay(refresh),
     reminders.onOpened((date) => router.navigate({ pathname: "/reflect", params: { date } })),
-    onSessionEnd(() => {
-      ended = true;
-      return schedule();
-    }),
   ];
   wake();
   return () => stops.forEach((stop) => stop());

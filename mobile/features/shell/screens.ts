@@ -32,3 +32,4 @@ export const Brief = screen(async () => (await import("../brief/BriefScreen")).B
 export const Passage = screen(async () => (await import("../passage/PassageScreen")).PassageScreen);
 export const Coach = screen(async () => (await import("../coach/CoachScreen")).CoachScreen);
 export const CoachKnows = screen(async () => (await import("../coach/KnowsScreen")).KnowsScreen);
+export { Paywall } from "../paywall/Paywall";

@@ -64,12 +64,3 @@ export function AutoAdjustRow(): ReactElement {
     />
   );
 }
-
-export function ReminderRows(): ReactElement {
-  return (
-    <>
-      <ReminderTimeRow />
-      <AutoAdjustRow />
-    </>
-  );
-}
