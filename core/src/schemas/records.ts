@@ -96,7 +96,9 @@ export const reflectionSchema = z.object({
   /** How the goal set on the night before went. */
   goalOutcome: z.enum(OUTCOMES).nullish(),
   /** Versions that lost a conflict between two devices. */
-  conflictCopies: z.array(z.object({ ...answers, completedAt: instant })).optional(),
+  conflictCopies: z
+    .array(z.object({ ...answers, completedAt: instant, photoPath: fileName.nullish() }))
+    .optional(),
 });
 
 export const briefSchema = z.object({

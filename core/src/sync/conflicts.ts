@@ -1,7 +1,7 @@
 import type { Reflection } from "../schemas/records";
 import { hashOf } from "./hash";
 
-type Copy = NonNullable<Reflection["conflictCopies"]>[number];
+export type Copy = NonNullable<Reflection["conflictCopies"]>[number];
 
 const answersOf = ({ score, win, lesson, goal }: Copy): string =>
   JSON.stringify([score, win, lesson, goal]);
@@ -31,11 +31,13 @@ export function withoutCopies(entry: Reflection, discarded: readonly number[] = 
 }
 
 /** Screens tell copies apart by their stamps, so no two may share one. */
-function copyOf({ score, win, lesson, goal, completedAt }: Reflection, others: Copy[]): Copy {
+export function copyOf(entry: Reflection, others: Copy[]): Copy {
+  const { score, win, lesson, goal, completedAt, photoPath } = entry;
   const taken = new Set(others.map((copy) => Date.parse(copy.completedAt)));
   let stamp = Date.parse(completedAt);
   while (taken.has(stamp)) stamp++;
-  return { score, win, lesson, goal, completedAt: new Date(stamp).toISOString() };
+  const copy = { score, win, lesson, goal, completedAt: new Date(stamp).toISOString() };
+  return photoPath ? { ...copy, photoPath } : copy;
 }
 
 function earliest(a: string | undefined, b: string | undefined): string | undefined {

@@ -33,3 +33,10 @@ export const Passage = screen(async () => (await import("../passage/PassageScree
 export const Coach = screen(async () => (await import("../coach/CoachScreen")).CoachScreen);
 export const CoachKnows = screen(async () => (await import("../coach/KnowsScreen")).KnowsScreen);
 export { Paywall } from "../paywall/Paywall";
+export const Reflect = screen(
+  async () => (await import("../reflection/ReflectScreen")).ReflectScreen,
+);
+export const Summary = screen(
+  async () => (await import("../reflection/SummaryScreen")).SummaryScreen,
+);
+export const Help = screen(async () => (await import("../help/HelpScreen")).HelpScreen);

@@ -1,0 +1,1 @@
+export { Reflect as default } from "@/features/shell/screens";

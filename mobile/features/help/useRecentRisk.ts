@@ -1,0 +1,22 @@
+import { daysEndingOn, shiftDay } from "@habit-coach/core/day";
+import { recentRisk, RISK_DAYS } from "@habit-coach/core/safety/recent";
+import { gravestRisk, type Risk } from "@habit-coach/core/safety/risk";
+import { useMemo } from "react";
+
+import { useRecords } from "@/lib/store/records";
+import { useToday } from "@/lib/time/today";
+
+/** What the last days' entries signal, by this device's rules or by the server's reading of them. */
+export function useRecentRisk(): Risk {
+  const reflections = useRecords("Reflection");
+  const briefs = useRecords("Brief");
+  const today = useToday();
+  return useMemo(() => {
+    // The latest brief already weighs the days before it. Tonight's entry makes tomorrow's.
+    const brief = daysEndingOn(shiftDay(today, 1), RISK_DAYS)
+      .map((day) => briefs.get(day))
+      .findLast((candidate) => candidate?.safety);
+    const read: Risk = { level: brief?.safety ?? "none", topic: null };
+    return gravestRisk([recentRisk(reflections, today), read]);
+  }, [reflections, briefs, today]);
+}

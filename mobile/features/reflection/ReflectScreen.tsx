@@ -1,0 +1,26 @@
+import { nightRefusal } from "@habit-coach/core/reflections/nights";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactElement, useState } from "react";
+
+import { getRecords } from "@/lib/store/records";
+import { getToday } from "@/lib/time/today";
+
+import { NightRefused } from "./components/NightRefused";
+import { Steps } from "./components/Steps";
+import { drafts } from "./drafts";
+
+function Night({ asked }: { asked: string | undefined }): ReactElement {
+  // Settled on opening: 04:00 passing must neither move the date nor close the form.
+  const [{ date, refusal }] = useState(() => {
+    const today = getToday();
+    const night = asked ?? today;
+    const has = (day: string): boolean => getRecords("Reflection").has(day) || day in drafts.get();
+    return { date: night, refusal: nightRefusal(night, today, { has }) };
+  });
+  return refusal ? <NightRefused reason={refusal} /> : <Steps date={date} />;
+}
+
+export function ReflectScreen(): ReactElement {
+  const { date } = useLocalSearchParams<{ date?: string }>();
+  return <Night key={date} asked={date} />;
+}

@@ -1,0 +1,89 @@
+import { lookBack } from "@habit-coach/core/reflections/look-back";
+import { reflectionRisk } from "@habit-coach/core/safety/recent";
+import { useLocalSearchParams } from "expo-router";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ReactElement } from "react";
+
+import { goBack } from "@/components/ui/BackButton";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Flex";
+import { Page } from "@/components/ui/Page";
+import { Screen } from "@/components/ui/Screen";
+import { Words } from "@/components/ui/Words";
+import { gap } from "@/constants/theme";
+import { SupportCard } from "@/features/help/SupportCard";
+import { useRecords } from "@/lib/store/records";
+import { shortDate } from "@/lib/text/dates";
+import { useToday } from "@/lib/time/today";
+import { t } from "@/locales";
+
+import { NightMissing } from "./components/NightRefused";
+import { SummaryHero } from "./components/SummaryHero";
+import { WeekCard } from "./components/WeekCard";
+import { openEntry, talkOver } from "./navigation";
+import { spokenScore } from "./wording";
+
+export function SummaryScreen(): ReactElement {
+  const today = useToday();
+  const { date = today } = useLocalSearchParams<{ date?: string }>();
+  const nights = useRecords("Reflection");
+  const entry = nights.get(date);
+  if (!entry) return <NightMissing date={date} />;
+
+  const risk = reflectionRisk(entry);
+  const talk = (
+    <Button
+      kind="plain"
+      tone="insight"
+      icon={MessageCircle}
+      label={t("reflection.summary.talk")}
+      onPress={() => talkOver(date)}
+      style={{ flexGrow: 1 }}
+    />
+  );
+  if (risk.level !== "none") {
+    return (
+      <Screen
+        title={t("reflection.summary.crisisTitle")}
+        footer={<Button kind="plain" label={t("common.done")} onPress={goBack} />}
+      >
+        <SupportCard risk={risk} />
+        {risk.level === "care" && <WeekCard nights={nights} date={date} today={today} />}
+      </Screen>
+    );
+  }
+
+  const past = lookBack(nights, date);
+  const pastWords = past && (past.entry.win.trim() || past.entry.lesson.trim());
+  return (
+    <Page
+      footer={
+        <Row wrap>
+          {talk}
+          <Button label={t("common.done")} onPress={goBack} style={{ flexGrow: 3 }} />
+        </Row>
+      }
+    >
+      <SummaryHero entry={entry} nights={nights} today={today} style={{ marginTop: gap.sm }} />
+      <WeekCard nights={nights} date={date} today={today} />
+      {past && (
+        <Card
+          tone="insight"
+          eyebrow={t(`reflection.summary.${past.ago}`)}
+          onPress={() => openEntry(past.entry.date)}
+        >
+          {!!pastWords && <Words numberOfLines={3}>{pastWords}</Words>}
+          <Words kind="caption" tone="soft">
+            {shortDate(past.entry.date, today)} · {spokenScore(past.entry.score)}
+          </Words>
+        </Card>
+      )}
+      {!past && entry.goal.trim() !== "" && date === today && (
+        <Card eyebrow={t("reflection.summary.tomorrow")}>
+          <Words numberOfLines={3}>{entry.goal.trim()}</Words>
+        </Card>
+      )}
+    </Page>
+  );
+}

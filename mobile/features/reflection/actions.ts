@@ -1,0 +1,30 @@
+import type { Day } from "@habit-coach/core/day";
+import { finished, type Form, formOf, sameContent } from "@habit-coach/core/reflections/form";
+import type { Reflection } from "@habit-coach/core/schemas/records";
+
+import { noticeFailure } from "@/components/ui/notice";
+import { getRecords } from "@/lib/store/records";
+import { deleteRecord, updateRecord } from "@/lib/store/write";
+
+import { discardDraft } from "./drafts";
+
+export async function finishReflection(
+  date: Day,
+  form: Form & { score: number },
+  opened: Form,
+): Promise<Reflection> {
+  const saved = getRecords("Reflection").get(date);
+  // Reading an entry through and finishing is no edit: it must not renew the brief, nor undo
+  // what another device has saved since.
+  const untouched = saved && (sameContent(form, opened) || sameContent(form, formOf(saved)));
+  const entry = untouched
+    ? saved
+    : await updateRecord("Reflection", date, (latest) => finished(date, { form, opened }, latest));
+  noticeFailure(discardDraft(date));
+  return entry;
+}
+
+export async function deleteReflection(date: Day): Promise<void> {
+  await deleteRecord("Reflection", date);
+  await discardDraft(date);
+}

@@ -1,0 +1,14 @@
+import type { Day } from "@habit-coach/core/day";
+import { router } from "expo-router";
+
+export function openEntry(date: Day): void {
+  router.push({ pathname: "/entry/[date]", params: { date } });
+}
+
+export function writeNight(date: Day): void {
+  router.push({ pathname: "/reflect", params: { date } });
+}
+
+export function talkOver(date: Day): void {
+  router.dismissTo({ pathname: "/coach", params: { about: date } });
+}
