@@ -1,6 +1,7 @@
 import type { Day } from "@habit-coach/core/day";
 import { finished, type Form, formOf, sameContent } from "@habit-coach/core/reflections/form";
 import type { Reflection } from "@habit-coach/core/schemas/records";
+import type { Copy } from "@habit-coach/core/sync/conflicts";
 
 import { noticeFailure } from "@/components/ui/notice";
 import { getRecords } from "@/lib/store/records";
@@ -27,4 +28,17 @@ export async function finishReflection(
 export async function deleteReflection(date: Day): Promise<void> {
   await deleteRecord("Reflection", date);
   await discardDraft(date);
+}
+
+/** Recovers or discards a conflict copy. A second tap finds it gone, and changes nothing. */
+export async function settleCopy(
+  date: Day,
+  { completedAt }: Copy,
+  how: (entry: Reflection, copy: Copy) => Reflection,
+): Promise<void> {
+  await updateRecord("Reflection", date, (entry) => {
+    if (!entry) throw new Error("That entry has been deleted.");
+    const copy = entry.conflictCopies?.find((other) => other.completedAt === completedAt);
+    return copy ? how(entry, copy) : entry;
+  });
 }

@@ -10,4 +10,5 @@ export const FOLLOWERS: (() => Promise<Follower>)[] = [
   () => import("../health/follower"),
   () => import("../paywall/follower"),
   () => import("../coach/follower"),
+  () => import("../reflection/photoFollower"),
 ];
