@@ -10,6 +10,7 @@ import { guardLocalMode } from "./http/local-guard";
 import { loggerOptions, type LogStream } from "./http/logging";
 import { serveWebApp } from "./http/web-app";
 import { accountRoutes } from "./routers/account";
+import { aiRoutes } from "./routers/ai";
 import { authRoutes } from "./routers/auth";
 import { billingRoutes } from "./routers/billing";
 import { photoRoutes } from "./routers/photos";
@@ -59,6 +60,7 @@ export async function buildApp(
     syncRoutes(api, context);
     accountRoutes(api, context);
     photoRoutes(api, context);
+    aiRoutes(api, context);
     recapAudioRoutes(api, context, overrides.voice);
     billingRoutes(api, context);
   });

@@ -12,6 +12,14 @@ const COMMANDS: Record<string, Command> = {
     load: () => import("./commands/start"),
   },
   serve: { summary: "Run the server in production", load: () => import("./commands/serve") },
+  coach: {
+    summary: "Talk to the coach about an exported journal",
+    load: () => import("./commands/coach"),
+  },
+  reports: {
+    summary: "List the coach replies that users reported",
+    load: () => import("./commands/reports"),
+  },
 };
 
 const USAGE = [

@@ -40,6 +40,8 @@ const environmentSchema = z.object({
     .optional(),
   COACH_MODEL: z.string().optional(),
   COACH_MODEL_KEY: z.string().optional(),
+  COACH_MODEL_CONTEXT: count.min(2048, "must be 2048 or more").optional(),
+  COACH_MODEL_TIMEOUT: count.max(3600, "must be 3600 seconds or less").optional(),
   SIGN_INS_PER_HOUR: count.default(30),
   AI_REQUESTS_PER_HOUR: count.default(120),
 });
@@ -60,7 +62,13 @@ export interface Settings {
   logLevel: NonNullable<Environment["LOG_LEVEL"]>;
   models: ModelOptions;
   stores: StoreSettings;
-  coachModel: { url: string; model: string; key: string | null } | null;
+  coachModel: {
+    url: string;
+    model: string;
+    key: string | null;
+    contextTokens?: number;
+    timeoutMs?: number;
+  } | null;
   hourlyLimits: { signIn: number; receipt: number; ai: number };
 }
 
@@ -74,7 +82,8 @@ function readEnvironment(env: NodeJS.ProcessEnv): Environment {
 
 function coachModelOf(env: Environment): Settings["coachModel"] {
   const { COACH_MODEL_URL: url, COACH_MODEL: model, COACH_MODEL_KEY: key = null } = env;
-  if (url && model) return { url, model, key };
+  const timeoutMs = env.COACH_MODEL_TIMEOUT && env.COACH_MODEL_TIMEOUT * 1000;
+  if (url && model) return { url, model, key, contextTokens: env.COACH_MODEL_CONTEXT, timeoutMs };
   if (url || model) throw new UsageError("Set both COACH_MODEL_URL and COACH_MODEL, or neither.");
   return null;
 }

@@ -3,6 +3,8 @@ import { type Kysely, type Migration, Migrator, sql } from "kysely";
 import { isSqlite } from "./dialect";
 import { accounts } from "./migrations/001-accounts";
 import { records } from "./migrations/002-records";
+import { vectors } from "./migrations/003-vectors";
+import { reports } from "./migrations/004-reports";
 import { stores } from "./migrations/005-stores";
 import type { Tables } from "./tables";
 
@@ -10,6 +12,8 @@ import type { Tables } from "./tables";
 const MIGRATIONS: Record<string, Migration> = {
   "001-accounts": accounts,
   "002-records": records,
+  "003-vectors": vectors,
+  "004-reports": reports,
   "005-stores": stores,
 };
 

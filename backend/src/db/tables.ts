@@ -30,6 +30,9 @@ export interface Tables {
     body: string;
     lineage: string;
   };
+  entry_vectors: { profile_id: string; entry_id: string; hash: string; bytes: Buffer };
+  /** `body` is a Report, as JSON. */
+  reports: { profile_id: string; message_id: string; body: string };
   rate_limits: { key: string; hour: number; used: number };
   photos: { profile_id: string; name: string; bytes: Buffer; uploaded_at: string };
   recap_audio: { profile_id: string; week_start: string; text_hash: string; bytes: Buffer };

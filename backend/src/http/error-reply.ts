@@ -14,7 +14,7 @@ function describeFields({ validation = [], validationContext }: FastifyError): s
     .join("; ");
 }
 
-function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
+export function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) return new ApiError(400, "invalid_request", describeFields(error));
   const status = error.statusCode ?? 500;

@@ -8,6 +8,9 @@ export function requireSubscription(profile: Profile): void {
   throw new ApiError(403, "subscription_required", "This needs a subscription.");
 }
 
+export const hasAiAccess = (profile: Profile): boolean =>
+  profile.aiSharing && isSubscriber(profile, new Date());
+
 /** The gate of every AI feature: a subscription first, then the user's consent. */
 export function requireAiAccess(profile: Profile): void {
   requireSubscription(profile);
