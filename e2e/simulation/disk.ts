@@ -1,4 +1,4 @@
-import type { KeyValues } from "@/lib/store/manifestStorage";
+import type { KeyValues } from "../../mobile/lib/store/manifestStorage";
 
 export const forever = () => new Promise<never>(() => undefined);
 

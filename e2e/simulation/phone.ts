@@ -1,6 +1,6 @@
-import { createDevice, type Device, type Ports } from "@/lib/session/createDevice";
-import type { Credentials } from "@/lib/session/credentials";
-import { createManifestStorage } from "@/lib/store/manifestStorage";
+import { createDevice, type Device, type Ports } from "../../mobile/lib/session/createDevice";
+import type { Credentials } from "../../mobile/lib/session/credentials";
+import { createManifestStorage } from "../../mobile/lib/store/manifestStorage";
 
 import { Disk, forever } from "./disk";
 
@@ -73,7 +73,9 @@ export class Phone {
     return this.device.signIn({ provider: "local", idToken: account });
   }
 
-  sync() {
-    return this.device.syncNow();
+  /** Also waits for a sign-out that the server's answer causes. */
+  async sync() {
+    await this.device.syncNow();
+    await new Promise(setImmediate);
   }
 }

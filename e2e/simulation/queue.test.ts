@@ -148,7 +148,11 @@ describe("the session", () => {
     await reflect(tablet, "unsent");
     await tablet.store.locals.update("draft", "", () => "half a thought");
     const ends = [];
-    tablet.device.onSessionEnd((end) => void ends.push(end));
+    // A follower that has not loaded yet is loaded first, and then hears of it too.
+    tablet.device.onSessionEnd(async () => {
+      await Promise.resolve();
+      tablet.device.onSessionEnd((end) => void ends.push(end));
+    });
     phone.fetch = losingAnswers;
     await expect(phone.device.deleteAccount()).rejects.toThrow("Needs connection");
     expect(entryOn(phone).win).toBe("mine");

@@ -4,7 +4,7 @@ import { shiftDay } from "@habit-coach/core/day";
 import { logKey } from "@habit-coach/core/sync/keys";
 import { expect, test, vi } from "vitest";
 
-import { createManifestStorage } from "@/lib/store/manifestStorage";
+import { createManifestStorage } from "../../mobile/lib/store/manifestStorage";
 
 import { habit, habitLog } from "../support/records";
 import { Disk } from "./disk";

@@ -7,10 +7,14 @@ import { Centred } from "@/components/states/Centred";
 import { ErrorCard } from "@/components/states/StateCard";
 import { fontFiles } from "@/constants/fonts";
 import { palette } from "@/constants/theme";
-import { restoreSession, useSession } from "@/lib/session/session";
+import { onSessionEnd, restoreSession, useSession } from "@/lib/session/session";
 import { t } from "@/locales";
 
 import { AppProviders } from "./AppProviders";
+import { FOLLOWERS } from "./followers";
+
+// A session can end at launch, before the followers that clean up after it have loaded.
+onSessionEnd(async () => void (await Promise.allSettled(FOLLOWERS.map((load) => load()))));
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.ground } };
 

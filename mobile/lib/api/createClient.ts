@@ -23,8 +23,7 @@ export interface Connection {
   fetch(url: string, init: RequestInit): Promise<Response>;
   token(): string | undefined;
   onReachability(reachable: boolean): void;
-  /** Finishes before the caller sees the error. */
-  onRefusal(error: ApiError, token: string | undefined): Promise<void>;
+  onRefusal(error: ApiError, token: string | undefined): void;
 }
 
 const TIMEOUT_MS = 10_000;
@@ -81,7 +80,7 @@ export function createClient(connection: Connection): ApiClient {
       if (!streaming) signal?.removeEventListener("abort", abort);
     }
     connection.onReachability(true);
-    await connection.onRefusal(refusal, token);
+    connection.onRefusal(refusal, token);
     throw refusal;
   }
 

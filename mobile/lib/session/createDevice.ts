@@ -73,10 +73,11 @@ export function createDevice(ports: Ports): Device {
     ...ports,
     token: () => active?.token,
     onReachability: (online) => status.setState({ online }),
-    async onRefusal({ code }, token) {
-      if (code === "subscription_required") void paywalls.emit();
-      if (code === "unauthorized") await end(token, "expired");
-      if (code === "account_deleted") await end(token, "deleted");
+    onRefusal({ code }, token) {
+      if (code === "subscription_required") paywalls.emit();
+      // Not awaited: a listener to the session's end may be waiting for this very call.
+      if (code === "unauthorized") end(token, "expired").catch(console.error);
+      if (code === "account_deleted") end(token, "deleted").catch(console.error);
     },
   });
 
@@ -85,7 +86,7 @@ export function createDevice(ports: Ports): Device {
     const closing = active?.store.close();
     active = undefined;
     session.setState(next, true);
-    void commits.emit(null);
+    commits.emit(null);
     await closing;
   }
 
@@ -99,7 +100,7 @@ export function createDevice(ports: Ports): Device {
     const announce = (commit: Commit | null): void => {
       // Followers must not take a store that is being emptied for entries that the user deleted.
       if (active?.store !== store || store.ledger().signedOut) return;
-      void commits.emit(commit);
+      commits.emit(commit);
       const next = store.ledger().restored ? "ready" : "restoring";
       if (session.getState().status !== next) session.setState({ status: next }, true);
     };
@@ -113,7 +114,7 @@ export function createDevice(ports: Ports): Device {
       if (!active || active.token !== token) return;
       const { store, leaving } = active;
       const wiped = notice === "deleted";
-      await endings.emit({ profileId: store.profileId, wiped });
+      await endings.emitInTurn({ profileId: store.profileId, wiped });
       if (wiped && store.ledger().device) await store.transact("server", (on) => on.wipe());
       else if (leaving) await store.transact("server", forgetSyncedRecords);
       await ports.keychain.write(null).finally(() => close({ status: "signed-out", notice }));

@@ -1,10 +1,19 @@
 export interface Listeners<T> {
   add(listener: (event: T) => unknown): () => void;
-  /** Calls each listener at once, and resolves when all have finished. */
-  emit(event: T): Promise<void>;
+  emit(event: T): void;
+  /** Waits for each listener in turn, including any that an earlier one adds. */
+  emitInTurn(event: T): Promise<void>;
 }
 
 /** A listener that fails must not undo a write or stop the others, so its error is only logged. */
+async function call<T>(listener: (event: T) => unknown, event: T): Promise<void> {
+  try {
+    await listener(event);
+  } catch (error) {
+    console.error(error);
+  }
+}
+
 export function createListeners<T = void>(): Listeners<T> {
   const listeners = new Set<(event: T) => unknown>();
   return {
@@ -12,9 +21,11 @@ export function createListeners<T = void>(): Listeners<T> {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    async emit(event) {
-      const calls = [...listeners].map(async (listener) => listener(event));
-      await Promise.all(calls.map((call) => call.catch(console.error)));
+    emit(event) {
+      for (const listener of [...listeners]) void call(listener, event);
+    },
+    async emitInTurn(event) {
+      for (const listener of listeners) await call(listener, event);
     },
   };
 }

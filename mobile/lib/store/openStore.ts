@@ -37,7 +37,7 @@ export async function openStore(storage: Storage, author: Author): Promise<Store
   const commits = createListeners<Commit>();
   const database = await openDatabase(storage, author.randomId(), (commit) => {
     views.invalidate(commit.rows);
-    void commits.emit(commit);
+    commits.emit(commit);
   });
   const { snapshot, transact, close } = database;
   const views = new Views(snapshot);
@@ -55,7 +55,7 @@ export async function openStore(storage: Storage, author: Author): Promise<Store
   return {
     profileId: author.profileId,
     views,
-    locals: createLocalValues(database, (row) => void commits.emit({ rows: [row], records: [] })),
+    locals: createLocalValues(database, (row) => commits.emit({ rows: [row], records: [] })),
     ledger,
     transact,
     close,

@@ -72,9 +72,15 @@ export function decodeShard(name: string, text: string): Shard {
   return new Map(records.map((record) => [keyOf(entity, record), record]));
 }
 
+// Years of logs hold only a handful of different tallies.
+const tallies: Tally[] = [];
+
 /** Reads only what streaks need, which spares start-up the ids and stamps of every log. */
 export function readTallies(text: string, into: Map<Day, Tally>): void {
   for (const log of JSON.parse(text) as PackedLog[]) {
-    if (log[1] >= 0) into.set(dayFromNumber(log[0]), { count: log[1], slipped: log[2] === 1 });
+    const count = log[1];
+    if (count < 0) continue;
+    const tally = (tallies[count * 2 + log[2]] ??= { count, slipped: log[2] === 1 });
+    into.set(dayFromNumber(log[0]), tally);
   }
 }
