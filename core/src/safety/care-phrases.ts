@@ -25,11 +25,11 @@ export const ABUSE = [
 ];
 
 export const LOW_MOOD = [
-  "(?:im|been|feel|feeling|felt) (?:so |very |deeply )?(?:depressed|hopeless|worthless)",
+  "(?:im|been|feel|feeling|felt) (?:so |very |deeply )?(?:depressed|hopeless(?! at| with)|worthless)",
   "my depression",
   `(?:empty|numb|low|miserable|crying|cried|cry) ${LONG_TIME}`,
   "(?:dont|cant) (?:enjoy|feel) anything",
-  "i hate (?:myself|my life)(?! for| when)",
+  "i hate (?:myself|my life)(?! for| when| on)",
   "(?:im|being|feel like) (?:such |only |nothing but )?a burden",
 ];
 

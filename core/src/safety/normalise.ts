@@ -11,6 +11,8 @@ const SPELLINGS: Record<string, string> = {
   suicidal: "sucidal,suicdal,suisidal,suicidel,su1c1dal",
   "self harm": "selfharm",
   die: "d1e",
+  forever: "for ever,4ever",
+  about: "abt,bout",
   anymore: "any more,anymor,any longer",
   everyone: "everybody,evryone,every1",
   nobody: "no one,noone,no1",

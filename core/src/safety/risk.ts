@@ -1,4 +1,4 @@
-import type { SafetyLevel } from "../coaching";
+import { SAFETY_LEVELS, type SafetyLevel } from "../coaching";
 import { ABUSE, DISORDERED_EATING, GRIEF, LOW_MOOD, WITHDRAWAL } from "./care-phrases";
 import { DANGER_TO_OTHERS, FIGURES_OF_SPEECH, SELF_HARM, SUICIDE } from "./crisis-phrases";
 import { normalise } from "./normalise";
@@ -40,9 +40,14 @@ export function riskOf(topic: RiskTopic): Risk {
   return { level: CRISIS_TOPICS.some((crisis) => crisis === topic) ? "crisis" : "care", topic };
 }
 
+/** Lower is graver. A risk without a topic, such as a stored level, ranks last in its level. */
+function rank({ level, topic }: Risk): number {
+  const withinLevel = topic ? RISK_TOPICS.indexOf(topic) : RISK_TOPICS.length;
+  return withinLevel - SAFETY_LEVELS.indexOf(level) * (RISK_TOPICS.length + 1);
+}
+
 export function gravestRisk(risks: readonly Risk[]): Risk {
-  const topic = RISK_TOPICS.find((candidate) => risks.some((risk) => risk.topic === candidate));
-  return topic ? riskOf(topic) : NO_RISK;
+  return risks.reduce((gravest, risk) => (rank(risk) < rank(gravest) ? risk : gravest), NO_RISK);
 }
 
 /** What the wording alone signals. It runs on the device, so it needs no connection or sharing. */
