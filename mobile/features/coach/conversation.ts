@@ -1,4 +1,5 @@
 import type { PlaybookId, SafetyLevel } from "@habit-coach/core/coaching";
+import { assessRisk } from "@habit-coach/core/safety/risk";
 import type { CoachMessage } from "@habit-coach/core/schemas/records";
 
 import type { QueuedRequest } from "@/lib/ai/queue";
@@ -60,8 +61,11 @@ export function guidanceOf(
   return { underWay: null, left: false };
 }
 
-/** The gravest thing that the coach has answered since `since`. */
-export function safetySince(exchanges: readonly Exchange[], since: number): SafetyLevel {
-  const levels = exchanges.filter(({ at }) => at >= since).map(({ reply }) => reply?.safety);
-  return (["crisis", "care"] as const).find((level) => levels.includes(level)) ?? "none";
+/** How each exchange since `since` was read: by the server, or until it answers, by this device. */
+export function safetySince(exchanges: readonly Exchange[], since: number): SafetyLevel[] {
+  return exchanges
+    .filter(({ at }) => at >= since)
+    .map(({ question, reply }) =>
+      reply ? (reply.safety ?? "none") : assessRisk(question?.text ?? "").level,
+    );
 }

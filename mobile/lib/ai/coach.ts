@@ -23,9 +23,8 @@ export async function readReply(
     const { done, value } = await reader.read().catch(() => {
       throw new OfflineError();
     });
-    if (done) throw new ApiError(BAD_GATEWAY, "model_cut_off", "The reply was cut off.");
-    const lines = (unfinished + decoder.decode(value, { stream: true })).split("\n");
-    unfinished = lines.pop()!;
+    const lines = (unfinished + decoder.decode(value, { stream: !done })).split("\n");
+    unfinished = done ? "" : lines.pop()!;
     for (const line of lines.filter(Boolean)) {
       const event = JSON.parse(line) as CoachEvent;
       if (event.type === "done") return event.answer;
@@ -34,6 +33,7 @@ export async function readReply(
       }
       onText((text += event.text));
     }
+    if (done) throw new ApiError(BAD_GATEWAY, "model_cut_off", "The reply was cut off.");
   }
 }
 

@@ -25,7 +25,7 @@ export function useSitting(exchanges: readonly Exchange[], today: Day): Sitting 
 
   const levels = [
     useRecentRisk().level,
-    safetySince(exchanges, startOf(shiftDay(today, 1 - RISK_DAYS)).getTime()),
+    ...safetySince(exchanges, startOf(shiftDay(today, 1 - RISK_DAYS)).getTime()),
   ];
   const safety = (["crisis", "care"] as const).find((level) => levels.includes(level)) ?? "none";
   return { fresh: lapsed && !awaited, arrivedAt, safety };

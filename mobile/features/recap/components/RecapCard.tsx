@@ -3,7 +3,7 @@ import type { WeeklyRecap } from "@habit-coach/core/schemas/records";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
@@ -22,6 +22,8 @@ import { t } from "@/locales";
 import { weekLabel } from "../weekLabel";
 import { RecapPlayer } from "./RecapPlayer";
 
+const THUMBNAIL = 100;
+
 function RecapBody({ recap }: { recap: WeeklyRecap }): ReactElement {
   const cited = useCitedEntries(recap.citations);
   const entries = entriesOfWeek(recap.weekStart, useRecords("Reflection"));
@@ -33,9 +35,7 @@ function RecapBody({ recap }: { recap: WeeklyRecap }): ReactElement {
       {photos.length > 0 && (
         <Row wrap role="group" aria-label={t("recap.photos")}>
           {photos.map((photoPath) => (
-            <View key={photoPath} style={styles.photo}>
-              <EntryPhoto photoPath={photoPath} />
-            </View>
+            <EntryPhoto key={photoPath} photoPath={photoPath} thumbnail={THUMBNAIL} />
           ))}
         </Row>
       )}
@@ -70,5 +70,4 @@ export function RecapCard({ recap, today, open, onToggle }: RecapCardProps): Rea
 const styles = StyleSheet.create({
   card: { paddingTop: gap.sm },
   closed: { paddingBottom: gap.sm },
-  photo: { width: "48%" },
 });
