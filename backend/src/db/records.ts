@@ -25,7 +25,7 @@ export type RowFilter = { keys: readonly string[] } | { ids: readonly string[] }
 const ROWS_PER_INSERT = 500;
 const LOG_KEY_DATE_LENGTH = ":YYYY-MM-DD".length;
 
-const escaped = (text: string): string => JSON.stringify(text).slice(1, -1);
+export const escaped = (text: string): string => JSON.stringify(text).slice(1, -1);
 
 export async function selectRows(
   db: Database,

@@ -1,8 +1,9 @@
 import { createHash } from "node:crypto";
 
+import type { StoredVectors } from "../../db/vectors";
 import type { IndexedEntry } from "./journal-index";
 import type { Models } from "./models";
-import { pack, type StoredVectors, unpack, type VectorStore } from "./vectors";
+import { pack, unpack, type VectorStore } from "./vectors";
 
 /** Gives one owner's excerpts their vectors, from the store or else from the model. */
 export interface VectorFiller {

@@ -1,16 +1,10 @@
+import type { StoredVectors } from "../../db/vectors";
+
 /** A unit vector at one byte a dimension: a quarter of the memory, and a cosine within 0.01. */
 export type PackedVector = Int8Array;
 
-/** One entry's vectors, end to end in the order of its excerpts. */
-export interface StoredVectors {
-  entryId: string;
-  /** Of the model's name and the excerpts, so that an edit or a new model makes them stale. */
-  hash: string;
-  vectors: Int8Array;
-}
-
 export interface VectorStore {
-  load(ownerId: string): Promise<StoredVectors[]>;
+  load(ownerId: string): Promise<Omit<StoredVectors, "entryId">[]>;
   save(ownerId: string, rows: readonly StoredVectors[]): Promise<void>;
 }
 
