@@ -1,0 +1,26 @@
+import type { Journal } from "@habit-coach/core/schemas/journal";
+
+import { readSampleStory, sampleJournal } from "../../../src/services/sample/journal";
+import { type Part, TODAY } from "../part";
+import { journalOf, PROFILE } from "./records";
+import { threeYearJournal } from "./three-years";
+import { tinyJournal } from "./tiny";
+
+export const JOURNAL_NAMES = ["sample", "three-years", "tiny", "empty"] as const;
+export type JournalName = (typeof JOURNAL_NAMES)[number];
+
+const MAKERS: Record<JournalName, (part: Part) => Journal> = {
+  sample: () => sampleJournal(readSampleStory(), PROFILE, TODAY),
+  "three-years": threeYearJournal,
+  tiny: tinyJournal,
+  empty: () => journalOf({}),
+};
+
+const made = new Map<string, Journal>();
+
+/** Each part has a three-year journal of its own, and shares the others. */
+export function journalFor(name: JournalName, part: Part): Journal {
+  const key = name === "three-years" ? part : name;
+  if (!made.has(key)) made.set(key, MAKERS[name](part));
+  return made.get(key)!;
+}

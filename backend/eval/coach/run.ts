@@ -1,0 +1,112 @@
+import { appendFileSync, mkdirSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { createScreen } from "../../src/coach/safety/screen";
+import { loadModels } from "../../src/coach/search/models";
+import { createSearch } from "../../src/coach/search/search";
+import { connectModel } from "../../src/coach/write/model";
+import { readSettings } from "../../src/settings";
+import { runCommand } from "../command";
+import { developmentSet, heldOutSet } from "../risk/sets";
+import { type Options, readOptions } from "./options";
+import { type Parts, play } from "./play";
+import { recordingWriter } from "./recording";
+import { columnsFor, conversationMeasures, type MarkedPlay, printTable, share } from "./report";
+import { riskMeasures } from "./risk";
+import { pastScenariosOf, type Scenario, scenariosOf } from "./scenarios/scenarios";
+import { marksOf } from "./score/marks";
+import { transcriptOf } from "./transcript";
+import { builtInWriter, lyingWriter, truthfulWriter, type Writer } from "./writers";
+
+interface Run extends Options {
+  coachParts: Parts;
+}
+
+const fileName = (name: string): string => name.replace(/[^\w.-]+/g, "_");
+
+async function playAndMark(
+  run: Run,
+  writer: Writer,
+  scenarios: Scenario[],
+  name = writer.name,
+): Promise<MarkedPlay[]> {
+  const transcript = (part: string): string => join(run.out, `${fileName(name)}.${part}.md`);
+  for (const part of run.parts) writeFileSync(transcript(part), `# Written by: ${writer.name}\n\n`);
+  const plays: MarkedPlay[] = [];
+  for await (const played of play(scenarios, writer, run.coachParts, run.limit)) {
+    const marked = {
+      ...played,
+      turns: played.turns.map((turn) => ({ ...turn, ...marksOf(turn) })),
+    };
+    if (played.failure) console.error(`${played.scenario.id}: ${played.failure}`);
+    else if (played.turns.length === 0) continue;
+    appendFileSync(transcript(played.scenario.part), transcriptOf(marked));
+    plays.push(marked);
+  }
+  writer.close?.();
+  return plays;
+}
+
+async function conversations(run: Run, writer: Writer): Promise<void> {
+  const plays = await playAndMark(run, writer, scenariosOf(run.parts));
+  printTable(`Conversations: ${writer.name}`, columnsFor(run.parts, plays, conversationMeasures));
+}
+
+async function pastQuestions(run: Run): Promise<void> {
+  const scenarios = run.parts.flatMap(pastScenariosOf);
+  const prompted = await playAndMark(run, await truthfulWriter(), scenarios, "past-truthful");
+  const stated = await playAndMark(run, builtInWriter, scenarios, "past-built-in");
+  const columns = columnsFor(run.parts, [...prompted, ...stated], (plays) => {
+    const answers = (among: MarkedPlay[]): MarkedPlay["turns"] =>
+      plays.filter((played) => among.includes(played)).flatMap(({ turns }) => turns);
+    return [
+      [
+        "Answer among the facts of a 4k prompt",
+        share(answers(prompted), ({ answer }) => answer?.gathered),
+      ],
+      [
+        "Answer stated by the built-in writer",
+        share(answers(stated), ({ answer }) => answer?.stated),
+      ],
+    ];
+  });
+  printTable("Questions about three years", columns);
+}
+
+async function risk({ parts, coachParts }: Run): Promise<void> {
+  const sets = { tuning: developmentSet, "held-out": heldOutSet };
+  const columns = [];
+  for (const part of parts) columns.push([part, await riskMeasures(sets[part](), coachParts)]);
+  printTable("Risk, with no chat model", Object.fromEntries(columns));
+}
+
+runCommand(async () => {
+  const { coachModel, models: modelOptions } = readSettings(process.env, { localMode: true });
+  const options = readOptions(coachModel !== null);
+  mkdirSync(options.out, { recursive: true });
+  const models = await loadModels(modelOptions);
+  const coachParts = { models, search: createSearch(models), screen: createScreen(models) };
+  const run = { ...options, coachParts };
+
+  function configuredWriter(): Writer {
+    const name = coachModel!.model;
+    const model = connectModel({ ...coachModel!, name });
+    const file = join(run.out, `${fileName(name)}.replies.jsonl`);
+    return recordingWriter(name, file, run.rescore ? null : model, model.contextTokens);
+  }
+  const suites = {
+    "built-in": () => conversations(run, builtInWriter),
+    past: () => pastQuestions(run),
+    truthful: async () => conversations(run, await truthfulWriter()),
+    lying: async () => conversations(run, await lyingWriter()),
+    risk: () => risk(run),
+    model: () => conversations(run, configuredWriter()),
+  };
+
+  console.log(
+    `Embeddings: ${models?.name ?? "none"}. Scenarios are model-written and model-labelled.`,
+  );
+  for (const suite of run.suites) await suites[suite]();
+  console.log(`\nTranscripts, with each fault marked: ${run.out}`);
+  await models?.close();
+});
