@@ -1,6 +1,7 @@
+import { SAFETY_LEVELS } from "@habit-coach/core/coaching";
 import { daysEndingOn, shiftDay } from "@habit-coach/core/day";
 import { recentRisk, RISK_DAYS } from "@habit-coach/core/safety/recent";
-import { gravestRisk, type Risk } from "@habit-coach/core/safety/risk";
+import type { Risk } from "@habit-coach/core/safety/risk";
 import { useMemo } from "react";
 
 import { useRecords } from "@/lib/store/records";
@@ -16,7 +17,9 @@ export function useRecentRisk(): Risk {
     const brief = daysEndingOn(shiftDay(today, 1), RISK_DAYS)
       .map((day) => briefs.get(day))
       .findLast((candidate) => candidate?.safety);
-    const read: Risk = { level: brief?.safety ?? "none", topic: null };
-    return gravestRisk([recentRisk(reflections, today), read]);
+    const own = recentRisk(reflections, today);
+    const level = brief?.safety ?? "none";
+    const graver = SAFETY_LEVELS.indexOf(level) > SAFETY_LEVELS.indexOf(own.level);
+    return graver ? { level, topic: null } : own;
   }, [reflections, briefs, today]);
 }

@@ -2,7 +2,7 @@ import { photoFilesOf } from "@/lib/device/photos/files";
 import { backUpPhotos } from "@/lib/photos/backup";
 import { addedAt, ownPhotos } from "@/lib/photos/store";
 import { getSession, onSessionEnd } from "@/lib/session/session";
-import { getProfile, getRecords } from "@/lib/store/records";
+import { getRecords } from "@/lib/store/records";
 import { onRecordsChanged } from "@/lib/store/write";
 import { isOnline, onOnline, syncNow } from "@/lib/sync/status";
 
@@ -28,9 +28,15 @@ const draftPhotos = (): string =>
     .map(({ form }) => form.photoPath)
     .join();
 
+// Not in `start`: an account deleted elsewhere ends the session before any follower has started.
+onSessionEnd(async ({ profileId, wiped }) => {
+  if (!wiped) return;
+  const photos = photoFilesOf(profileId);
+  await Promise.all((await photos.list()).map(photos.remove));
+});
+
 /** Backs photos up if the user has agreed, and removes those that no entry or draft names. */
 export function start(): () => void {
-  const profileId = getProfile().id;
   const photos = ownPhotos();
   let running = true;
   let named = photosInUse();
@@ -87,11 +93,8 @@ export function start(): () => void {
       if (inDrafts !== (inDrafts = draftPhotos())) follow();
     }),
     onOnline(backUp),
-    onSessionEnd(async ({ wiped }) => {
+    onSessionEnd(() => {
       running = false;
-      if (!wiped) return;
-      const files = photoFilesOf(profileId);
-      await Promise.all((await files.list()).map(files.remove));
     }),
   ];
   follow();

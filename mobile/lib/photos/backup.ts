@@ -5,7 +5,7 @@ import { TRANSFER_TIMEOUT_MS } from "./restore";
 import { ownPhotos, readPhoto } from "./store";
 
 /** The photos that this device holds for saved entries. */
-export async function heldPhotos(): Promise<string[]> {
+async function heldPhotos(): Promise<string[]> {
   const named = new Set(Array.from(getRecords("Reflection").values(), (entry) => entry.photoPath));
   return (await ownPhotos().list()).filter((name) => named.has(name));
 }

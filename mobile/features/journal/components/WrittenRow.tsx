@@ -95,7 +95,7 @@ export const WrittenRow = memo(function WrittenRow({
         <Words kind="small" tone="soft" numberOfLines={2}>
           {before}
           {match !== "" && (
-            <Words kind="small" style={styles.match}>
+            <Words testID="match" kind="small" style={styles.match}>
               {match}
             </Words>
           )}

@@ -1,9 +1,12 @@
+import { simulatedState } from "../simulated";
 import { launchPicker, shrink } from "./shrink";
 import type { PickPhoto } from "./types";
 
-/** A browser asks no permission, so a refusal is `device.photos` set to "denied". */
+// A browser asks no permission to pick a file.
+const access = simulatedState<"granted" | "denied">("photos", "granted");
+
 export const pickPhoto: PickPhoto = async (source) => {
-  if (localStorage.getItem("device.photos") === "denied") return "denied";
+  if (access.read() === "denied") return "denied";
   const original = await launchPicker(source);
   if (!original) return "cancelled";
   try {
