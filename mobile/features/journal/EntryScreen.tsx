@@ -1,7 +1,6 @@
 import { QUESTIONS } from "@habit-coach/core/reflections/answers";
 import { reflectionRisk } from "@habit-coach/core/safety/recent";
 import { useLocalSearchParams } from "expo-router";
-import MessageCircle from "lucide-react-native/icons/message-circle";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
@@ -19,7 +18,8 @@ import { SupportCard } from "@/features/help/SupportCard";
 import { deleteReflection } from "@/features/reflection/actions";
 import { EntryPhoto } from "@/features/reflection/components/EntryPhoto";
 import { NightMissing } from "@/features/reflection/components/NightRefused";
-import { talkOver, writeNight } from "@/features/reflection/navigation";
+import { TalkButton } from "@/features/reflection/components/TalkButton";
+import { writeNight } from "@/features/reflection/navigation";
 import { scoreWord, spokenScore, weekdayOn } from "@/features/reflection/wording";
 import { useRecord } from "@/lib/store/records";
 import { shortDate } from "@/lib/text/dates";
@@ -53,16 +53,7 @@ export function EntryScreen(): ReactElement {
       actions={<RoundButton icon={Trash} label={t("journal.entry.delete")} onPress={remove} />}
       footer={
         <Row wrap>
-          {risk.level === "none" && (
-            <Button
-              kind="plain"
-              tone="insight"
-              icon={MessageCircle}
-              label={t("reflection.summary.talk")}
-              onPress={() => talkOver(date)}
-              style={{ flexGrow: 1 }}
-            />
-          )}
+          {risk.level !== "crisis" && <TalkButton date={date} />}
           <Button
             kind="plain"
             icon={Pencil}

@@ -1,7 +1,6 @@
 import { lookBack } from "@habit-coach/core/reflections/look-back";
 import { reflectionRisk } from "@habit-coach/core/safety/recent";
 import { useLocalSearchParams } from "expo-router";
-import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
 
 import { goBack } from "@/components/ui/BackButton";
@@ -11,7 +10,6 @@ import { Row } from "@/components/ui/Flex";
 import { Page } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { Words } from "@/components/ui/Words";
-import { gap } from "@/constants/theme";
 import { SupportCard } from "@/features/help/SupportCard";
 import { useRecords } from "@/lib/store/records";
 import { shortDate } from "@/lib/text/dates";
@@ -20,8 +18,9 @@ import { t } from "@/locales";
 
 import { NightMissing } from "./components/NightRefused";
 import { SummaryHero } from "./components/SummaryHero";
+import { TalkButton } from "./components/TalkButton";
 import { WeekCard } from "./components/WeekCard";
-import { openEntry, talkOver } from "./navigation";
+import { openEntry } from "./navigation";
 import { spokenScore } from "./wording";
 
 export function SummaryScreen(): ReactElement {
@@ -32,40 +31,31 @@ export function SummaryScreen(): ReactElement {
   if (!entry) return <NightMissing date={date} />;
 
   const risk = reflectionRisk(entry);
-  const talk = (
-    <Button
-      kind="plain"
-      tone="insight"
-      icon={MessageCircle}
-      label={t("reflection.summary.talk")}
-      onPress={() => talkOver(date)}
-      style={{ flexGrow: 1 }}
-    />
-  );
-  if (risk.level !== "none") {
+  if (risk.level === "crisis") {
     return (
       <Screen
         title={t("reflection.summary.crisisTitle")}
         footer={<Button kind="plain" label={t("common.done")} onPress={goBack} />}
       >
         <SupportCard risk={risk} />
-        {risk.level === "care" && <WeekCard nights={nights} date={date} today={today} />}
       </Screen>
     );
   }
 
-  const past = lookBack(nights, date);
+  const hurting = risk.level === "care";
+  const past = hurting ? null : lookBack(nights, date);
   const pastWords = past && (past.entry.win.trim() || past.entry.lesson.trim());
   return (
     <Page
       footer={
         <Row wrap>
-          {talk}
+          <TalkButton date={date} />
           <Button label={t("common.done")} onPress={goBack} style={{ flexGrow: 3 }} />
         </Row>
       }
     >
-      <SummaryHero entry={entry} nights={nights} today={today} style={{ marginTop: gap.sm }} />
+      <SummaryHero entry={entry} nights={nights} today={today} quiet={hurting} />
+      <SupportCard risk={risk} />
       <WeekCard nights={nights} date={date} today={today} />
       {past && (
         <Card
@@ -79,7 +69,7 @@ export function SummaryScreen(): ReactElement {
           </Words>
         </Card>
       )}
-      {!past && entry.goal.trim() !== "" && date === today && (
+      {!past && !hurting && entry.goal.trim() !== "" && date === today && (
         <Card eyebrow={t("reflection.summary.tomorrow")}>
           <Words numberOfLines={3}>{entry.goal.trim()}</Words>
         </Card>

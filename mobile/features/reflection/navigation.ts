@@ -8,7 +8,3 @@ export function openEntry(date: Day): void {
 export function writeNight(date: Day): void {
   router.push({ pathname: "/reflect", params: { date } });
 }
-
-export function talkOver(date: Day): void {
-  router.dismissTo({ pathname: "/coach", params: { about: date } });
-}

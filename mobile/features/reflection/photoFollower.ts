@@ -6,27 +6,19 @@ import { getRecords } from "@/lib/store/records";
 import { onRecordsChanged } from "@/lib/store/write";
 import { isOnline, onOnline, syncNow } from "@/lib/sync/status";
 
-import { drafts } from "./drafts";
+import { draftPhotos, drafts } from "./drafts";
 
 const RETRY_MS = 60_000;
 // A younger file may be about to be named, by this app or by another tab of it.
 const STRAY_AFTER_MS = 3_600_000;
 
 function photosInUse(): Set<string> {
-  const versions = [
-    ...[...getRecords("Reflection").values()].flatMap((entry) => [
-      entry,
-      ...(entry.conflictCopies ?? []),
-    ]),
-    ...Object.values(drafts.get()).map(({ form }) => form),
-  ];
-  return new Set(versions.flatMap(({ photoPath }) => photoPath ?? []));
+  const versions = [...getRecords("Reflection").values()].flatMap((entry) => [
+    entry,
+    ...(entry.conflictCopies ?? []),
+  ]);
+  return new Set([...versions.flatMap(({ photoPath }) => photoPath ?? []), ...draftPhotos()]);
 }
-
-const draftPhotos = (): string =>
-  Object.values(drafts.get())
-    .map(({ form }) => form.photoPath)
-    .join();
 
 // Not in `start`: an account deleted elsewhere ends the session before any follower has started.
 onSessionEnd(async ({ profileId, wiped }) => {
@@ -40,7 +32,7 @@ export function start(): () => void {
   const photos = ownPhotos();
   let running = true;
   let named = photosInUse();
-  let inDrafts = draftPhotos();
+  let inDrafts = draftPhotos().join();
   let uploads = Promise.resolve();
   let waiting = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -90,7 +82,9 @@ export function start(): () => void {
       if (changes.some(({ entity }) => entity === "Reflection" || entity === "Profile")) follow();
     }),
     drafts.subscribe(() => {
-      if (inDrafts !== (inDrafts = draftPhotos())) follow();
+      const before = inDrafts;
+      inDrafts = draftPhotos().join();
+      if (inDrafts !== before) follow();
     }),
     onOnline(backUp),
     onSessionEnd(() => {

@@ -2,7 +2,7 @@ import type { Question } from "@habit-coach/core/reflections/answers";
 import { type Nudge, nudgesFor } from "@habit-coach/core/reflections/nudges";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
@@ -76,8 +76,11 @@ export function Answer(props: AnswerProps): ReactElement {
   );
 }
 
+// A browser's field grows with its text only when told to.
+const growing = { maxHeight: 220, ...(Platform.OS === "web" && { fieldSizing: "content" }) };
+
 const styles = StyleSheet.create({
-  short: { minHeight: 84, maxHeight: 220 },
-  tall: { minHeight: 128, maxHeight: 220 },
+  short: { minHeight: 84, ...growing },
+  tall: { minHeight: 128, ...growing },
   nudge: { paddingLeft: gap.md, borderLeftWidth: 2, borderColor: palette.insightLine },
 });

@@ -80,7 +80,13 @@ function Sharpen({ store }: { store: FormStore }): ReactElement | null {
       <Words>{t(`reflection.sharpen.${gap}`)}</Words>
       <Row wrap>
         {details.map((detail) => (
-          <Chip key={detail} insight label={detail} onPress={() => add(detail)} />
+          <Chip
+            key={detail}
+            insight
+            label={detail}
+            onPress={() => add(detail)}
+            style={{ flexBasis: "40%", flexGrow: 1 }}
+          />
         ))}
       </Row>
     </Card>

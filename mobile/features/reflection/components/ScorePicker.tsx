@@ -44,7 +44,7 @@ export function ScorePicker({ value, onChange }: ScorePickerProps): ReactElement
         />
         <Column grow gap="none" aria-live="polite">
           <Words kind="giant" centred tone={value ? "text" : "soft"} maxFontSizeMultiplier={1.4}>
-            {value ?? "–"}
+            {value ?? "?"}
           </Words>
           <Words kind="label" centred tone={value ? "text" : "soft"}>
             {value ? scoreWord(value) : t("reflection.score.unset")}

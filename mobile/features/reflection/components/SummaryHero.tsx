@@ -7,7 +7,6 @@ import { weekTrend } from "@habit-coach/core/reflections/week";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 import Flame from "lucide-react-native/icons/flame";
 import type { ReactElement } from "react";
-import type { ViewStyle } from "react-native";
 
 import { FigureBox } from "@/components/ui/FigureBox";
 import { Column, Row } from "@/components/ui/Flex";
@@ -50,15 +49,16 @@ interface SummaryHeroProps {
   entry: Reflection;
   nights: Nights;
   today: Day;
-  style?: ViewStyle;
+  /** Leaves out the observation, which would jar beside words of grief or pain. */
+  quiet: boolean;
 }
 
-export function SummaryHero({ entry, nights, today, style }: SummaryHeroProps): ReactElement {
+export function SummaryHero({ entry, nights, today, quiet }: SummaryHeroProps): ReactElement {
   const tracks = useTracks();
   const streak = reflectionStreak(nights, today);
   const { complete, scheduled } = progressOn(tracks, entry.date);
   return (
-    <Hero style={[{ paddingVertical: gap.lg }, style]}>
+    <Hero style={{ marginTop: gap.sm, paddingVertical: gap.lg }}>
       <Column gap="xs">
         <Words level={1} kind="eyebrow" tone="good" centred>
           {t("reflection.summary.saved")}
@@ -97,9 +97,11 @@ export function SummaryHero({ entry, nights, today, style }: SummaryHeroProps): 
           value={(weekTrend(nights, entry.date).mean ?? entry.score).toFixed(1)}
         />
       </Row>
-      <Words kind="strong" centred>
-        {sentence(observe(entry, nights, tracks), entry.score, today)}
-      </Words>
+      {!quiet && (
+        <Words kind="strong" centred>
+          {sentence(observe(entry, nights, tracks), entry.score, today)}
+        </Words>
+      )}
     </Hero>
   );
 }

@@ -1,11 +1,14 @@
 import { type Day, shiftDay } from "@habit-coach/core/day";
 import { reflectionRisk } from "@habit-coach/core/safety/recent";
+import { assessRisk } from "@habit-coach/core/safety/risk";
 
 import { useRecord } from "@/lib/store/records";
 
-/** The goal that was set for `date`. What was written in a crisis or in pain is no commitment. */
+/** The goal that was set for `date`. One written in a crisis, or that may do harm, is left alone. */
 export function useLastGoal(date: Day): string | null {
   const before = useRecord("Reflection", shiftDay(date, -1));
-  if (!before || reflectionRisk(before).level !== "none") return null;
+  const level = before && reflectionRisk(before).level;
+  if (!before || level === "crisis") return null;
+  if (level === "care" && assessRisk(before.goal).level !== "none") return null;
   return before.goal.trim() || null;
 }
