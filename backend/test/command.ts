@@ -9,12 +9,9 @@ const CLI = fileURLToPath(new URL("../src/cli.ts", import.meta.url));
 // So that a failed test leaves no server behind.
 const LONGEST_RUN_MS = 55_000;
 
-/** Runs a server script in its own process. `url` resolves once it prints its address. */
-export function runScript(script: string, args: string[], env: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ["--import", "tsx", script, ...args], {
-    env,
-    timeout: LONGEST_RUN_MS,
-  });
+/** Runs Node on a server script. `url` resolves once it prints its address. */
+export function runServer(args: string[], env: NodeJS.ProcessEnv, timeout = LONGEST_RUN_MS) {
+  const child = spawn(process.execPath, args, { env, timeout });
   let output = "";
   const exited = once(child, "close").then(([code]) => ({ code, output }));
   const url = new Promise<string>((resolve, reject) => {
@@ -43,7 +40,12 @@ export function runScript(script: string, args: string[], env: NodeJS.ProcessEnv
 export function runCommand(args: string[], env: NodeJS.ProcessEnv = {}) {
   const WEB_DIR = mkdtempSync(join(tmpdir(), "habit-coach-web-"));
   writeFileSync(join(WEB_DIR, "index.html"), "<p>The app</p>");
-  const command = runScript(CLI, args, { PORT: "0", LOCAL_MODELS: "off", WEB_DIR, ...env });
+  const command = runServer(["--import", "tsx", CLI, ...args], {
+    PORT: "0",
+    LOCAL_MODELS: "off",
+    WEB_DIR,
+    ...env,
+  });
   void command.exited.then(() => rmSync(WEB_DIR, { recursive: true, force: true }));
   return command;
 }

@@ -1,7 +1,14 @@
 import { closeSync, mkdirSync, openSync } from "node:fs";
 import { join } from "node:path";
 
-import { type Dialect, Kysely, PostgresDialect, SqliteDialect } from "kysely";
+import {
+  type Dialect,
+  Kysely,
+  PostgresDialect,
+  type SqliteDatabase,
+  SqliteDialect,
+  type SqliteStatement,
+} from "kysely";
 
 import type { Log } from "../context";
 import { UsageError } from "../errors";
@@ -14,6 +21,25 @@ export type Database = Kysely<Tables>;
 
 export const SQLITE_FILE = "habit-coach.db";
 
+const MOST_STATEMENTS = 200;
+// Longer ones are batches, each of its own size and large once compiled.
+const LONGEST_REUSED_QUERY = 1000;
+
+/** Kysely prepares every query afresh; this spares the compiling. */
+function reusingStatements(database: SqliteDatabase): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    close: () => database.close(),
+    prepare(query) {
+      if (query.length > LONGEST_REUSED_QUERY) return database.prepare(query);
+      if (statements.size >= MOST_STATEMENTS) statements.clear();
+      const statement = statements.get(query) ?? database.prepare(query);
+      statements.set(query, statement);
+      return statement;
+    },
+  };
+}
+
 async function sqliteDialect(dataDir: string): Promise<Dialect> {
   const { default: Sqlite } = await import("better-sqlite3");
   const file = join(dataDir, SQLITE_FILE);
@@ -25,7 +51,7 @@ async function sqliteDialect(dataDir: string): Promise<Dialect> {
   database.pragma("synchronous = FULL");
   database.pragma("secure_delete = ON");
   database.pragma("foreign_keys = ON");
-  return new SqliteDialect({ database });
+  return new SqliteDialect({ database: reusingStatements(database) });
 }
 
 async function postgresDialect(connectionString: string, log: Log): Promise<Dialect> {

@@ -8,13 +8,26 @@ import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { seededRandom } from "../../../bench/journal";
 import { reflection } from "../../../e2e/support/records";
 import { AUDIO, echoVoice, fillAccount, push, SUBSCRIBER } from "../../test/account-data";
-import { startTestServer, type TestServer } from "../../test/server";
+import { startTestServer, type TestServer, type TestUser } from "../../test/server";
 
 let server: TestServer;
 beforeEach(async () => {
   server = await startTestServer({ overrides: { voice: echoVoice } });
 });
 afterEach(() => server.close());
+
+async function fill(user: TestUser, secret: string) {
+  await fillAccount(user, secret);
+  await user.call("POST", "/ai/coach", { messageId: "m", text: `Tell me about ${secret}` });
+  await user.call("POST", "/ai/report", { messageId: "m:reply", reason: secret });
+  const vector = {
+    profile_id: user.profile.id,
+    entry_id: "e",
+    hash: "h",
+    bytes: Buffer.from(secret),
+  };
+  await server.context.db.insertInto("entry_vectors").values(vector).execute();
+}
 
 async function tablesHolding(text: string) {
   const { db } = server.context;
@@ -31,9 +44,9 @@ test("deleting an account removes its every row, and no one else's", async () =>
     await server.signIn("ada", SUBSCRIBER),
     await server.signIn("bob", SUBSCRIBER),
   ];
-  await fillAccount(ada, "marzipan");
-  await fillAccount(bob, "liquorice");
-  const filled = ["photos", "recap_audio", "records"];
+  await fill(ada, "marzipan");
+  await fill(bob, "liquorice");
+  const filled = ["entry_vectors", "photos", "recap_audio", "records", "reports"];
   expect(await tablesHolding("marzipan")).toEqual(filled);
 
   expect((await ada.call("DELETE", "/account")).status).toBe(204);
@@ -60,7 +73,7 @@ test("every table with a profile_id lets go of it when the profile goes", async 
 
 test("all its tokens then say so, and signing in again starts from nothing", async () => {
   const [phone, tablet] = [await server.signIn("ada", SUBSCRIBER), await server.signIn("ada")];
-  await fillAccount(phone, "marzipan");
+  await fill(phone, "marzipan");
   await phone.call("DELETE", "/account");
 
   const again = await server.signIn("ada");
@@ -92,7 +105,7 @@ test.skipIf(process.env.TEST_DATABASE_URL)("no byte of it is left in SQLite's fi
   const filesHolding = (text: string) =>
     readdirSync(folder).filter((name) => readFileSync(join(folder, name)).includes(text));
   const [ada, bob] = [await server.signIn("ada", SUBSCRIBER), await server.signIn("bob")];
-  await fillAccount(ada, "marzipan");
+  await fill(ada, "marzipan");
   // Entries that grow and shrink among another account's make SQLite move rows between pages.
   const random = seededRandom(7919);
   for (let round = 0; round < 300; round++) {
