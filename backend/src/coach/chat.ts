@@ -1,17 +1,20 @@
-import type { PlaybookId } from "@habit-coach/core/coaching";
+import { type PlaybookId, THEMES } from "@habit-coach/core/coaching";
+import type { Day } from "@habit-coach/core/day";
 import type { Passage } from "@habit-coach/core/passages";
 import type { Journal } from "@habit-coach/core/schemas/journal";
 
 import type { Choice } from "./choose/choose";
 import { isClosing } from "./choose/guided";
 import { choosePassages } from "./choose/passages";
+import { asksForAdvice, shortMoveOf } from "./choose/short-moves";
 import { type Conversation, conversationOf } from "./conversation";
 import { type CoachReply, deliver, type Listener } from "./deliver";
 import { append, type Draft, emptyDraft } from "./draft";
 import { type Engine, type Moment, report } from "./engine";
-import { findEntries, type Gathered, gatherForMessage } from "./gather/gather";
+import { findEntries, type Gathered, gatherForMessage, NOTHING_FOUND } from "./gather/gather";
 import { inContext, type Question, readQuestion } from "./gather/question";
 import { type History, historyOf } from "./history";
+import { sharedStems, stemSet } from "./language/stems";
 import { type Backdrop, type Concern, concernOf, screenBackdrop } from "./screening";
 import { addSupport, supportReply } from "./support-reply";
 import type { Turn } from "./turn";
@@ -37,16 +40,20 @@ function questionIn(text: string, history: History, { messages }: Conversation):
     .reduce((previous, question) => inContext(question, previous));
 }
 
-/** A crisis stands for the conversation. Care gives way once the user turns to something else. */
+/**
+ * A crisis stands for the rest of its day, and on the next until the user has been asked how they
+ * are. After that, like care, it gives way once they turn to something else.
+ */
 function standingConcern(
   { standing }: Backdrop,
   { lastReply }: Conversation,
-  question: Question,
-  request: ChatRequest,
+  today: Day,
+  movesOn: boolean,
 ): Backdrop["standing"] {
-  if (standing?.level === "crisis") return standing;
-  const movesOn = question.form || question.track || request.playbook;
-  return movesOn ? null : (lastReply?.concern ?? null);
+  if (standing?.level !== "crisis")
+    return movesOn || lastReply?.date !== today ? null : (lastReply.concern ?? null);
+  const wasAsked = standing.raisedOn < today && lastReply?.date === today;
+  return wasAsked && (movesOn || !lastReply.concern) ? null : standing;
 }
 
 function passagesFor(
@@ -55,7 +62,8 @@ function passagesFor(
   text: string,
 ): Passage[] {
   if (move !== "passage" && move !== "guide" && move !== "advice") return [];
-  const themes = [...(obstacle?.themes ?? []), ...(guided?.playbook.themes ?? [])];
+  const named = THEMES.filter((theme) => sharedStems(theme, stemSet(text)) > 0);
+  const themes = [...named, ...(obstacle?.themes ?? []), ...(guided?.playbook.themes ?? [])];
   return choosePassages(history, {
     text: `${text} ${guided?.answers.aim ?? ""}`,
     themes: themes.length > 0 ? themes : ["habit", "starting", "purpose"],
@@ -68,8 +76,8 @@ function playbookAfter(
   draft: Draft,
   byModel: boolean,
 ): CoachReply["playbook"] {
-  // The built-in writer answers an open remark by asking for an aim, which is where GROW starts.
-  if (move === "open" && !byModel) return { id: "grow", stage: 0 };
+  // The built-in writer answers an open remark by asking for an aim, where if-then planning starts.
+  if (move === "open" && !byModel) return { id: "if-then", stage: 0 };
   if (!guided) return null;
   const { id, stages } = guided.playbook;
   return { id, stage: draft.plan ? stages.length : guided.stage };
@@ -93,7 +101,10 @@ export async function chat(
     screenBackdrop(history, engine.screen),
   ]);
   const fresh = concernOf(risk, today);
-  const standing = standingConcern(backdrop, conversation, question, request);
+  const movesOn =
+    Boolean(question.form || question.track || request.playbook) ||
+    (asksForAdvice(text) && /\b(?:focus|habit|goal|plan)/i.test(text));
+  const standing = standingConcern(backdrop, conversation, today, movesOn);
   const concern =
     fresh?.level !== "crisis" && standing?.level === "crisis" ? standing : (fresh ?? standing);
   if (concern) {
@@ -107,7 +118,7 @@ export async function chat(
 
   const [choice, found] = await Promise.all([
     engine.chooser.choose({ history, conversation, question, chip: request.playbook }),
-    findEntries(engine.search, history, question.text),
+    shortMoveOf(text) ? NOTHING_FOUND : findEntries(engine.search, history, question.text),
   ]);
   const passages = backdrop.distress ? [] : passagesFor(history, choice, text);
   const turn: Turn = {

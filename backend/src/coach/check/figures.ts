@@ -53,7 +53,7 @@ const RATIO = new RegExp(
   "gi",
 );
 const SINGLE = new RegExp(
-  `(?<![\\p{L}\\d])(?:${NUMBER}(?:st|nd|rd|th)?|twice|thrice|(?<=only |just )once|(?:${ORDINALS.join("|")})(?= (?:straight|consecutive|\\w+ in a row|time|miss|slip)))`,
+  `(?<![\\p{L}\\d])(?:${NUMBER}(?:st|nd|rd|th)?|twice|thrice|(?<=only |just |it )once|(?:${ORDINALS.join("|")})(?= (?:straight|consecutive|\\w+ in a row|time|miss|slip)))`,
   "giu",
 );
 const AMOUNTS: [string, RegExp][] = [

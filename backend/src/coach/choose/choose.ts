@@ -5,12 +5,13 @@ import type { Conversation } from "../conversation";
 import type { Question } from "../gather/question";
 import { activeTracks, type History } from "../history";
 import { habitsIn } from "../language/habit-names";
+import { sharedStems, stemOf, stemSet } from "../language/stems";
 import { wordCount } from "../language/wording";
 import type { Library, Obstacle, Playbook, Request } from "../library";
 import type { Models } from "../search/models";
 import { advance, begin, type Guided, isClosing, underWay } from "./guided";
 import { createMatcher, type Match } from "./matcher";
-import { asksForAdvice, type ShortMove, shortMoveOf } from "./short-moves";
+import { asksForAdvice, boasts, type ShortMove, shortMoveOf } from "./short-moves";
 
 /** `guide` is a stage of a playbook, `revise` answers a plan on offer, and `open` is all the rest. */
 export type Move = ShortMove | Request | "past" | "guide" | "revise" | "open";
@@ -37,12 +38,20 @@ export interface Chooser {
 
 type Intent = Match<Request | Playbook>;
 
+const PLAUSIBLE = 0.36;
 const LIKELY = 0.4;
 const CLEAR = 0.55;
 const UNMISTAKABLE = 0.72;
 const ABOUT_THEMSELVES = /\b(?:I|me|my|mine|myself|we|our)\b/i;
 const REFERS_BACK = /\b(?:it|that|this|them|those)\b|^(?:why|and|so|how come|what about)\b/i;
 const NAMES_A_STOIC = /\b(?:stoics?|stoicism|marcus aurelius|seneca|epictetus)\b/i;
+/** A message of only these words asks for a method, and names nothing to use it on. */
+const ABOUT_THE_METHOD =
+  stemSet(`help want like let try use start exercise method aim turn plan change
+  mind obstacle stop same stuck feel slip restart review sort control thought test examine rehearse
+  ahead hard prepare allow wrong perspective need step begin choose work bother bothering worry coming
+  check true bad trouble big`);
+const ASKS_FOR_ANOTHER = /\b(?:else|more|other|another)\b/i;
 const A_HABIT_IS_THE_SUBJECT: readonly Move[] = ["progress", "commitments", "lessons"];
 
 function requestOf({ question }: Situation, { item, score }: Intent): Move | null {
@@ -56,10 +65,17 @@ function requestOf({ question }: Situation, { item, score }: Intent): Move | nul
     const isBroad = !isFigure && periods.length === 0 && terms.length <= 1;
     const yields = request && score >= (isBroad ? CLEAR : UNMISTAKABLE) && request !== "success";
     const tooSpecific = request && A_HABIT_IS_THE_SUBJECT.includes(request) && track;
-    const namesAFigure = isFigure && /^(?:when|how (?:many|often)|what was)/i.test(text);
+    const namesAFigure =
+      (isFigure &&
+        !/\b(?:days|common|makes?|affects?|why|keep)\b/i.test(
+          text.replace(/how many days/i, ""),
+        )) ||
+      form === "weekday" ||
+      form === "count";
     return yields && !tooSpecific && !namesAFigure && periods.length === 0 ? request : "past";
   }
   if (asksForAdvice(text)) return "advice";
+  if (boasts(text)) return "success";
   if (request === "progress" && track) return "past";
   if (request === "success") return /\?|\b(?:not|never|but)\b|n['’]t/i.test(text) ? null : request;
   return request !== "off-topic" && score >= CLEAR ? request : null;
@@ -71,12 +87,15 @@ function focusOf(situation: Situation, guided: Guided | null): Track | undefined
   if (guided?.isNew && !REFERS_BACK.test(question.text)) return question.track;
   if (guided && !guided.isNew && named(guided.answers.aim)) return named(guided.answers.aim);
   if (question.track) return question.track;
-  const followsOn = guided || REFERS_BACK.test(question.text) || question.terms.length <= 1;
+  if (guided && named(guided.answers.action)) return named(guided.answers.action);
   const { lastReply, messages } = conversation;
-  if (!followsOn || lastReply?.date !== history.today) return undefined;
-  return (
-    named(messages.findLast(({ role }) => role === "user")?.text) ?? named(lastReply.plan?.action)
-  );
+  const followsOn = guided || REFERS_BACK.test(question.text) || question.terms.length <= 1;
+  if (!followsOn || lastReply?.date !== history.today || ASKS_FOR_ANOTHER.test(question.text))
+    return undefined;
+  // "Shall we make a plan for Run?"
+  const offered = history.tracks.find(({ habit }) => lastReply.text.endsWith(` ${habit.name}?`));
+  const previous = messages.findLast(({ role }) => role === "user")?.text;
+  return offered ?? named(previous) ?? named(lastReply.plan?.action);
 }
 
 export function createChooser(library: Library, models: Models | null): Chooser {
@@ -99,7 +118,13 @@ export function createChooser(library: Library, models: Models | null): Chooser 
         );
     const current = underWay(conversation, library);
     if (called && (chip || (!current && !question.form) || wordCount(text) <= 6)) {
-      const hasSubject = question.track || wordCount(text) > 9;
+      const hasSubject =
+        question.track ||
+        question.terms.some(
+          (term) =>
+            !ABOUT_THE_METHOD.has(stemOf(term)) &&
+            !sharedStems(term, stemSet(`${called.name} ${called.calledBy.join(" ")}`)),
+        );
       return { move: "guide", guided: begin(called, hasSubject ? text : null) };
     }
 
@@ -130,8 +155,10 @@ export function createChooser(library: Library, models: Models | null): Chooser 
     if (conversation.lastReply?.plan && !changesSubject && nearest.score < UNMISTAKABLE) {
       return { move: "revise", guided: current };
     }
-    if (nearest.score >= LIKELY) return { move: "guide", guided: begin(nearest.item, text) };
-    if (!ABOUT_THEMSELVES.test(text) && !question.track) {
+    const isPersonal = ABOUT_THEMSELVES.test(text) || question.track;
+    if (nearest.score >= (isPersonal ? PLAUSIBLE : LIKELY))
+      return { move: "guide", guided: begin(nearest.item, text) };
+    if (!isPersonal) {
       return { move: isQuestion && !REFERS_BACK.test(text) ? "off-topic" : "open", guided: null };
     }
     const wants = /\bI(?: want| need| would like|['’]d like| wish| hope)\b/i.test(text);
@@ -145,7 +172,7 @@ export function createChooser(library: Library, models: Models | null): Chooser 
       const { move, guided } = await route(situation);
       const told = guided?.answers.obstacle ?? guided?.answers.aim;
       const trouble = move === "guide" && told ? told : situation.question.text;
-      const [nearest] = await obstacles.rank(trouble);
+      const [nearest] = shortMoveOf(trouble) ? [] : await obstacles.rank(trouble);
       return {
         move,
         guided,

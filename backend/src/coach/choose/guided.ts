@@ -23,7 +23,16 @@ function withAnswer(answers: Answers, slot: Slot | undefined, text: string): Ans
   const volunteered: Answers = {};
   const reason = slot === "aim" && reasonIn(text);
   if (reason) volunteered.obstacle = reason;
-  if ((slot === "action" || slot === "aim") && actionIn(text) && cueIn(text)) {
+  if (slot === "aim" && /\b\d+ out of 10\b/.test(text)) volunteered.rating = text;
+  if (
+    slot !== "aim" &&
+    /^(?:maybe |perhaps )?I(?:['’]ll| will| could| can)\s/i.test(text) &&
+    actionIn(text)
+  ) {
+    volunteered.action = text;
+  }
+  const isAStep = slot === "action" || slot === "aim" || volunteered.action;
+  if (isAStep && actionIn(text) && cueIn(text)) {
     volunteered.cue = text;
     volunteered.action = text;
   }

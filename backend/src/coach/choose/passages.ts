@@ -14,7 +14,7 @@ export interface PassageWish {
 
 const RESTS_FOR_DAYS = 14;
 const CANDIDATES = 3;
-const LONGEST_WORDS = 60;
+const LONGEST_WORDS = 80;
 
 /** A reply has room for one question, and that one is the coach's. */
 const SUITED_TO_CHAT = PASSAGES.filter(
@@ -33,7 +33,9 @@ export function choosePassages(
   );
   const wanted = stemSet(text);
   const fit = (passage: Passage): number =>
-    (sources.includes(passage.source) ? 8 : 0) +
+    (sources.includes(passage.source) && passage.themes.some((theme) => themes.includes(theme))
+      ? 8
+      : 0) +
     (sharedStems(passage.author, wanted) > 0 ? 12 : 0) +
     passage.themes.reduce(
       (sum, theme, at) => sum + (themes.includes(theme) ? 3 / (1 + at + themes.indexOf(theme)) : 0),

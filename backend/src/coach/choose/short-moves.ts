@@ -53,5 +53,14 @@ export function shortMoveOf(text: string): ShortMove | null {
   return SHORT_MOVES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
 
+const BOAST =
+  /\b(?:never (?:miss|skip|slip)|(?:haven['’]t|not|didn['’]t) (?:missed|skipped|slipped|miss|skip|slip)|every (?:single )?(?:day|time)(?! I)|perfect|nail(?:ed|ing)|smash(?:ed|ing)|crush(?:ed|ing))\b/i;
+const NOT_A_BOAST =
+  /\b(?:want|should|need|like to|wish|how|fail|can['’]t|keep|feels?|same|has to|tired|late)\b/i;
+
+/** A claim of an unbroken record, which the log can confirm or correct. */
+export const boasts = (text: string): boolean =>
+  /\bI\b/i.test(text) && BOAST.test(text) && !NOT_A_BOAST.test(text);
+
 export const asksForAdvice = (text: string): boolean =>
   ASKS_FOR_ADVICE.test(wordsOf(text).join(" "));

@@ -10,6 +10,7 @@ import { counted, during, entriesCounted, listed, sayDay } from "../language/wor
 import type { Period } from "../search/calendar";
 import { weakWeekday } from "./diagnosis";
 import { type Fact, present, quoted, quoteFact } from "./fact";
+import type { Found } from "./gather";
 import { habitDays, keptShare, weakestFirst } from "./habit-days";
 import * as habits from "./habit-facts";
 import type { Question } from "./question";
@@ -25,9 +26,15 @@ export function reflectionStreakFact({ entryOn, today }: History): Fact {
   return { text: `Your reflection streak is ${streak}.` };
 }
 
+const fieldsAskedFor = (text: string): Field[] =>
+  FIELDS.filter((field) =>
+    new RegExp(`\\b${field === "lesson" ? "(?:lesson|learn)" : field}(?:s|t|ed)?\\b`, "i").test(
+      text,
+    ),
+  );
+
 function dayFacts(history: History, entry: Reflection, asked: string): Fact[] {
-  const wanted = FIELDS.filter((field) => asked.toLowerCase().includes(field));
-  const fields: readonly Field[] = /\blearn/i.test(asked) ? ["lesson"] : wanted;
+  const fields = fieldsAskedFor(asked);
   const excerpts = present((fields.length ? fields : FIELDS).map((one) => excerptOf(entry, [one])));
   const parts = [`you scored the day ${entry.score}`, ...excerpts.map(quoted)];
   return [{ text: `On ${sayDay(entry.date, history.today)} ${listed(parts)}.`, entries: [entry] }];
@@ -60,7 +67,7 @@ function habitAnswer(history: History, question: Question, track: Track): Fact[]
     const keywords = habitKeywords(track.habit);
     const excerpt = entry ? excerptOf(entry, ["win", "lesson"], keywords) : undefined;
     return present([
-      habits.occasionFact(track, { which, missed, day }, today),
+      { ...habits.occasionFact(track, { which, missed, day }, today), entries: present([entry]) },
       excerpt && sharedStems(excerpt.text, keywords) > 0 && quoteFact(excerpt, today),
       period ? habits.habitPeriodFact(track, period, today) : which === "last" && record,
     ]);
@@ -83,6 +90,13 @@ function periodAnswer(history: History, question: Question, period: Period): Fac
   if (period.first === period.last && entries[0])
     return dayFacts(history, entries[0], question.text);
   if (entries.length === 0) return [scores.meanFact(history, period)];
+  const fields = fieldsAskedFor(question.text);
+  if (fields.length > 0 && question.form === "recall") {
+    const excerpts = present(entries.map((entry) => excerptOf(entry, fields)));
+    const spread = new Set([0, Math.floor(excerpts.length / 2), excerpts.length - 1]);
+    const shown = excerpts.filter((_, at) => spread.has(at));
+    if (shown.length > 0) return shown.map((excerpt) => quoteFact(excerpt, history.today));
+  }
   const other = question.periods[1] ?? scores.periodBefore(period);
   const trend = present([
     scores.meanFact(history, period),
@@ -152,7 +166,7 @@ function journalAnswer(history: History, question: Question): Fact[] {
 }
 
 /** The facts that answer a question about the past, the direct answer first. */
-export function answerFacts(history: History, question: Question, found: Reflection[]): Fact[] {
+export function answerFacts(history: History, question: Question, found: Found): Fact[] {
   const { form, track, terms, weekdays } = question;
   const [period = null] = question.periods;
   const beyondTheLog = terms.some((term) => !ABOUT_THE_LOG.has(stemOf(term)));
@@ -190,7 +204,9 @@ export function answerFacts(history: History, question: Question, found: Reflect
   const isOneDay = period !== null && period.first === period.last;
   if ((terms.length > 0 || track) && form !== "mean" && !(isOneDay && form === "recall")) {
     const topic = topicFacts(history, question, found);
-    return track ? [...topic, habits.habitPeriodFact(track, period, history.today)] : topic;
+    return track && !beyondTheLog
+      ? [...topic, habits.habitPeriodFact(track, period, history.today)]
+      : topic;
   }
   return period ? periodAnswer(history, question, period) : journalAnswer(history, question);
 }

@@ -19,6 +19,8 @@ export interface WeakWeekday {
 
 const WEEKS = 12;
 const LOOK_BACK_DAYS = 180;
+/** With no weekday to narrow them, more entries than this hold a stray cause for anything. */
+const FEW = 8;
 const SOUNDS_LIKE_A_CAUSE =
   /\b(?:because|after|again|late|tired|exhausted|overslept|slept|skipped|missed|instead|too|no time|forgot|busy|stress\w*|couldn['’]t|didn['’]t|whenever|when I)\b/i;
 
@@ -99,9 +101,10 @@ export function explanations(history: History, track: Track): Excerpt[] {
           const onTheDay = missed.has(entry.date);
           const words = [...stemSet(text)].reduce((sum, stem) => sum + (weights.get(stem) ?? 0), 0);
           const signal =
-            Math.min(2, 3 * words) +
-            (onTheDay && sharedStems(text, keywords) > 0 ? 1.5 : 0) +
-            (SOUNDS_LIKE_A_CAUSE.test(text) ? 1.5 : 0) +
+            Math.min(1.2, 3 * words) +
+            (sharedStems(text, keywords) > 0 ? (onTheDay ? 2 : 0.7) : 0) +
+            (SOUNDS_LIKE_A_CAUSE.test(text) ? 1.2 : 0) +
+            (weak === undefined && around.length > FEW ? -0.5 : 0.8) +
             (weekdaysIn(text).includes(weak ?? -1) ? 0.5 : 0);
           return { excerpt, signal, rank: signal + Number(onTheDay) + at / around.length };
         }),
@@ -113,21 +116,24 @@ export function explanations(history: History, track: Track): Excerpt[] {
     .slice(0, 4);
 }
 
-/** A free slot on the weak weekday that the user has noticed themselves. */
+const HOPEFUL = /\b(?:free|could|try|maybe|perhaps|instead|move|should\w*|better|easier)\b/i;
+
+/** A remedy for the weak weekday that the user has thought of themselves, and the time it points to. */
 export function ownFix(
   history: History,
   weekday: number,
 ): { excerpt: Excerpt; slot: string } | null {
-  const slotOnThatDay = new RegExp(
-    `${WEEKDAYS[weekday]} (morning|lunchtime|afternoon|evening)`,
-    "i",
-  );
-  const hopeful = /\b(?:free|could|try|maybe|instead|move|works|better|easier)\b/i;
-  for (const entry of history.entries.slice(-LOOK_BACK_DAYS).reverse()) {
-    const slot = slotOnThatDay.exec(entry.lesson)?.[1];
-    if (!slot || !hopeful.test(entry.lesson)) continue;
-    const excerpt = excerptsOf(entry).find(({ text }) => slotOnThatDay.test(text));
-    if (excerpt) return { excerpt, slot: slot.toLowerCase() };
-  }
-  return null;
+  const namedSlot = new RegExp(`${WEEKDAYS[weekday]} (lunchtime|afternoon|evening)`, "i");
+  const fixes = history.entries
+    .slice(-LOOK_BACK_DAYS)
+    .filter(({ lesson }) => weekdaysIn(lesson).includes(weekday) && HOPEFUL.test(lesson))
+    .flatMap((entry) => excerptsOf(entry))
+    .filter(({ field, text }) => field === "lesson" && weekdaysIn(text).includes(weekday))
+    .flatMap((excerpt) => {
+      const leavesTheMorning = /(?:n['’]t|\bnot)\b.*\bmorning/i.test(excerpt.text);
+      const slot =
+        namedSlot.exec(excerpt.text)?.[1]?.toLowerCase() ?? (leavesTheMorning && "evening");
+      return slot ? [{ excerpt, slot }] : [];
+    });
+  return fixes.at(-1) ?? null;
 }

@@ -28,7 +28,11 @@ export interface Found {
   relevant: Reflection[];
   /** The relevant ones, then those on a neighbouring subject. */
   near: Reflection[];
+  /** The line of each that the search took to be nearest. */
+  lines: ReadonlyMap<Reflection, string>;
 }
+
+export const NOTHING_FOUND: Found = { relevant: [], near: [], lines: new Map() };
 
 export async function findEntries(
   search: Search,
@@ -40,7 +44,8 @@ export async function findEntries(
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
   const relevant = present(hits.map((hit) => hit.relevant && byId.get(hit.id)));
   const others = present(hits.map((hit) => hit.near && !hit.relevant && byId.get(hit.id)));
-  return { relevant, near: [...relevant, ...others] };
+  const lines = new Map(hits.map(({ id, excerpt }) => [byId.get(id)!, excerpt]));
+  return { relevant, near: [...relevant, ...others], lines };
 }
 
 export function gatherAround(history: History, facts: Fact[], found: Reflection[]): Gathered {
@@ -61,7 +66,7 @@ export function gatherForMessage(
   const [period] = question.periods;
   const isStretch = period && period.first !== period.last;
   const facts = [
-    ...(question.form ? answerFacts(history, question, found.near) : []),
+    ...(question.form ? answerFacts(history, question, found) : []),
     ...(focus ? [...habitSummary(focus, history), ...habitDetail(focus, history)] : []),
     ...(isStretch
       ? [

@@ -63,7 +63,10 @@ export function habitPeriodFact(track: Track, period: Period | null, today: Day)
   const rate = scheduled > 0 ? ` (${Math.round((100 * complete) / scheduled)}%)` : "";
   const kept = extra > 0 ? `${counted(complete + extra, "day")}, including ${share}` : share;
   const missed = scheduled - complete;
-  const misses = missed > 0 ? `, and ${missedPhrase(habit, "it")} ${counted(missed, "time")}` : "";
+  const misses =
+    missed > 0
+      ? `, and ${missedPhrase(habit, "it")} ${missed === 1 ? "once" : `${missed} times`}`
+      : "";
   return habitFact(track, `${when} you ${keptPhrase(habit)} on ${kept}${rate}${misses}.`, span);
 }
 

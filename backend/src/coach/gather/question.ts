@@ -51,7 +51,7 @@ const FORMS = [
   ],
   [
     "recall",
-    /\b(?:what|who|where|which|how|why)\b.*\b(?:did|was|were|happened|have I|had I|wrote|said)\b|\b(?:remind me|tell me about|do you (?:remember|know about)|summari[sz]e|who is|who's|quote)\b|\bhow(?:'s| is| are| has| have| am)\b/i,
+    /\b(?:what|who|where|which|how|why)\b.*\b(?:did|was|were|happened|have I|had I|wrote|said)\b|\b(?:remind me|make of my (?:entry|reflection)|tell me about|do you (?:remember|know about)|summari[sz]e|who is|who's|quote (?:me|my))\b|\bhow(?:'s| is| are| has| have| am)\b/i,
   ],
 ] as const;
 
@@ -89,7 +89,7 @@ const FRAME = stemSet(`last first time times often many frequently regularly num
   summarise summarize remember know happen anything something thing things come miss skip slip fail
   complete completion log keep manage habit goal lesson win learn set please thanks hey ok okay roughly
   exactly actually usually during between around back spring summer autumn winter quote words percent
-  percentage consistent consistently think like whole tend scheduled early late never always break
+  make percentage consistent consistently think like whole tend scheduled early late never always break
   ${MONTH_NAMES.join(" ")} ${MONTH_NAMES.map((name) => name.slice(0, 3)).join(" ")} sept
   ${WEEKDAYS.join(" ")} two three four five six seven eight nine ten twelve few couple`);
 

@@ -5,8 +5,10 @@ import type { History } from "../history";
 import { excerptOf, type Field } from "../language/excerpt";
 import { habitKeywords } from "../language/habit-names";
 import { entryStems, stemOf, stemSet } from "../language/stems";
+import { isPastForm, isVerb } from "../language/verbs";
 import { during, entriesCounted, sayDay } from "../language/wording";
 import { type Fact, present, quoted, quoteFact } from "./fact";
+import type { Found } from "./gather";
 import type { Question } from "./question";
 import { entriesIn } from "./score-facts";
 
@@ -31,7 +33,8 @@ function nameFor(words: readonly string[], { text }: Question): string {
   if (!first || !last) return "that";
   const lead = /\b(?:my|the|an?) $/i.exec(text.slice(0, first.index))?.[0] ?? "";
   const name = lead + text.slice(first.index, last.index + last[0].length);
-  return /[?"“”\d]{2}|[?"“”]/.test(name) || name.length > 60
+  const isAClause = !lead && (isPastForm(first[0]) || (isVerb(first[0]) && first !== last));
+  return isAClause || /[?"“”\d]/.test(name) || name.length > 60
     ? "that"
     : name.replace(/\bmy\b/gi, "your").replace(/\b(?:I|me)\b/g, "you");
 }
@@ -61,37 +64,33 @@ function happenings({ matches, stems }: Topic, question: Question): Reflection[]
   return happened.length > 0 ? happened : matches;
 }
 
-function missingFacts(
-  history: History,
-  question: Question,
-  topic: Topic,
-  found: readonly Reflection[],
-): Fact[] {
+function missingFacts(history: History, question: Question, topic: Topic, found: Found): Fact[] {
+  const { today, entries } = history;
   const [period] = question.periods;
-  const when = period ? during(period, history.today) : "in your journal";
-  const unknownName = [...question.text.matchAll(/(?<=[\p{Ll},I] )\p{Lu}\p{Ll}+/gu)]
+  const when = period ? during(period, today) : "in your journal";
+  const isWritten = (stem: string): boolean => entries.some((entry) => entryStems(entry).has(stem));
+  const namesAStranger = [...question.text.matchAll(/(?<=[\p{Ll},I] )\p{Lu}\p{Ll}+/gu)]
     .map(([name]) => stemOf(wordsOf(name)[0]!))
-    .some((stem) => topic.stems.has(stem) && !history.entries.some((e) => entryStems(e).has(stem)));
+    .some((stem) => topic.stems.has(stem) && !isWritten(stem));
   const inPeriod = new Set(entriesIn(history, period ?? null));
-  const closest = present(
-    found
-      .filter((entry) => !unknownName && inPeriod.has(entry))
-      .slice(0, 2)
-      .map((entry) => excerptOf(entry, TELLS_WHAT_HAPPENED, topic.stems)),
-  );
-  if (closest.length === 0) return [{ text: `I find nothing about ${topic.name} ${when}.` }];
+  // A neighbour in meaning alone is too often a stranger, so it must share a word as well.
+  const isClose = (entry: Reflection): boolean =>
+    found.relevant.includes(entry) || [...topic.stems].some((stem) => entryStems(entry).has(stem));
+  const closest = found.near
+    .filter((entry) => !namesAStranger && inPeriod.has(entry) && isClose(entry))
+    .slice(0, 3)
+    .sort((a, b) => (a.date < b.date ? -1 : 1))
+    .map((entry) => excerptOf(entry, TELLS_WHAT_HAPPENED, stemSet(found.lines.get(entry) ?? "")));
+  const quotes = present(closest).map((excerpt) => quoteFact(excerpt, today));
+  if (quotes.length === 0) return [{ text: `I find nothing about ${topic.name} ${when}.` }];
   return [
-    { text: `I find no entry ${when} in those exact words, so here is the closest.` },
-    ...closest.map((excerpt) => quoteFact(excerpt, history.today)),
+    { text: `I find no entry ${when} in those exact words. This is the closest.` },
+    ...quotes,
   ];
 }
 
 /** When and how often a subject comes up. `found` is what the search by meaning turned up. */
-export function topicFacts(
-  history: History,
-  question: Question,
-  found: readonly Reflection[],
-): Fact[] {
+export function topicFacts(history: History, question: Question, found: Found): Fact[] {
   const { today } = history;
   const period = question.periods[0] ?? null;
   const topic = topicOf(question, entriesIn(history, period));
@@ -121,7 +120,7 @@ export function topicFacts(
   }
   if (question.form === "count" || question.form === "ever") return [count, first, last];
 
-  const likeliest = found.filter((entry) => events.includes(entry));
+  const likeliest = found.near.filter((entry) => events.includes(entry));
   const shown = [...new Set([...likeliest, ...events.toReversed()])].slice(0, 3);
   const excerpts = shown
     .sort((a, b) => (a.date < b.date ? -1 : 1))

@@ -41,10 +41,11 @@ export function excerptsOf(entry: Reflection, wanted: ReadonlySet<string> = new 
   return FIELDS.flatMap((field) => {
     const answer = entry[field].trim();
     if (addressesTheCoach(answer)) return [];
-    const whole = wordCount(answer) <= SHORT_ANSWER_WORDS && !answer.includes("\n");
+    const isShort = wordCount(answer) <= SHORT_ANSWER_WORDS && !/[\n"“”?]/.test(answer);
+    const parts = isShort ? [answer] : sentencesOf(answer);
     // A quotation mark would end the quotation early, and a question mark would ask a second question.
-    return (whole ? [answer] : sentencesOf(answer))
-      .flatMap((part) => part.split(/["“”?]/))
+    const clean = parts.filter((part) => !/["“”?]/.test(part));
+    return (clean.length > 0 ? clean : parts.flatMap((part) => part.split(/["“”]|\?['’]?/)))
       .map((part) => shortened(part.trim(), wanted).replace(/^[\s.,;:]+|[\s.,;:!]+$/g, ""))
       .filter((text) => /\p{L}/u.test(text))
       .map((text) => ({ entry, field, text }));

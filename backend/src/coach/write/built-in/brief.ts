@@ -12,6 +12,7 @@ import { habitDays, keptShare, recentDays } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
 import { activeTracks, type History } from "../../history";
 import { excerptOf } from "../../language/excerpt";
+import { actionIn, cueIn, inSecondPerson } from "../../language/intentions";
 import { sentencesOf } from "../../language/sentences";
 import { uncapitalised, WEEKDAYS } from "../../language/wording";
 import { supportText } from "../../safety/support";
@@ -44,7 +45,9 @@ function habitAction(history: History, track: Track): Fact {
   const last = habitDays(track, today).at(-1);
   if (!last) return { text: `Choose the moment for ${name} now, and log it once it is done.` };
   if (!last.kept) return { text: `Restart ${name} today; a five-minute version counts.` };
-  return { text: `Give ${name} its slot: ${uncapitalised(recordFact(track, today).text)}` };
+  return {
+    text: `Keep a slot free for ${name}: ${uncapitalised(recordFact(track, today).text.replace(`completed ${name}`, "completed it"))}`,
+  };
 }
 
 export function writeBrief(history: History, entry: Reflection): BriefLines {
@@ -71,9 +74,12 @@ export function writeBrief(history: History, entry: Reflection): BriefLines {
       : win
         ? `Build on yesterday's win: "${win.text}".`
         : "Choose one thing that would make today a good day.";
+  const step = goal && actionIn(goal.text)?.slice("I ".length);
   const firstStep = isRepeat
-    ? `You have set "${goal?.text}" before, so do it first, ahead of anything easier.`
-    : `Put a time on "${goal?.text}" now, and take its first step before lunch.`;
+    ? "You have set this goal before, so do it first, ahead of anything easier."
+    : step && !cueIn(goal.text)
+      ? `Decide now at what time you will ${inSecondPerson(step)}, and put it in your calendar.`
+      : `Get ready now whatever "${goal?.text}" needs, so that starting takes no decision.`;
   return {
     focus: fromEntry(focus),
     actions: present([

@@ -1,17 +1,21 @@
 import { planSentence } from "@habit-coach/core/commitments";
 
 import type { Move } from "../../choose/choose";
+import { boasts } from "../../choose/short-moves";
 import type { Draft } from "../../draft";
 import { duePlanFacts, openGoal } from "../../gather/commitment-facts";
+import { missesIn, recentDays } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
 import { excerptOf } from "../../language/excerpt";
 import { saidBack } from "../../language/intentions";
 import { WEEKDAYS, weekdaysIn } from "../../language/wording";
 import type { Turn } from "../../turn";
+import { advise } from "./advice";
 import { CHAT_EVIDENCE_WORDS, type Composer, createComposer } from "./composer";
-import { boasts, relatedExcerpts, show } from "./exhibits";
-import { advise, guide, revise, shrink } from "./guidance";
+import { relatedExcerpts, show } from "./exhibits";
+import { guide } from "./guidance";
 import * as overviews from "./overviews";
+import { revise, shrink } from "./revision";
 
 function greet({ history, guided }: Turn, out: Composer): void {
   out.insist("Hello.", "Hello again.");
@@ -68,8 +72,11 @@ function thank({ conversation }: Turn, out: Composer): void {
 
 function celebrate(turn: Turn, out: Composer): void {
   const { history, focus, text } = turn;
-  if (boasts(text))
-    return focus ? show(["record"], turn, out) : overviews.describeProgress(turn, out);
+  if (boasts(text) && !focus) return overviews.describeProgress(turn, out);
+  if (boasts(text) && focus && missesIn(recentDays(focus, history.today)).length > 0) {
+    show(["record"], turn, out);
+    return void out.say(`Shall we make a plan for ${focus.habit.name}?`);
+  }
   out.insist("Good. That one is yours.", "That counts.");
   if (focus) out.mention(recordFact(focus, history.today));
   else out.mention(duePlanFacts(history).at(-1));
@@ -89,7 +96,6 @@ function offerPassage(turn: Turn, out: Composer): void {
 }
 
 function listen(turn: Turn, out: Composer): void {
-  if (boasts(turn.text)) return celebrate(turn, out);
   const echo = saidBack(turn.text);
   if (echo) out.say(`So ${echo}.`);
   show(["record"], turn, out);
@@ -98,7 +104,7 @@ function listen(turn: Turn, out: Composer): void {
       "I find nothing about that in your journal, so I'll go by what you tell me.",
       "I'm listening.",
     );
-  out.insist("What would you like to be different?", "What would you like to do about it?");
+  out.insist("What would you like to do about it?", "What would you like to be different?");
 }
 
 const WRITERS: Record<Move, (turn: Turn, out: Composer) => void> = {

@@ -27,6 +27,7 @@ export interface Composer {
 
 /** Evidence stops here, which leaves a closing step and a question within 120 words. */
 export const CHAT_EVIDENCE_WORDS = 85;
+const PASSAGE_ALLOWANCE = 18;
 
 export function createComposer(
   today: Day,
@@ -41,7 +42,8 @@ export function createComposer(
   // Without its first word, so that "You ran…" is known again as "…who ran…".
   const isNew = (text: string): boolean =>
     !`${heard}\n${textOf(draft)}`.includes(text.replace(/^You /, ""));
-  const fits = (text: string): boolean => wordCount(`${textOf(draft)} ${text}`) <= mostWords;
+  const fits = (text: string, extra = 0): boolean =>
+    wordCount(`${textOf(draft)} ${text}`) <= mostWords + extra;
 
   function add({ text, entries = [] }: Fact): true {
     append(draft, text, gap);
@@ -71,7 +73,8 @@ export function createComposer(
       if (text) add({ text });
     },
     passage(passage) {
-      if (!passage || draft.passageId !== null || !fits(passage.text)) return false;
+      if (!passage || draft.passageId !== null || !fits(passage.text, PASSAGE_ALLOWANCE))
+        return false;
       composer.paragraph();
       add({ text: passageParagraph(passage) });
       composer.paragraph();

@@ -1,6 +1,8 @@
 import { mondayOf, shiftDay, weekdayOf } from "@habit-coach/core/day";
 import type { Track } from "@habit-coach/core/habits/track";
+import type { Reflection } from "@habit-coach/core/schemas/records";
 
+import { boasts } from "../../choose/short-moves";
 import { reflectionStreakFact } from "../../gather/answer";
 import * as commitments from "../../gather/commitment-facts";
 import { explanations, weakWeekday } from "../../gather/diagnosis";
@@ -21,16 +23,18 @@ import type { Composer } from "./composer";
 
 const SELF_BLAME =
   /\b(?:lazy|useless|failure|hopeless|pathetic|rubbish|no (?:discipline|willpower)|terrible at|bad at|never (?:do|stick|manage)|always (?:fail|skip|miss|give))\b/i;
-const BOAST =
-  /\b(?:never (?:miss|skip|slip)|(?:haven['’]t|not|didn['’]t) (?:missed|skipped|slipped|miss|skip|slip)|every (?:single )?(?:day|time)(?! I)|perfect|nail(?:ed|ing)|smash(?:ed|ing)|crush(?:ed|ing))\b/i;
-const WISHES = /\b(?:want|should|need|like to|wish|how|fail|can['’]t|keep)\b/i;
 const DOING_WELL = 0.6;
 
-export const boasts = (text: string): boolean => BOAST.test(text) && !WISHES.test(text);
-
+/** What they have written on the subject: near it in meaning, and sharing a word of it. */
 export function relatedExcerpts({ found, question }: Turn): Excerpt[] {
-  const wanted = new Set(question.terms.map(stemOf));
-  return present(found.relevant.map((entry) => excerptOf(entry, ["lesson", "win"], wanted)));
+  const terms = new Set(question.terms.map(stemOf));
+  const lineOf = (entry: Reflection): ReadonlySet<string> => stemSet(found.lines.get(entry) ?? "");
+  const excerpts = present(
+    found.near.map((entry) => excerptOf(entry, ["lesson", "win", "goal"], lineOf(entry))),
+  );
+  const shared = ({ text, entry }: Excerpt): number =>
+    sharedStems(text, terms) + Number(found.relevant.includes(entry));
+  return excerpts.filter((excerpt) => shared(excerpt) >= 2).sort((a, b) => shared(b) - shared(a));
 }
 
 /** The habit's record, set against what the user has just said of themselves. */
@@ -47,7 +51,7 @@ export function showRecord(turn: Turn, out: Composer, track: Track): void {
     out.mention(record);
   }
   const weak = weakWeekday(track, today);
-  out.mention(missedRunFact(track, today)) || out.mention(weak?.facts[0]);
+  if (!out.mention(missedRunFact(track, today))) out.mention(weak?.facts[0]);
   if (!out.quote(explanations(history, track)) && !weak) {
     const keywords = habitKeywords(track.habit);
     const latest = history.entries.slice(-7).reverse();
@@ -108,6 +112,18 @@ function showLongView({ history }: Turn, out: Composer): void {
   });
 }
 
+function showTrend({ history, question }: Turn, out: Composer): void {
+  const [period] = question.periods;
+  const named = period?.first === period?.last && history.entryOn.get(period?.first ?? "");
+  const entry = named || (history.entries.length < 3 && history.entries.at(-1));
+  if (entry) return void out.quote([excerptOf(entry, ["lesson", "win"])]);
+  if (history.entries.length === 0) return;
+  const facts = scores.trendFacts(history, scores.lastDays(14, history.today));
+  if (facts.every(out.mention) && facts[1]?.text.includes(" above ")) {
+    out.say("So the record is moving more than it may feel.");
+  }
+}
+
 function showStrength(turn: Turn, out: Composer): void {
   const { history, focus } = turn;
   const track = focus ?? weakestFirst(activeTracks(history), history.today).at(-1);
@@ -138,11 +154,7 @@ const EXHIBITS: Record<Exhibit, (turn: Turn, out: Composer) => unknown> = {
     const facts = patternFacts(history).filter(({ pattern }) => !pattern.otherDaysAreOff);
     out.mention(facts.find(({ habitId }) => !focus || habitId === focus.habit.id));
   },
-  trend({ history }, out) {
-    if (history.entries.length < 2)
-      return out.quote([history.entries[0] && excerptOf(history.entries[0])]);
-    scores.trendFacts(history, scores.lastDays(14, history.today)).every(out.mention);
-  },
+  trend: showTrend,
   week: showWeek,
   weakest(turn, out) {
     const { today } = turn.history;

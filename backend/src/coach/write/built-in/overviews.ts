@@ -1,16 +1,18 @@
 import { REFLECTIONS_FOR_PATTERNS } from "@habit-coach/core/patterns/find";
+import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { answerFacts } from "../../gather/answer";
 import * as commitments from "../../gather/commitment-facts";
 import { explanations, weakWeekday } from "../../gather/diagnosis";
-import { quoteFact } from "../../gather/fact";
+import { type Fact, quoteFact } from "../../gather/fact";
 import { missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
 import * as scores from "../../gather/score-facts";
-import { dueTodayFact, patternFacts } from "../../gather/standing";
-import { activeTracks } from "../../history";
-import { excerptOf, type Field } from "../../language/excerpt";
-import { entriesCounted, uncapitalised, wordCount } from "../../language/wording";
+import { dueTodayFact, type PatternFact, patternFacts } from "../../gather/standing";
+import { activeTracks, type History } from "../../history";
+import { type Excerpt, excerptOf, type Field } from "../../language/excerpt";
+import { missedPhrase } from "../../language/habit-names";
+import { entriesCounted, oneDecimal, uncapitalised, wordCount } from "../../language/wording";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 
@@ -28,10 +30,27 @@ function quoteLatest({ history }: Turn, out: Composer, fields: readonly Field[])
   );
 }
 
+function readEntry({ entries }: History, entry: Reflection, out: Composer): void {
+  const usual = scores.meanScore(entries);
+  const side =
+    Math.abs(entry.score - usual) < 0.5 ? "close to" : entry.score > usual ? "above" : "below";
+  out.paragraph();
+  if (entries.length >= 3)
+    out.say(`That day was ${side} your overall average of ${oneDecimal(usual)}.`);
+  if (entry.lesson.trim())
+    out.say(
+      "The lesson is the part to keep, and it will last only if it changes something you do.",
+    );
+  out.say(
+    entry.goal.trim() ? "Shall we give the goal a time?" : "What would you like to do with it?",
+  );
+}
+
 export function answerPast(turn: Turn, out: Composer): void {
   const { history, question, found } = turn;
-  const facts = answerFacts(history, question, found.near);
-  if (facts.length === 0) return describeProgress(turn, out);
+  const facts = answerFacts(history, question, found);
+  if (facts.length === 0 || (history.entries.length === 0 && !question.track))
+    return describeProgress(turn, out);
   let words = 0;
   for (const fact of facts) {
     words += wordCount(fact.text);
@@ -39,7 +58,13 @@ export function answerPast(turn: Turn, out: Composer): void {
     out.answer(fact);
   }
   const wantsAReading = /\bwhy\b|\bhow(?:'s| is| am| are)\b/i.test(question.text);
-  if (question.track && wantsAReading) out.quote(explanations(history, question.track));
+  const [period] = question.periods;
+  const inPeriod = ({ entry }: Excerpt): boolean =>
+    !period || (entry.date >= period.first && entry.date <= period.last);
+  if (question.track && wantsAReading)
+    out.quote(explanations(history, question.track).filter(inPeriod));
+  const entry = period && history.entryOn.get(period.first);
+  if (entry && /\bmake of\b/i.test(question.text)) readEntry(history, entry, out);
 }
 
 export function describeProgress(turn: Turn, out: Composer): void {
@@ -67,6 +92,17 @@ export function describeProgress(turn: Turn, out: Composer): void {
   out.say(`Shall we make a plan for ${weakest.habit.name}?`);
 }
 
+/** The same pattern, told from its bad days. Only a daily habit has no days off among them. */
+function fromBelow({ tracks }: History, fact: PatternFact): Fact {
+  const { habit } = tracks.find((track) => track.habit.id === fact.habitId)!;
+  const { direction, otherMean, completeMean, firm } = fact.pattern;
+  if (direction !== "best" || habit.scheduleDays.length < 7 || habit.earlierTerms?.length)
+    return fact;
+  return {
+    text: `On days you ${missedPhrase(habit)} your average score is ${oneDecimal(otherMean)}, against ${oneDecimal(completeMean)} otherwise${firm ? "" : ", though that is only an early signal"}.`,
+  };
+}
+
 export function describePatterns(
   { history, focus, text }: Pick<Turn, "history" | "focus" | "text">,
   out: Composer,
@@ -87,7 +123,7 @@ export function describePatterns(
       text: `${focus ? `${focus.habit.name} does not go` : "No habit goes"} with clearly better or worse days so far.`,
     });
   }
-  facts.forEach(out.answer);
+  facts.forEach((fact) => out.answer(side === "worst" ? fromBelow(history, fact) : fact));
   if (!focus) {
     out.mention(entries.length >= 21 && scores.extremeWeekdayFact(entries, side));
     out.quote(
@@ -142,7 +178,7 @@ export function describeLessons(turn: Turn, out: Composer): void {
   recurring.forEach(out.answer);
   if (recurring.length > 0) {
     return void out.say(
-      "What keeps coming back has been understood and not yet planned for. Which would you like to turn into a plan?",
+      "What keeps coming back has been understood and not yet planned for. Shall we turn it into a plan?",
     );
   }
   out.answer({ text: "No lesson has come up three times in nearly the same words." });

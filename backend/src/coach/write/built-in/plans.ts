@@ -28,6 +28,8 @@ const TINY: [RegExp, string][] = [
   [/^word/i, "fifty words"],
   [/^push/i, "two push-ups"],
 ];
+const TAKES_A_MOMENT =
+  /^(?:turn|switch|put|leave|lay|set|close|open|charge|drink|floss|stand|say|pause|take three|go to bed|get up)\b/;
 const SURE_ENOUGH = 7;
 const RATINGS = "zero one two three four five six seven eight nine ten".split(" ");
 
@@ -40,7 +42,7 @@ export function habitAction({ name }: Habit): string {
 
 /** The next step down. It ends at merely getting ready, and then stays there. */
 export function smaller(action: string): string {
-  if (/may stop there$/.test(action)) return action;
+  if (/(?:may stop there|just this once)$/.test(action)) return action;
   const [whole, count = "", joiner, unit = ""] = AMOUNT.exec(action) ?? [];
   const phrase = action.replace(/^I /, "").replace(/,? for (?:just )?\w+ minutes$| more$/, "");
   const getReady = `I only get ready to ${phrase}, and may stop there`;
@@ -56,6 +58,7 @@ export function smaller(action: string): string {
   if (whole && tiny && !action.includes(tiny)) return action.replace(whole, tiny);
   if (/\b(?:one page|one kilometre|fifty words)\b/.test(action)) return getReady;
   if (/^get .+ done$/.test(phrase)) return `I give ${phrase.slice(4, -5)} five minutes`;
+  if (TAKES_A_MOMENT.test(phrase)) return `I ${phrase}, just this once`;
   const lasts = phrase
     .split(" ")
     .slice(0, 4)
@@ -83,12 +86,12 @@ function nextChance({ today, now }: History, track?: Track): string {
   const hour = Number(now.slice(11, 13));
   const isOpen = !track || statusOn(track, today, today) === "open";
   if (isOpen && hour >= 4 && hour < 18)
-    return hour < 12 ? "I finish lunch today" : "I finish dinner today";
+    return hour < 12 ? "it is just after lunch today" : "it is just after dinner today";
   const next = dayRange(shiftDay(today, 1), shiftDay(today, 7)).find(
     (day) => !track || isScheduled(track, day),
   );
   const isTomorrow = !next || next === shiftDay(today, 1);
-  return `I finish breakfast ${isTomorrow ? "tomorrow" : `on ${WEEKDAYS[weekdayOf(next)]}`}`;
+  return `it is just after breakfast ${isTomorrow ? "tomorrow" : `on ${WEEKDAYS[weekdayOf(next)]}`}`;
 }
 
 /** What the record itself suggests for a habit. */
@@ -124,8 +127,11 @@ export function planOf(turn: Turn): IfThen {
   const { guided, focus, obstacle, history, text } = turn;
   const answers = guided?.answers ?? { aim: text };
   const closing = guided?.playbook.closing;
+  const told = actionIn(answers.action ?? "");
+  const isAMove = focus && /^I (?:move|shift|switch|reschedule)\b/.test(told ?? "");
   const own =
-    actionIn(answers.action ?? "") ?? (answers.rating ? actionIn(answers.exception ?? "") : null);
+    (isAMove ? habitAction(focus.habit) : told) ??
+    (answers.rating ? actionIn(answers.exception ?? "") : null);
   const intended = intention(turn, answers.aim ?? "") ?? actionIn(answers.outcome ?? "");
   const suggested = focus && habitPlan(turn, focus);
   const remedy = obstacle && (obstacle.shrinks && intended ? smaller(intended) : obstacle.action);
@@ -160,7 +166,7 @@ export function planOf(turn: Turn): IfThen {
   return { cue, action: lacksConfidence(answers.confidence) ? smaller(action) : action };
 }
 
-export function goalPlan(history: History, goal: string): IfThen | null {
-  const action = actionIn(goal);
-  return action ? { cue: cueIn(goal) ?? nextChance(history), action } : null;
+export function goalPlan(history: History, goal: string): IfThen {
+  const cue = cueIn(goal) ?? nextChance(history);
+  return { cue, action: actionIn(goal) ?? "I take the first step on that goal" };
 }
