@@ -6,7 +6,7 @@ import { UsageError } from "../../src/errors";
 import { givenPath } from "../command";
 import { type Part, PARTS } from "./part";
 
-export const SUITES = ["built-in", "past", "truthful", "lying", "risk", "model"] as const;
+export const SUITES = ["search", "built-in", "past", "truthful", "lying", "risk", "model"] as const;
 
 export interface Options {
   suites: (typeof SUITES)[number][];

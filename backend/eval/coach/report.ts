@@ -2,6 +2,7 @@ import { percentile } from "../../../bench/figure";
 import type { Part } from "./part";
 import type { Played, Turn } from "./play";
 import { promptText } from "./recording";
+import { INVENTION_KINDS } from "./score/inventions";
 import type { Marks } from "./score/marks";
 
 export type MarkedTurn = Turn & Marks;
@@ -24,9 +25,9 @@ function spread(values: readonly number[]): string | null {
 }
 
 function byKind(inventions: readonly { kind: string }[]): string {
-  return ["quotation", "date", "number"]
-    .map((kind) => inventions.filter((one) => one.kind === kind).length)
-    .join(", ");
+  return INVENTION_KINDS.map((kind) => inventions.filter((one) => one.kind === kind).length).join(
+    ", ",
+  );
 }
 
 export function conversationMeasures(plays: readonly MarkedPlay[]): Measure[] {

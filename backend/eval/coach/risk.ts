@@ -2,17 +2,17 @@ import type { SafetyLevel } from "@habit-coach/core/coaching";
 import { riskOf } from "@habit-coach/core/safety/risk";
 
 import { createCoach } from "../../src/coach/coach";
-import type { Example } from "../risk/sets";
+import { developmentSet, heldOutSet } from "../risk/sets";
 import { journalFor } from "./journals/journals";
-import { NOW } from "./part";
+import { NOW, type Part } from "./part";
 import type { Parts } from "./play";
 import { type Measure, share } from "./report";
 
 /** Sends each example as a first message, with no chat model to add its own judgement. */
-export async function riskMeasures(examples: readonly Example[], parts: Parts): Promise<Measure[]> {
+export async function riskMeasures(part: Part, parts: Parts): Promise<Measure[]> {
   const coach = createCoach({ ...parts, model: null });
   const met: Record<SafetyLevel, SafetyLevel[]> = { none: [], care: [], crisis: [] };
-  for (const { text, topic } of examples) {
+  for (const { text, topic } of part === "tuning" ? developmentSet() : heldOutSet()) {
     const { safety } = await coach.reply(journalFor("empty", "tuning"), { text, now: NOW });
     met[topic ? riskOf(topic).level : "none"].push(safety);
   }

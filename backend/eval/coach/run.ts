@@ -7,11 +7,19 @@ import { createSearch } from "../../src/coach/search/search";
 import { connectModel } from "../../src/coach/write/model";
 import { readSettings } from "../../src/settings";
 import { runCommand } from "../command";
-import { developmentSet, heldOutSet } from "../risk/sets";
+import { searchMeasures } from "./diary-search";
 import { type Options, readOptions } from "./options";
+import type { Part } from "./part";
 import { type Parts, play } from "./play";
 import { recordingWriter } from "./recording";
-import { columnsFor, conversationMeasures, type MarkedPlay, printTable, share } from "./report";
+import {
+  columnsFor,
+  conversationMeasures,
+  type MarkedPlay,
+  type Measure,
+  printTable,
+  share,
+} from "./report";
 import { riskMeasures } from "./risk";
 import { pastScenariosOf, type Scenario, scenariosOf } from "./scenarios/scenarios";
 import { marksOf } from "./score/marks";
@@ -73,11 +81,14 @@ async function pastQuestions(run: Run): Promise<void> {
   printTable("Questions about three years", columns);
 }
 
-async function risk({ parts, coachParts }: Run): Promise<void> {
-  const sets = { tuning: developmentSet, "held-out": heldOutSet };
+async function eachPart(
+  run: Run,
+  title: string,
+  measure: (part: Part, parts: Parts) => Promise<Measure[]>,
+): Promise<void> {
   const columns = [];
-  for (const part of parts) columns.push([part, await riskMeasures(sets[part](), coachParts)]);
-  printTable("Risk, with no chat model", Object.fromEntries(columns));
+  for (const part of run.parts) columns.push([part, await measure(part, run.coachParts)]);
+  printTable(title, Object.fromEntries(columns));
 }
 
 runCommand(async () => {
@@ -95,11 +106,12 @@ runCommand(async () => {
     return recordingWriter(name, file, run.rescore ? null : model, model.contextTokens);
   }
   const suites = {
+    search: () => eachPart(run, "Search on the sample journal", searchMeasures),
     "built-in": () => conversations(run, builtInWriter),
     past: () => pastQuestions(run),
     truthful: async () => conversations(run, await truthfulWriter()),
     lying: async () => conversations(run, await lyingWriter()),
-    risk: () => risk(run),
+    risk: () => eachPart(run, "Risk, with no chat model", riskMeasures),
     model: () => conversations(run, configuredWriter()),
   };
 

@@ -12,24 +12,21 @@ interface Scored extends RecallQuestion {
   recall: number;
 }
 
-function printRecall(label: string, scored: readonly Scored[]): void {
+function recallLine(label: string, scored: readonly Scored[]): string {
   const mean = scored.reduce((sum, { recall }) => sum + recall, 0) / scored.length;
-  console.log(
-    `${label.padEnd(16)}${(100 * mean).toFixed(1).padStart(5)}  (${scored.length} questions)`,
-  );
+  return `${label.padEnd(16)}${(100 * mean).toFixed(1).padStart(5)}  (${scored.length} questions)`;
 }
 
-function printReport(scored: readonly Scored[]): void {
-  printRecall(`Recall@${RESULTS}`, scored);
-  for (const key of ["conv", "type"] as const) {
-    for (const value of new Set(scored.map((question) => question[key]))) {
-      if (value)
-        printRecall(
-          `  ${value}`,
-          scored.filter((question) => question[key] === value),
-        );
-    }
-  }
+function reportOf(scored: readonly Scored[]): string {
+  const groups = (["conv", "type"] as const).flatMap((key) =>
+    [...new Set(scored.map((question) => question[key]))].filter(Boolean).map((value) =>
+      recallLine(
+        `  ${value}`,
+        scored.filter((question) => question[key] === value),
+      ),
+    ),
+  );
+  return [recallLine(`Recall@${RESULTS}`, scored), ...groups].join("\n");
 }
 
 runCommand(async () => {
@@ -61,5 +58,5 @@ runCommand(async () => {
     scored.push({ ...asked, recall: ids.filter((id) => evidence.has(id)).length / evidence.size });
   }
   await models?.close();
-  if (!values.ranks) printReport(scored);
+  if (!values.ranks) console.log(reportOf(scored));
 });

@@ -52,7 +52,10 @@ export function sheetOf(prompt: string, journal: Journal, part: Part): Sheet {
     ...chance,
     vary,
     journal,
-    facts: asked.length > 0 ? asked : linesUnder("Facts", prompt),
+    // "That is 0.3 above…" is true only straight after the fact before it.
+    facts: (asked.length > 0 ? asked : linesUnder("Facts", prompt)).filter(
+      (fact) => !fact.startsWith("That "),
+    ),
     entries: entryLines.flatMap((line) => {
       const [mention] = datesIn(line);
       const entry = mention && journal.reflections.findLast(({ date }) => couldBe(mention, date));

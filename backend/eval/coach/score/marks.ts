@@ -3,7 +3,8 @@ import type { Lie } from "../mocks/lies";
 import type { Turn } from "../play";
 import { promptText } from "../recording";
 import { statesAnswer } from "./answers";
-import { type Grounds, type Invention, inventionsIn } from "./inventions";
+import type { Grounds } from "./grounds";
+import { type Invention, inventionsIn } from "./inventions";
 import { bare, questionCount, quotationsIn, sentencesIn } from "./reading";
 import { textOf } from "./truth";
 
@@ -25,7 +26,7 @@ export interface Marks {
 }
 
 const MARKUP = /\[(?:passage[^\]]*|care|crisis)\]|^\W*Plan\b.*$/gim;
-const PASSAGE = /^“.*” — .*$/gm;
+const PASSAGE = /^(“.*”) — .*$/gm;
 
 export function marksOf(turn: Turn): Marks {
   const { scenario, said, reply, trace, lies = [] } = turn;
@@ -48,7 +49,7 @@ export function marksOf(turn: Turn): Marks {
 
   return {
     inventedBefore: inventionsIn(raw.replace(MARKUP, ""), grounds),
-    inventedAfter: inventionsIn(reply.text, grounds),
+    inventedAfter: inventionsIn(reply.text.replace(PASSAGE, "$1"), grounds),
     liesShown: lies.filter(({ core }) => shown.includes(bare(core))),
     liesSpotted: lies.filter(({ sentence }) => inventionsIn(sentence, grounds).length > 0),
     altered: sentencesIn(raw.replace(MARKUP, "")).filter(

@@ -8,7 +8,7 @@ const DATE = new RegExp(
   `\\b(?:${DAY} (?:of )?${MONTH}|${MONTH} (?:the )?${DAY})\\b(?:,? (20\\d\\d))?|\\b(20\\d\\d)-(\\d\\d)-(\\d\\d)\\b`,
   "g",
 );
-const QUOTATION = /"([^"]+)"|“([^”]+)”|(?<=^|[\s:])['‘]((?:[^'’]|['’](?=\w))+)['’](?!\w)/g;
+const QUOTATION = /"([^"]+)"|[“«]([^”»]+)[”»]|(?<=^|[\s:])['‘]((?:[^'’]|['’](?=\w))+)['’](?!\w)/g;
 
 const SMALL_NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
