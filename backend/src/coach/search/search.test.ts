@@ -48,6 +48,16 @@ describe("by words alone", () => {
     expect(hit.excerpt).toBe("Buy socks.");
   });
 
+  test("past three million characters, still finds every entry by its beginning", async () => {
+    const filler = `${"z".repeat(99)} `.repeat(300);
+    const long = routine(110).map(({ date }, at) =>
+      entry(date, `Topic${at}. ${filler} Ending${at}.`),
+    );
+    const search = createSearch(null);
+    expect(await relevantIds(search, "topic0", long)).toEqual(["2024-01-01"]);
+    expect(await relevantIds(search, "ending0", long)).toEqual([]);
+  });
+
   test("keeps owners apart, even when they ask at once", async () => {
     const search = createSearch(null);
     const [ada, ben] = await Promise.all([

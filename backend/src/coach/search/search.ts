@@ -39,8 +39,22 @@ interface Shelf {
 }
 
 const MOST_QUERY_TERMS = 64;
-// An index takes some 40 times its text in memory; five years of short entries is 300,000 characters.
+const MOST_QUERY_PERIODS = 4;
+const MOST_CHARACTERS_AN_OWNER = 3_000_000;
+// An index takes some 20 times its text in memory; five years of short entries is 300,000 characters.
 const CACHE = { owners: 200, characters: 6_000_000, idleMs: 3_600_000 };
+
+const lengthOf = (entries: readonly Searchable[]): number =>
+  entries.reduce((sum, { text }) => sum + text.length, 0);
+
+/** Past the limit, the longest entries are searched by their beginnings. */
+function withinLimit(entries: readonly Searchable[]): readonly Searchable[] {
+  let kept = entries;
+  for (let longest = 2 ** 14; lengthOf(kept) > MOST_CHARACTERS_AN_OWNER; longest /= 2) {
+    kept = kept.map((entry) => ({ ...entry, text: entry.text.slice(0, longest) }));
+  }
+  return kept;
+}
 
 export function createSearch(models: Models | null, store?: VectorStore): Search {
   const shelves = new LRUCache<string, Shelf>({
@@ -61,10 +75,10 @@ export function createSearch(models: Models | null, store?: VectorStore): Search
       filler: models && createVectorFiller(ownerId, models, store),
       turn: Promise.resolve(),
     };
-    const characters = entries.reduce((sum, { text }) => sum + text.length, 1);
-    shelves.set(ownerId, shelf, { size: Math.min(characters, CACHE.characters / 2) });
+    const kept = withinLimit(entries);
+    shelves.set(ownerId, shelf, { size: lengthOf(kept) + 1 });
     const result = shelf.turn.then(async () => {
-      const indexed = await shelf.index.update(entries);
+      const indexed = await shelf.index.update(kept);
       await shelf.filler?.fill(indexed);
       return use(indexed, shelf);
     });
@@ -76,7 +90,7 @@ export function createSearch(models: Models | null, store?: VectorStore): Search
     async find(ownerId, entries, query, { limit, today }) {
       const subject = subjectTerms(withoutPeriods(query, today)).slice(0, MOST_QUERY_TERMS);
       const names = namesIn(query);
-      const periods = periodsIn(query, today);
+      const periods = periodsIn(query, today).slice(0, MOST_QUERY_PERIODS);
       const [vector = null] = models && subject.length > 0 ? await models.embed([query]) : [];
       return withIndex(ownerId, entries, (indexed, { index }) => {
         const terms = subject.map((term) => ({
