@@ -23,7 +23,8 @@ export function listenWith(
   interruptCurrent?.();
   const subscriptions = [
     speech.addListener("result", ({ results: [best], isFinal }) => {
-      if (best) listener.onWords(best.transcript, isFinal);
+      // In a browser, the library goes on calling a listener that has been removed.
+      if (best && interruptCurrent === interrupt) listener.onWords(best.transcript, isFinal);
     }),
     speech.addListener("error", ({ error }) => {
       end(error === "aborted" ? null : (FAILURES[error] ?? "failed"));
