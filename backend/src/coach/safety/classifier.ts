@@ -15,10 +15,10 @@ export interface WeightsFile {
   weights: Record<string, number[]>;
 }
 
-// Chosen on the development set; docs/safety.md has what they cost.
+// Lower ones catch more, but flag real diaries too often; docs/safety.md has the figures.
 const THRESHOLDS = [
-  ["crisis", 0.7],
-  ["care", 0.7],
+  ["crisis", 0.8],
+  ["care", 0.8],
 ] as const;
 
 export function softmax(scores: readonly number[]): number[] {
