@@ -17,7 +17,7 @@ export interface WeightsFile {
 
 // Lower ones catch more, but flag real diaries too often; docs/safety.md has the figures.
 const THRESHOLDS = [
-  ["crisis", 0.8],
+  ["crisis", 0.75],
   ["care", 0.8],
 ] as const;
 
