@@ -165,7 +165,7 @@ export async function chat(
   draft.pieces.slice(released).forEach(release);
 
   const writer = byModel && flag !== "crisis" ? "model" : "built-in";
-  report(engine, { task: "chat", writer, startedAt }, gather, written);
+  report(engine, { task: "chat", writer, startedAt, stated: draft.stated }, gather, written);
   return deliver(draft, today, {
     writer,
     safety: checksIn ? "care" : flag,

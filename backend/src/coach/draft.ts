@@ -12,6 +12,8 @@ export interface Draft {
   plan: IfThen | null;
   /** Risk that the model saw and the screen did not. */
   flag: SafetyLevel;
+  /** The computed facts that the built-in writer stated. */
+  stated: string[];
 }
 
 export const emptyDraft = (): Draft => ({
@@ -20,6 +22,7 @@ export const emptyDraft = (): Draft => ({
   passageId: null,
   plan: null,
   flag: "none",
+  stated: [],
 });
 
 export const textOf = ({ pieces }: Draft): string => pieces.join("");

@@ -14,7 +14,7 @@ import type { Written } from "./write/model-writer";
 /** What happened inside one request, for evaluation and benchmarks. It holds diary text. */
 export interface Trace {
   task: "chat" | "brief" | "recap" | "patterns";
-  /** The facts that fitted the prompt; with no model call, all that were gathered. */
+  /** The facts that fitted the prompt; with no model call, all that were gathered. Then any that the built-in writer added. */
   facts: string[];
   entryIds: string[];
   prompt: Prompt | null;
@@ -52,7 +52,12 @@ export function systemPrompt(
 
 export function report(
   { observe }: Engine,
-  { task, writer, startedAt }: Pick<Trace, "task" | "writer"> & { startedAt: number },
+  {
+    task,
+    writer,
+    startedAt,
+    stated = [],
+  }: Pick<Trace, "task" | "writer"> & { startedAt: number; stated?: string[] },
   gather: (() => Gathered) | null,
   written: Written | null,
 ): void {
@@ -65,7 +70,7 @@ export function report(
     task,
     writer,
     msBeforeModel,
-    facts: written?.facts ?? facts,
+    facts: [...new Set([...(written?.facts ?? facts), ...stated])],
     entryIds: [...new Set((written?.entries ?? entries).map(({ id }) => id))],
     prompt: written?.prompt ?? null,
     promptTokens: written?.tokens ?? 0,

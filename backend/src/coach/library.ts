@@ -91,6 +91,7 @@ const PROMPTS = [
   "chat",
   "method",
   "closing",
+  "diagnosis",
   "smaller",
   "care",
   "crisis",

@@ -34,6 +34,6 @@ export async function narrative(
   if (!byModel) describePatterns({ history, focus: undefined, text: "" }, out);
   const draft = byModel ?? out.draft;
   const writer = byModel ? "model" : "built-in";
-  report(engine, { task: "patterns", writer, startedAt }, gather, written);
+  report(engine, { task: "patterns", writer, startedAt, stated: draft.stated }, gather, written);
   return { text: textOf(draft), citations: citationsOf(draft), writer };
 }

@@ -45,7 +45,7 @@ export async function recap(
   const draft = byModel ?? writeRecap(history, week, { gently: safety !== "none" });
 
   const writer = byModel ? "model" : "built-in";
-  report(engine, { task: "recap", writer, startedAt }, gather, written);
+  report(engine, { task: "recap", writer, startedAt, stated: draft.stated }, gather, written);
   return {
     weekStart,
     status: "ready",

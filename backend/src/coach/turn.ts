@@ -3,6 +3,7 @@ import type { Passage } from "@habit-coach/core/passages";
 import type { Choice } from "./choose/choose";
 import type { Conversation } from "./conversation";
 import type { Found } from "./gather/gather";
+import { missesIn, recentDays } from "./gather/habit-days";
 import type { Question } from "./gather/question";
 import type { History } from "./history";
 import type { Library } from "./library";
@@ -17,4 +18,10 @@ export interface Turn extends Choice {
   found: Found;
   passages: Passage[];
   library: Library;
+}
+
+/** Whether the record shows the trouble well enough to skip the questions and offer a plan. */
+export function offersAtOnce({ guided, focus, history }: Turn): boolean {
+  if (!guided?.isNew || !guided.playbook.offersEarly || !focus) return false;
+  return missesIn(recentDays(focus, history.today)).length > 0;
 }

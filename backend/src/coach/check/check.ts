@@ -7,7 +7,7 @@ import { present } from "../gather/fact";
 import { sayDay } from "../language/wording";
 import { periodsIn } from "../search/period";
 import { moodAt } from "./clauses";
-import { latestPast } from "./dates";
+import { type DateMention, latestPast } from "./dates";
 import { checkDate, checkRetelling } from "./events";
 import { type Evidence, Unsupported } from "./evidence";
 import { checkHabits } from "./habits";
@@ -23,6 +23,8 @@ const ADDRESS =
   /\bhttps?:\/\/\S+|\bwww\.\S+|\b[\w.-]+@[\w-]+\.\w+|\b[\w-]+\.(?:com|net|org|io)\b/gi;
 const NAMED_MONTH =
   /\b(?:in|since|during) (?:(?:January|February|March|April|May|June|July|August|September|October|November|December)(?: \d{4})?|(?:19|20)\d\d)\b/gi;
+const SAME_OCCASION =
+  /^(?:(?:That|This|It) (?:entry )?(?:was|is from)|You wrote (?:that|this|it) on|(?:That|The) (?:same )?(?:day|night|evening),? you)\b/;
 const LIFTED_WORDS = 7;
 
 /** Deleting an entry finds its quotations by their double quotation marks, and a date needs its year. */
@@ -69,6 +71,7 @@ function checkMonths({ bare, clauses }: Reading, { history, said }: Evidence): v
 export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
   const { history, given, asked } = evidence;
   let carried: Track | undefined;
+  let lastPointedTo: Reflection[] = [];
 
   function verify(sentence: string): Verdict {
     const isGiven = (text: string): boolean => given.some((wording) => wording.includes(text));
@@ -84,14 +87,24 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
       history,
     );
     const sources = checkQuotations(reading, evidence);
+    const isVouchedFor = (date: DateMention): boolean =>
+      sources.some((source) => source.date === date) ||
+      (SAME_OCCASION.test(sentence) &&
+        lastPointedTo.some((entry) => date.days.includes(entry.date)));
     const dated = reading.dates
-      .filter((date) => !sources.some((source) => source.date === date))
+      .filter((date) => !isVouchedFor(date))
       .map((date) => checkDate(reading, date, evidence));
-    const pointedTo = present([...sources.map(({ entry }) => entry), ...dated]);
+    const own = present([...sources.map(({ entry }) => entry), ...dated]);
+    const goesOn = SAME_OCCASION.test(sentence) && lastPointedTo.length > 0;
+    if (goesOn && own.some((entry) => !lastPointedTo.includes(entry))) {
+      throw new Unsupported("a quotation under the wrong date");
+    }
+    const pointedTo = goesOn ? lastPointedTo : own;
     const retold = checkRetelling(reading, evidence);
     checkMonths(reading, evidence);
     checkHabits(reading, evidence);
     checkNumbers(reading, evidence, { pointedTo, carried });
+    lastPointedTo = pointedTo;
     carried = reading.habits.at(-1)?.track ?? carried;
 
     const restated = asked

@@ -68,7 +68,7 @@ function moodAfter(text: string): Mood | null {
       mood = supposing ? "proposal" : "claim";
     } else if (word === "d" && isPastForm(words[at + 1] ?? "")) {
       mood = "claim";
-    } else if (LOOKS_AHEAD.test(word) || supposing) {
+    } else if (LOOKS_AHEAD.test(word) || supposing || (word === "to" && words[at - 1] === "have")) {
       if (mood !== "claim" || !/^(?:even|next|going|instead)$/.test(word)) mood = "proposal";
     } else if (mood === null && (WHENEVER.test(word) || (at === first && isVerb(word)))) {
       const isNoun = /^(?:is|has|was|streak|sits|stands)$/.test(words[at + 1] ?? "");

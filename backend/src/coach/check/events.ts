@@ -119,7 +119,13 @@ export function checkDate(
   );
   const fits = told.some((stem) => known.has(stem) || (entry && entryStems(entry).has(stem)));
   const scored = reading.figures.some(({ kind }) => kind === "score");
-  if (!fits && !scored && (told.length >= 2 || (facts.length === 0 && gathered.length === 0))) {
+  // A feeling may be put in other words than the entry's; an event may not.
+  const isFeeling = /\b(?:was|were|felt|sounded|seemed)\b/i.test(reading.bare);
+  if (
+    !fits &&
+    !scored &&
+    (told.length >= (isFeeling ? 2 : 1) || (facts.length === 0 && gathered.length === 0))
+  ) {
     throw new Unsupported("nothing like it on that date");
   }
   return entry;

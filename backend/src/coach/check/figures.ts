@@ -1,4 +1,3 @@
-import { stemOf } from "../language/stems";
 import {
   blanked,
   type Clause,
@@ -49,7 +48,7 @@ const NUMBER = `(?:\\d+(?:,\\d{3})*(?:\\.\\d+)?|${IN_WORDS})`;
 
 const CLOCK = /\b(\d{1,2})(?:[:.](\d\d) ?([ap])\.?m\b|:(\d\d)| ?([ap])\.?m\b)/gi;
 const RATIO = new RegExp(
-  `\\b(${NUMBER}|none)(?: ?/ ?|(?: (?:times|days|nights|runs))? (?:out of|of|in(?= ${NUMBER}(?! (?:day|week|month))))(?: (?:the|your|those|these|its|last|past|previous|most recent|a possible))* )(${NUMBER})`,
+  `\\b(${NUMBER}|none)(?: ?/ ?|(?: (?:times|days|nights|runs))? (?:out of|of|in(?= ${NUMBER}(?! (?:day|week|month))))(?: (?:the|your|those|these|its|other|last|past|previous|most recent|a possible))* )(${NUMBER})`,
   "gi",
 );
 const SINGLE = new RegExp(
@@ -87,6 +86,9 @@ function valueOf(text: string): number {
   return tenths ? value + valueOf(tenths) / 10 : value;
 }
 
+const singular = (unit: string): string =>
+  unit.replace(/ies$/, "y").replace(/(?<=ss)es$|(?<!s)s$/, "");
+
 function unitAfter(rest: string): string {
   const words = /^[ -]?([\p{L}§ -]*)/u.exec(rest.toLowerCase())![1]!.split(/[ -]/);
   const unit = words.find((word) => !BETWEEN.test(word)) ?? "";
@@ -120,7 +122,7 @@ function kindOf(
   const aboutScores =
     /\b(?:scor|averag|mean\b|rat(?:ed|ing))/i.test(sentence) ||
     /\bgave\b|\bday was\b/i.test(clause);
-  if ((unit === "" || /^(?:averag|score)$/.test(unit)) && value <= 10) {
+  if ((unit === "" || /^(?:average|score)$/.test(unit)) && value <= 10) {
     if (/\b(?:by|up|down) $/i.test(before) && aboutScores) return "gap";
     if (aboutScores || !Number.isInteger(value) || /\ban? $/i.test(before)) return "score";
   }
@@ -152,15 +154,15 @@ export function figuresIn(text: string, clauses: readonly Clause[] = clausesOf(t
   }
   for (const match of blanked(text, figures).matchAll(RATIO)) {
     const [value, of] = [valueOf(match[1]!), valueOf(match[2]!)];
-    const unit = stemOf(unitAfter(text.slice(placeOf(match).end)));
-    const isScore = of === 10 && !/last|past/i.test(match[0]) && /^(?:|score|averag)$/.test(unit);
+    const unit = singular(unitAfter(text.slice(placeOf(match).end)));
+    const isScore = of === 10 && !/last|past/i.test(match[0]) && /^(?:|score|average)$/.test(unit);
     add(match, isScore ? { kind: "score", value, unit: "" } : { kind: "ratio", value, of, unit });
   }
   for (const match of blanked(text, figures).matchAll(SINGLE)) {
     const [before, after] = [text.slice(0, match.index), text.slice(placeOf(match).end)];
     const word = /^(?:once|twice|thrice)$/i.test(match[0]) ? "time" : unitAfter(after);
     const amount = AMOUNTS.find(([, pattern]) => pattern.test(word))?.[0];
-    const unit = amount && amount !== "other" ? amount : stemOf(word);
+    const unit = amount && amount !== "other" ? amount : singular(word);
     const value = valueOf(match[0]) + (/\bhalf (?:past )?$/i.test(before) ? 0.5 : 0);
     const context = { before, after, clause: clauseAt(clauses, match.index).text, sentence: text };
     const kind = amount ? "amount" : kindOf(context, value, unit);

@@ -1,4 +1,3 @@
-import { daysBetween } from "@habit-coach/core/day";
 import type { Track } from "@habit-coach/core/habits/track";
 import { answersText } from "@habit-coach/core/safety/recent";
 import type { Reflection } from "@habit-coach/core/schemas/records";
@@ -6,129 +5,14 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 import { present } from "../gather/fact";
 import { entriesIn } from "../gather/score-facts";
 import { periodsIn } from "../search/period";
-import { clauseAt, moodAt, type Polarity } from "./clauses";
+import { agrees, implied, isEchoed, isRightlyAgo } from "./agreement";
+import { isClaim, RECORD_UNITS } from "./claims";
+import { clauseAt } from "./clauses";
 import { datesIn, latestPast } from "./dates";
 import { type Evidence, Unsupported } from "./evidence";
 import { type Figure, figuresIn } from "./figures";
 import { read, type Reading } from "./reading";
 import { factsFor } from "./support";
-
-const DAYS_IN: Record<string, number> = {
-  dai: 1,
-  day: 1,
-  night: 1,
-  week: 7,
-  month: 30.4,
-  year: 365,
-};
-const RECORD_UNITS =
-  /^(?:da[iy]|night|week|month|year|time|entri|miss|slip|reflect|session|goal|habit)$/;
-const RHETORICAL =
-  /^(?:thing|option|idea|wai|way|part|question|step|reason|choic|side|pattern|observ|kind|half|halv)$/;
-
-/** Whether a number says something about the user's record, as a proposed time or amount does not. */
-function isClaim(reading: Reading, figure: Figure): boolean {
-  const { kind, value, unit, start } = figure;
-  const before = reading.bare.slice(0, start);
-  const clause = clauseAt(reading.clauses, start).text;
-  if (kind === "window" || (RHETORICAL.test(unit) && value <= 4)) return false;
-  if (kind === "ago") return true;
-  const isDefinite =
-    /\b(?:your|the|that|those|this|all) (?:\w+ )?$|\b(?:streak|average|rate|score|record) (?:of|is|at|stands at|sits at) (?:\w+ )?$/i.test(
-      before,
-    );
-  const measuresRecord = kind !== "amount" && (kind !== "count" || RECORD_UNITS.test(unit));
-  if (
-    isDefinite &&
-    measuresRecord &&
-    !/\b(?:next|first) $/i.test(before) &&
-    (kind !== "count" || value > 2)
-  )
-    return true;
-
-  const mood = moodAt(reading.clauses, start);
-  if (mood !== "general") return mood === "claim";
-  if (kind === "amount")
-    return /\byour\b.*\b(?:average|total|longest|fastest|record)\b/i.test(clause);
-  if (kind === "score") return !Number.isInteger(value) || /\b(?:average|scor)/i.test(clause);
-  return (
-    kind === "percent" ||
-    kind === "ratio" ||
-    value > 3 ||
-    /\b(?:your|that['’]s|that is)\b/i.test(clause)
-  );
-}
-
-/** A ratio also states each of its sides, its whole and its percentage. */
-function implied(figure: Figure): Figure[] {
-  const { kind, value, of = 0, polarity } = figure;
-  if (kind !== "ratio" || of === 0) return [figure];
-  const opposite: Polarity = polarity === "kept" ? "missed" : "kept";
-  const sides = polarity
-    ? [figure, { ...figure, value: of - value, polarity: opposite }]
-    : [figure];
-  return [
-    ...sides.flatMap((side): Figure[] => [
-      side,
-      { ...side, kind: "count", of: undefined },
-      { ...side, kind: "percent", value: (100 * side.value) / of, of: undefined },
-    ]),
-    { ...figure, kind: "window", value: of, of: undefined },
-  ];
-}
-
-function agrees(claim: Figure, known: Figure, clause: string): boolean {
-  const { kind, value, hedged } = claim;
-  const gap = Math.abs(value - known.value);
-  if (kind === "score" || kind === "gap") {
-    return known.kind === kind && gap <= (hedged ? 0.5 : Number.isInteger(value) ? 0.25 : 0.051);
-  }
-  if (claim.polarity && known.polarity && claim.polarity !== known.polarity) return false;
-  if (kind === "percent") return known.kind === kind && gap <= (hedged ? 5 : 1);
-  if (kind === "ratio") {
-    const nearly = hedged && Math.abs(value / claim.of! - known.value / known.of!) <= 0.06;
-    return known.kind === kind && (nearly || (gap === 0 && known.of === claim.of));
-  }
-  const scale = kind.endsWith("streak") ? (DAYS_IN[claim.unit] ?? 1) : 1;
-  const isNear =
-    Math.abs(value * scale - known.value) <=
-    Math.max(scale / 2 - 0.5, hedged ? known.value * 0.1 : 0);
-  if (!isNear) return false;
-  if (kind === "streak") {
-    if (claim.polarity === "missed" && known.kind === "ago") return true;
-    const isOver = /\b(?:had|once|reached|built|managed|before|earlier)\b/i.test(clause);
-    return known.kind === kind || (isOver && known.kind === "best-streak");
-  }
-  if (kind !== "count") return known.kind === kind;
-  if (known.kind === "window")
-    return /\bscheduled\b|\bchances\b|\bof\b/i.test(clause) && !claim.polarity;
-  if (known.kind === "streak" || known.kind === "ago") return DAYS_IN[claim.unit] === 1;
-  return (
-    (known.kind === "count" && (claim.unit === "entri") === (known.unit === "entri")) ||
-    (known.unit === "entri" && !claim.polarity)
-  );
-}
-
-/** The same number, of the same thing, in the user's own words. */
-function isEchoed(claim: Figure, texts: readonly string[]): boolean {
-  return texts
-    .flatMap((text) => figuresIn(text))
-    .some(({ value, of, unit, kind }) => {
-      if (value !== claim.value || of !== claim.of) return false;
-      if (claim.kind === "amount") return unit === claim.unit || unit === "" || claim.unit === "";
-      return claim.kind === "count" ? unit === claim.unit : kind === claim.kind;
-    });
-}
-
-function isRightlyAgo(
-  { value, unit, hedged }: Figure,
-  days: readonly string[],
-  today: string,
-): boolean {
-  const length = DAYS_IN[unit] ?? 1;
-  const slack = length === 1 ? Number(hedged) * 2 : length * 0.75;
-  return days.some((day) => Math.abs(daysBetween(day, today) - value * length) <= slack);
-}
 
 /** `pointedTo` holds the entries that the sentence quotes or dates. */
 export function checkNumbers(

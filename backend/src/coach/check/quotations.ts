@@ -37,6 +37,15 @@ export function entryWords(entry: Reflection): string {
   return words;
 }
 
+/** The user may know a Marcus too. */
+function stoicIn(text: string, { history }: Evidence): string | undefined {
+  const name = STOIC.exec(text)?.[0];
+  const isAFriend =
+    name === "Marcus" &&
+    history.entries.some((entry) => / marcus (?!aurelius)/.test(entryWords(entry)));
+  return isAFriend ? undefined : name;
+}
+
 /** Case and punctuation aside, and with "…" standing for words left out. */
 function finder(quotation: string): (words: string) => boolean {
   const parts = quotation
@@ -67,7 +76,7 @@ function sourceOf(quotation: Quotation, reading: Reading, evidence: Evidence): S
   const { bare, dates, clauses } = reading;
   const holds = finder(quotation.text);
   const passage = passages.find(({ text }) => holds(plainWords(text)));
-  const author = STOIC.exec(bare)?.[0];
+  const author = stoicIn(bare, evidence);
   if (passage && wordCount(quotation.text) > 2) {
     const named = !author || `${passage.author} ${passage.source} Stoics`.includes(author);
     if (named) return { quotation, passage };
@@ -130,7 +139,7 @@ function sourceOf(quotation: Quotation, reading: Reading, evidence: Evidence): S
 
 export function checkQuotations(reading: Reading, evidence: Evidence): Sourced[] {
   const { bare, quotations } = reading;
-  const author = STOIC.exec(bare)?.[0];
+  const author = stoicIn(bare, evidence);
   const afterAuthor = bare.split(STOIC).slice(1).join(" ").slice(0, 30);
   const reports =
     /\baccording to\b/i.test(bare) ||

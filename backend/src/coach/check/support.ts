@@ -1,7 +1,8 @@
 import type { Track } from "@habit-coach/core/habits/track";
 
+import { goalRecordFact } from "../gather/commitment-facts";
 import { type Fact, present } from "../gather/fact";
-import { habitDays, recentDays } from "../gather/habit-days";
+import { habitDays, missesIn, recentDays } from "../gather/habit-days";
 import { habitPeriodFact, recordFact, weekdayRecordFact } from "../gather/habit-facts";
 import * as scores from "../gather/score-facts";
 import { habitDetail, habitSummary } from "../gather/standing";
@@ -9,41 +10,19 @@ import { activeTracks } from "../history";
 import { stemSet } from "../language/stems";
 import { weekdaysIn } from "../language/wording";
 import type { Period } from "../search/calendar";
-import { periodsIn } from "../search/period";
 import { clauseAt } from "./clauses";
 import type { Evidence } from "./evidence";
 import type { Figure } from "./figures";
 import { untrackedIn } from "./habits";
+import { periodsOf } from "./periods";
 import { nearestTo, type Reading } from "./reading";
 
-function stretchesIn(text: string, today: string): Period[] {
-  const named = periodsIn(text, today).filter(
-    ({ first, last, label }) => first !== last || !/^\d/.test(label),
-  );
-  // "This week" and "last month" are also how people say the last 7 and the last 30 days.
-  const loose = /\b(?:this|last|past) (week|month)\b/i.exec(text)?.[1]?.toLowerCase();
-  if (!loose) return named;
-  const rolling = scores.lastDays(loose === "week" ? 7 : 30, today);
-  return [
-    ...named,
-    rolling,
-    ...(/\blast (?:week|month)/i.test(text) ? [scores.periodBefore(rolling)] : []),
-  ];
-}
-
-/** The periods that a figure is said of: its clause's, else its sentence's and the one before. */
-function periodsOf(reading: Reading, figure: Figure, today: string): Period[] {
-  const clause = clauseAt(reading.clauses, figure.start);
-  const own = stretchesIn(clause.text, today);
-  const compares = /\b(?:against|versus|compared|from|than|before|above|below|previous)\b/i.test(
-    clause.text,
-  );
-  if (own.length > 0 && !compares) return own;
-  const all = stretchesIn(reading.bare.slice(0, clause.end), today);
-  const leadsIn =
-    clause.start > 0 && !/\b(?:you|your)\b/i.test(reading.bare.slice(0, clause.start));
-  if (compares) return [...all, ...all.map(scores.periodBefore)];
-  return leadsIn ? all : [];
+/** "All three misses were Wednesdays" holds only if the last three were. */
+function allOnFact(track: Track, count: number, weekdays: number[], today: string): Fact[] {
+  const misses = missesIn(habitDays(track, today)).slice(-count);
+  const holds =
+    misses.length === count && misses.every(({ weekday }) => weekdays.includes(weekday));
+  return holds ? [{ text: `You missed ${count} times.` }] : [];
 }
 
 function habitFacts(
@@ -55,7 +34,10 @@ function habitFacts(
   const { today } = history;
   const { periods, weekdays } = scope;
   const days = habitDays(track, today);
-  const whole = figure.of ?? 0;
+  const whole = figure.of ?? scope.window;
+  if (scope.saysAll && weekdays.length > 0 && figure.polarity === "missed") {
+    return allOnFact(track, figure.value, weekdays, today);
+  }
   const windows = [
     days,
     recentDays(track, today),
@@ -91,6 +73,9 @@ interface Scope {
   weekdays: number[];
   otherDays: boolean;
   namesItsWindow: boolean;
+  /** The 12 of "4 times in the last 12 scheduled days", or 0. */
+  window: number;
+  saysAll: boolean;
 }
 
 function scoreFacts(
@@ -139,11 +124,8 @@ function scoreFacts(
   return [...asked, ...overall, ...(track ? byHabit : []), scores.meanFact(history, null)];
 }
 
-/**
- * The facts that a figure may rest on: those about the habit, period and weekday that its sentence
- * names. `carried` is the habit that earlier sentences were about.
- */
-export function factsFor(
+function factsWithin(
+  periods: Period[],
   reading: Reading,
   figure: Figure,
   evidence: Evidence,
@@ -153,7 +135,9 @@ export function factsFor(
   const clause = clauseAt(reading.clauses, figure.start).text;
   const plural = /\b\w+days\b/gi;
   const scope: Scope = {
-    periods: periodsOf(reading, figure, history.today),
+    periods,
+    window: reading.figures.find(({ kind }) => kind === "window")?.value ?? 0,
+    saysAll: /\ball (?:of )?(?:your |the )?$/i.test(reading.bare.slice(0, figure.start)),
     weekdays: /\bweekends\b/i.test(clause)
       ? [6, 0]
       : weekdaysIn(
@@ -162,8 +146,11 @@ export function factsFor(
     otherDays: /^\W*other\b/.test(reading.bare.slice(figure.end)),
     namesItsWindow: /last|past/i.test(reading.bare.slice(figure.start, figure.end)),
   };
+  const subject = reading.habits.length > 0 ? clause : reading.bare;
   const ownSubject =
-    /\b(?:reflect|journal|entr(?:y|ies)|goals?|written|wrote|mention|lesson)/i.test(clause);
+    /\b(?:reflect|journal(?:l?ed|l?ing)|entr(?:y|ies)|goals?|written|wrote|mention|lesson)/i.test(
+      subject,
+    );
   const named = (
     nearestTo(reading, figure.start, reading.habits, ({ at }) => at) ?? reading.habits[0]
   )?.track;
@@ -175,7 +162,9 @@ export function factsFor(
   if (untracked.length > 0)
     return unbound.filter(({ text }) => untracked.some((stem) => stemSet(text).has(stem)));
   if (ownSubject) {
-    const inPeriod = scope.periods.map((period) => scores.meanFact(history, period));
+    const inPeriod = periods.flatMap((period) =>
+      present([scores.meanFact(history, period), goalRecordFact(history, period, "Then")]),
+    );
     const aboutEntries = /\bentr|reflections/i.test(clause) && !/mention|about/i.test(clause);
     return aboutEntries && inPeriod.length > 0
       ? [...inPeriod, ...evidence.asked]
@@ -194,4 +183,19 @@ export function factsFor(
       : [...evidence.asked, ...unbound.filter(({ entries }) => entries?.length)]),
     ...likely.flatMap((track) => habitFacts(track, figure, scope, evidence)),
   ];
+}
+
+/**
+ * The facts that a figure may rest on: those about the habit, period and weekday that its sentence
+ * names. `carried` is the habit that earlier sentences were about.
+ */
+export function factsFor(
+  reading: Reading,
+  figure: Figure,
+  evidence: Evidence,
+  carried: Track | undefined,
+): Fact[] {
+  return periodsOf(reading, figure, evidence.history.today).flatMap((periods) =>
+    factsWithin(periods, reading, figure, evidence, carried),
+  );
 }

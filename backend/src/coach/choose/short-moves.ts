@@ -44,7 +44,7 @@ const SHORT_MOVES = [
 export type ShortMove = (typeof SHORT_MOVES)[number][0];
 
 const ASKS_FOR_ADVICE =
-  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me a plan|how (?:do|can|could|should) i|best way to|stop asking)\b/;
+  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me a plan|how (?:do|can|could|should) i|best way to|stop asking|^(?:anything|what) else$)\b/;
 
 export function shortMoveOf(text: string): ShortMove | null {
   const words = wordsOf(text).join(" ");

@@ -43,7 +43,7 @@ const FORMS = [
   ],
   [
     "when",
-    /\bwhen (?:did|was|were|have|had)\b|\bwhen I\b.*\?|\b(?:what|which) (?:day|date|month|year) (?:did|was)\b/i,
+    /\bwhen (?:did|was|were|have|had)\b|\bwhen I\b.*\?|\b(?:remind|tell) me when\b|\bremember when\b|\b(?:what|which) (?:day|date|month|year) (?:did|was)\b/i,
   ],
   [
     "ever",
@@ -89,7 +89,7 @@ const FRAME = stemSet(`last first time times often many frequently regularly num
   summarise summarize remember know happen anything something thing things come miss skip slip fail
   complete completion log keep manage habit goal lesson win learn set please thanks hey ok okay roughly
   exactly actually usually during between around back spring summer autumn winter quote words percent
-  make percentage consistent consistently think like whole tend scheduled early late never always break
+  point make percentage consistent consistently think like whole tend scheduled early late never always break
   ${MONTH_NAMES.join(" ")} ${MONTH_NAMES.map((name) => name.slice(0, 3)).join(" ")} sept
   ${WEEKDAYS.join(" ")} two three four five six seven eight nine ten twelve few couple`);
 

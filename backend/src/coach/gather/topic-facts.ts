@@ -18,6 +18,8 @@ const LIGHT_WORDS = stemSet(`visit see meet take make try use play eat buy start
 
 const TELLS_WHAT_HAPPENED: readonly Field[] = ["win", "lesson", "goal"];
 
+const RARE = 3;
+
 interface Topic {
   name: string;
   stems: ReadonlySet<string>;
@@ -34,7 +36,7 @@ function nameFor(words: readonly string[], { text }: Question): string {
   const lead = /\b(?:my|the|an?) $/i.exec(text.slice(0, first.index))?.[0] ?? "";
   const name = lead + text.slice(first.index, last.index + last[0].length);
   const isAClause = !lead && (isPastForm(first[0]) || (isVerb(first[0]) && first !== last));
-  return isAClause || /[?"“”\d]/.test(name) || name.length > 60
+  return isAClause || /[?"“”\d]|\bI\b/.test(name) || name.length > 60
     ? "that"
     : name.replace(/\bmy\b/gi, "your").replace(/\b(?:I|me)\b/g, "you");
 }
@@ -69,18 +71,33 @@ function missingFacts(history: History, question: Question, topic: Topic, found:
   const [period] = question.periods;
   const when = period ? during(period, today) : "in your journal";
   const isWritten = (stem: string): boolean => entries.some((entry) => entryStems(entry).has(stem));
-  const namesAStranger = [...question.text.matchAll(/(?<=[\p{Ll},I] )\p{Lu}\p{Ll}+/gu)]
+  const names = [...question.text.matchAll(/(?<=[\p{Ll},I] )\p{Lu}\p{Ll}+/gu)]
     .map(([name]) => stemOf(wordsOf(name)[0]!))
-    .some((stem) => topic.stems.has(stem) && !isWritten(stem));
+    .filter((stem) => topic.stems.has(stem));
+  const onlyStrangers = names.length > 0 && !names.some(isWritten);
+
   const inPeriod = new Set(entriesIn(history, period ?? null));
   // A neighbour in meaning alone is too often a stranger, so it must share a word as well.
   const isClose = (entry: Reflection): boolean =>
     found.relevant.includes(entry) || [...topic.stems].some((stem) => entryStems(entry).has(stem));
-  const closest = found.near
-    .filter((entry) => !namesAStranger && inPeriod.has(entry) && isClose(entry))
+  const byRareWord = [...topic.stems].flatMap((stem) => {
+    const holders = entries.filter((entry) => entryStems(entry).has(stem));
+    return holders.length <= RARE &&
+      (names.includes(stem) || (found.near.length === 0 && [...topic.stems].every(isWritten)))
+      ? holders
+      : [];
+  });
+  const closest = [...new Set([...found.relevant, ...byRareWord, ...found.near])]
+    .filter((entry) => !onlyStrangers && inPeriod.has(entry) && isClose(entry))
     .slice(0, 3)
     .sort((a, b) => (a.date < b.date ? -1 : 1))
-    .map((entry) => excerptOf(entry, TELLS_WHAT_HAPPENED, stemSet(found.lines.get(entry) ?? "")));
+    .map((entry) =>
+      excerptOf(
+        entry,
+        TELLS_WHAT_HAPPENED,
+        new Set([...topic.stems, ...stemSet(found.lines.get(entry) ?? "")]),
+      ),
+    );
   const quotes = present(closest).map((excerpt) => quoteFact(excerpt, today));
   if (quotes.length === 0) return [{ text: `I find nothing about ${topic.name} ${when}.` }];
   return [

@@ -6,14 +6,17 @@ import { systemPrompt } from "../engine";
 import { present } from "../gather/fact";
 import type { Gathered } from "../gather/gather";
 import { filled } from "../language/wording";
-import type { Turn } from "../turn";
+import { offersAtOnce, type Turn } from "../turn";
 import type { Assignment } from "./model-writer";
 import { asPromptMessages } from "./prompt";
 
-function guidanceFor({ move, guided, library: { prompts } }: Turn): string {
+function guidanceFor(turn: Turn): string {
+  const { move, guided } = turn;
+  const { prompts } = turn.library;
   if (move === "smaller") return prompts.smaller;
   if (move !== "guide" || !guided) return "";
   const { name, when, stages, closing } = guided.playbook;
+  if (offersAtOnce(turn)) return filled(prompts.diagnosis, { name, when });
   const guide = (stages[guided.stage] ?? closing).guide;
   return filled(isClosing(guided) ? prompts.closing : prompts.method, { name, when, guide });
 }

@@ -8,7 +8,7 @@ import { missesIn, recentDays } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
 import { excerptOf } from "../../language/excerpt";
 import { saidBack } from "../../language/intentions";
-import { WEEKDAYS, weekdaysIn } from "../../language/wording";
+import { sayDay, WEEKDAYS, weekdaysIn } from "../../language/wording";
 import type { Turn } from "../../turn";
 import { advise } from "./advice";
 import { CHAT_EVIDENCE_WORDS, type Composer, createComposer } from "./composer";
@@ -91,7 +91,16 @@ function celebrate(turn: Turn, out: Composer): void {
 function offerPassage(turn: Turn, out: Composer): void {
   const passage = turn.passages.find(out.passage);
   if (!passage) return out.insist("I'll leave the philosophy aside for now. What is on your mind?");
-  out.quote([...relatedExcerpts(turn), openGoal(turn.history)]);
+  const goal = openGoal(turn.history);
+  const isGeneral = turn.question.terms.every((term) =>
+    /^(?:stoic|marcus|aurelius|seneca|epictetus|inspir|wisdom|need|share|passage)/.test(term),
+  );
+  if (!out.quote(relatedExcerpts(turn)) && goal && isGeneral) {
+    out.mention({
+      text: `Hold it beside your goal of ${sayDay(goal.entry.date, turn.history.today)}, "${goal.text}".`,
+      entries: [goal.entry],
+    });
+  }
   out.insist(passage.question);
 }
 

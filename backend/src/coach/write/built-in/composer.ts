@@ -52,10 +52,15 @@ export function createComposer(
     return true;
   }
 
+  function state(fact: Fact): true {
+    draft.stated.push(fact.text);
+    return add(fact);
+  }
+
   const composer: Composer = {
     draft,
-    answer: add,
-    mention: (fact) => (fact && isNew(fact.text) && fits(fact.text) ? add(fact) : false),
+    answer: state,
+    mention: (fact) => (fact && isNew(fact.text) && fits(fact.text) ? state(fact) : false),
     quote: (excerpts) =>
       excerpts.find(
         (excerpt) =>

@@ -43,6 +43,9 @@ export function showRecord(turn: Turn, out: Composer, track: Track): void {
   const { today } = history;
   const days = recentDays(track, today);
   const record = recordFact(track, today);
+  const isFresh = !turn.conversation.replies.some(
+    (reply) => reply.text.includes(record.text.replace(/^You /, "")) && reply.citations?.length,
+  );
   if (SELF_BLAME.test(text) && days.length >= 3 && keptShare(days) >= DOING_WELL) {
     out.mention({ text: record.text.replace(/^You /, "You're hard on yourself for someone who ") });
   } else if (boasts(text) && missesIn(days).length > 0) {
@@ -52,7 +55,8 @@ export function showRecord(turn: Turn, out: Composer, track: Track): void {
   }
   const weak = weakWeekday(track, today);
   if (!out.mention(missedRunFact(track, today))) out.mention(weak?.facts[0]);
-  if (!out.quote(explanations(history, track)) && !weak) {
+  // A second quotation to the same effect would add nothing.
+  if (isFresh && !out.quote(explanations(history, track)) && !weak) {
     const keywords = habitKeywords(track.habit);
     const latest = history.entries.slice(-7).reverse();
     const excerpts = present(
@@ -142,15 +146,24 @@ function showStrength(turn: Turn, out: Composer): void {
 const EXHIBITS: Record<Exhibit, (turn: Turn, out: Composer) => unknown> = {
   record: (turn, out) =>
     turn.focus ? showRecord(turn, out, turn.focus) : EXHIBITS.related(turn, out),
-  related: (turn, out) => out.quote(relatedExcerpts(turn)),
+  related: (turn, out) =>
+    out.quote(
+      relatedExcerpts(turn).toSorted(
+        (a, b) => Number(a.field === "goal") - Number(b.field === "goal"),
+      ),
+    ),
   goal({ history, text }, out) {
     const said = stemSet(text);
     out.mention(
       commitments.unkeptGoalFacts(history).find(({ latest }) => sharedStems(latest.text, said) > 0),
     );
   },
-  exception: showException,
-  pattern({ history, focus }, out) {
+  exception(turn, out) {
+    // Only scaling looks at good days as such. Elsewhere one must bear on the subject.
+    if (turn.focus || turn.guided?.playbook.id === "scaling") showException(turn, out);
+  },
+  pattern({ history, focus, guided }, out) {
+    if (!focus && guided?.playbook.id !== "scaling") return;
     const facts = patternFacts(history).filter(({ pattern }) => !pattern.otherDaysAreOff);
     out.mention(facts.find(({ habitId }) => !focus || habitId === focus.habit.id));
   },
@@ -178,7 +191,10 @@ const EXHIBITS: Record<Exhibit, (turn: Turn, out: Composer) => unknown> = {
         "It is easier to change the moment than to change your willpower in it.",
       ]),
     ),
-  passage: ({ passages }, out) => passages.some(out.passage),
+  passage({ passages, guided }, out) {
+    const [theme] = guided?.playbook.themes ?? [];
+    passages.filter(({ themes }) => themes[0] === theme).some(out.passage);
+  },
 };
 
 export function show(exhibits: readonly Exhibit[], turn: Turn, out: Composer): void {

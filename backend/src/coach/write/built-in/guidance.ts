@@ -4,12 +4,12 @@ import { type Guided, isClosing } from "../../choose/guided";
 import { shortMoveOf } from "../../choose/short-moves";
 import type { IfThen } from "../../draft";
 import { ownFix, weakWeekday } from "../../gather/diagnosis";
-import { missesIn, recentDays } from "../../gather/habit-days";
+
 import { addressesTheCoach } from "../../language/excerpt";
 import { saidBack } from "../../language/intentions";
 import { sharedStems, stemSet } from "../../language/stems";
 import { sayDay, WEEKDAYS, wordCount } from "../../language/wording";
-import type { Turn } from "../../turn";
+import { offersAtOnce, type Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { show } from "./exhibits";
 import { habitPlan, lacksConfidence, planOf, ratingIn } from "./plans";
@@ -119,7 +119,7 @@ function close(turn: Turn, guided: Guided, out: Composer): void {
 
 export function guide(turn: Turn, guided: Guided, out: Composer): void {
   const { playbook, isNew, answers } = guided;
-  const { focus, history, text } = turn;
+  const { focus, text } = turn;
   const stage = playbook.stages[guided.stage];
   const knowsTheSubject = isNew
     ? Boolean(answers.aim) || stage?.slot !== "aim"
@@ -127,8 +127,7 @@ export function guide(turn: Turn, guided: Guided, out: Composer): void {
   if (knowsTheSubject) {
     show(playbook.opens, turn, out);
     recallNote(turn, out);
-    const showsTrouble = focus && missesIn(recentDays(focus, history.today)).length > 0;
-    if (isNew && playbook.offersEarly && showsTrouble) {
+    if (focus && offersAtOnce(turn)) {
       return prescribe(turn, out, focus, playbook.closing.say);
     }
     out.paragraph();

@@ -53,7 +53,7 @@ export function revise(turn: Turn, plan: IfThen, out: Composer): void {
       action: isSameStep ? plan.action : action,
     });
   }
-  if (obstacle && !cueIn(text)) {
+  if (obstacle) {
     out.say(...obstacle.advice);
     out.say("So let's plan for that moment itself.");
     const remedy = obstacle.shrinks ? smaller(plan.action) : obstacle.action;
