@@ -21,8 +21,8 @@ export async function sendMessage(text: string, playbook?: PlaybookId): Promise<
   const { id } = await saveRecord("CoachMessage", {
     role: "user",
     text: text.trim(),
-    // After the last message, even if that came from a device whose clock runs fast.
-    createdAt: new Date(Math.max(Date.now(), (exchanges.at(-1)?.at ?? 0) + 1)).toISOString(),
+    // After the last message and its reply, even if they came from a device whose clock runs fast.
+    createdAt: new Date(Math.max(Date.now(), (exchanges.at(-1)?.at ?? 0) + 2)).toISOString(),
     date: getToday(),
   });
   await enqueue({ kind: "coach", subject: id, playbook: playbook ?? (left ? "none" : undefined) });

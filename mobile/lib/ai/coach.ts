@@ -5,7 +5,7 @@ import { getRecords } from "@/lib/store/records";
 import { acceptFromServer } from "@/lib/store/write";
 
 import { requestContext } from "./context";
-import { useProgress } from "./progress";
+import { repliedAt, useProgress } from "./progress";
 import { MODEL_TIMEOUT_MS, type Task } from "./task";
 
 const BAD_GATEWAY = 502;
@@ -56,7 +56,11 @@ export const coachTask: Task = {
       const answer = await readReply(response.body!, (soFar) =>
         useProgress.setState({ partial: { messageId, text: soFar } }),
       );
-      if (!signal.aborted) await acceptFromServer("CoachMessage", answer.message);
+      if (signal.aborted) return;
+      await Promise.all([
+        repliedAt.set(Date.now()),
+        acceptFromServer("CoachMessage", answer.message),
+      ]);
     } finally {
       useProgress.setState({ partial: undefined });
     }

@@ -1,11 +1,15 @@
 import { create } from "zustand";
 
+import { localValue } from "@/lib/store/local";
 import { useOnline } from "@/lib/sync/status";
 
 import { aiQueue, type AiRequest, type QueuedRequest, sameSubject } from "./queue";
 
 /** The sentences so far of the reply being written. */
 export const useProgress = create<{ partial?: { messageId: string; text: string } }>(() => ({}));
+
+/** When this device last received a reply, by its own clock. */
+export const repliedAt = localValue("repliedAt", 0);
 
 export interface Waiting {
   status: "pending" | "offline" | "failed";

@@ -55,7 +55,6 @@ export function Chat(): ReactElement {
     [navigation, follow],
   );
   const send: Send = useCallback((...message) => noticeFailure(say(...message)), [say]);
-  const openGuides = (): void => setGuidesOpen(true);
 
   const opens = fresh || entry !== undefined;
   useEffect(follow, [follow, opens, about]);
@@ -76,7 +75,7 @@ export function Chat(): ReactElement {
         {entry && safety !== "crisis" ? (
           <AboutEntry entry={entry} today={today} send={send} />
         ) : (
-          <Opening {...opening} onGuides={openGuides} />
+          <Opening {...opening} />
         )}
       </Column>
     );
@@ -129,7 +128,7 @@ export function Chat(): ReactElement {
             onLeave={() => noticeFailure(playbookLeftAt.set(exchanges.at(-1)!.id))}
           />
         )}
-        <Composer onSend={say} onGuides={openGuides} />
+        <Composer onSend={say} onGuides={() => setGuidesOpen(true)} />
       </Column>
       {guidesOpen && <GuidesSheet send={send} onClose={() => setGuidesOpen(false)} />}
     </>

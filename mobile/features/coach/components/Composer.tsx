@@ -64,12 +64,14 @@ export function Composer({ onSend, onGuides }: ComposerProps): ReactElement {
 
   return (
     <Row style={styles.row}>
-      <RoundButton
-        icon={Compass}
-        label={t("coach.guides.open")}
-        onPress={onGuides}
-        style={styles.guides}
-      />
+      {draft === "" && (
+        <RoundButton
+          icon={Compass}
+          label={t("coach.guides.open")}
+          onPress={onGuides}
+          style={styles.guides}
+        />
+      )}
       <Column grow>
         <VoiceField
           {...input}

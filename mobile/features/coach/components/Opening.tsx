@@ -1,11 +1,10 @@
 import { openingFor } from "@habit-coach/core/accountability/opening";
-import { PLAYBOOKS, type SafetyLevel } from "@habit-coach/core/coaching";
+import type { SafetyLevel } from "@habit-coach/core/coaching";
 import type { Day } from "@habit-coach/core/day";
 import { type ReactElement, useMemo } from "react";
 
 import { Card } from "@/components/ui/Card";
-import { Chip } from "@/components/ui/Chip";
-import { Column, Row } from "@/components/ui/Flex";
+import { Column } from "@/components/ui/Flex";
 import { Words } from "@/components/ui/Words";
 import { HelpLines } from "@/features/help/HelpLines";
 import { useRecords, useTracks } from "@/lib/store/records";
@@ -13,10 +12,9 @@ import { shortDate } from "@/lib/text/dates";
 import { t } from "@/locales";
 
 import type { Send } from "../send";
+import { GuideChips } from "./GuideChips";
 import { OpenerCard } from "./OpenerCard";
 import { Suggestions } from "./Suggestions";
-
-const FEATURED = ["if-then", "up-to-me"] as const;
 
 interface OpeningProps {
   today: Day;
@@ -26,7 +24,6 @@ interface OpeningProps {
   /** A plan answered since then stays on show, so that its answer can be changed or talked over. */
   arrivedAt: number;
   send: Send;
-  onGuides: () => void;
 }
 
 function Support({ send }: { send: Send }): ReactElement {
@@ -46,7 +43,7 @@ function Support({ send }: { send: Send }): ReactElement {
 
 /** What the coach has to say before the user has said anything. */
 export function Opening(props: OpeningProps): ReactElement {
-  const { today, safety, first, arrivedAt, send, onGuides } = props;
+  const { today, safety, first, arrivedAt, send } = props;
   const reflections = useRecords("Reflection");
   const tracks = useTracks();
   const allPlans = useRecords("Plan");
@@ -83,21 +80,7 @@ export function Opening(props: OpeningProps): ReactElement {
         messages={safety === "care" ? [[t("coach.opening.supportStarter")]] : messages}
         send={send}
       />
-      {safety === "none" && (
-        <Row wrap role="group" aria-label={t("coach.guides.open")}>
-          {FEATURED.map((id) => (
-            <Chip
-              key={id}
-              label={t(`coach.playbooks.${id}.name`)}
-              onPress={() => send(t(`coach.playbooks.${id}.message`), id)}
-            />
-          ))}
-          <Chip
-            label={t("coach.guides.more", { count: PLAYBOOKS.length - FEATURED.length })}
-            onPress={onGuides}
-          />
-        </Row>
-      )}
+      {safety === "none" && <GuideChips send={send} />}
     </>
   );
 }

@@ -49,7 +49,7 @@ function createChatScroll(onAway: (away: boolean) => void): ChatScroll {
       const loss = height.window - layout.height;
       height.window = layout.height;
       // When the keyboard rises, what was just above the field stays just above it.
-      if (!following && loss > 0) scrollTo(offset + loss);
+      if (loss > 0) scrollTo(Math.max(0, Math.min(offset + loss, height.content - height.window)));
       else settle();
     },
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {

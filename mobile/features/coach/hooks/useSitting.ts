@@ -3,6 +3,7 @@ import { type Day, shiftDay, startOf } from "@habit-coach/core/day";
 import { RISK_DAYS } from "@habit-coach/core/safety/recent";
 
 import { useRecentRisk } from "@/features/help/useRecentRisk";
+import { repliedAt } from "@/lib/ai/progress";
 import { aiQueue } from "@/lib/ai/queue";
 
 import { type Exchange, safetySince, SITTING_MS } from "../conversation";
@@ -19,8 +20,9 @@ export function useSitting(exchanges: readonly Exchange[], today: Day): Sitting 
   const arrivedAt = useArrival();
   const last = exchanges.at(-1);
   const awaited = aiQueue.use().some(({ subject, problem }) => subject === last?.id && !problem);
-  // A reply that arrived late has yet to be read, so it counts from when it was written.
-  const lastAt = last ? Math.max(last.at, Date.parse(last.reply?.createdAt ?? "") || 0) : -Infinity;
+  // A reply that arrived late has yet to be read, so it counts from then.
+  const lastReply = repliedAt.use();
+  const lastAt = last ? Math.max(last.at, lastReply) : -Infinity;
   const lapsed = arrivedAt - lastAt >= SITTING_MS || lastAt < startOf(today).getTime();
 
   const levels = [

@@ -4,7 +4,7 @@ import type { Plan } from "@habit-coach/core/schemas/records";
 import { type ReactElement, useState } from "react";
 
 import { useRecords } from "@/lib/store/records";
-import { relativeDate } from "@/lib/text/dates";
+import { shortDate } from "@/lib/text/dates";
 import { t } from "@/locales";
 
 import { KnownRow } from "./KnownRow";
@@ -30,7 +30,9 @@ export function Plans({ today }: { today: Day }): ReactElement {
           <KnownRow
             key={plan.id}
             text={planSentence(plan)}
-            detail={t("coach.knows.plans.due", { date: relativeDate(plan.checkOn, today) })}
+            detail={t(plan.outcome ? "coach.knows.plans.made" : "coach.knows.plans.due", {
+              date: shortDate(plan.outcome ? plan.createdOn : plan.checkOn, today),
+            })}
             outcome={plan.outcome}
             onPress={() => setOpen({ plan })}
           />
