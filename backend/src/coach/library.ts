@@ -60,7 +60,9 @@ const playbookSchema = z.object({
     guide: z.string(),
     say: lines,
     triggeredBy: z.enum(["cue", "obstacle"]),
+    /** These stand in when the user has named none. */
     cue: z.string().optional(),
+    action: z.string().optional(),
   }),
 });
 

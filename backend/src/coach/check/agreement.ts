@@ -47,7 +47,9 @@ export function agrees(claim: Figure, known: Figure, clause: string): boolean {
     Math.max(scale / 2 - 0.5, hedged ? known.value * 0.1 : 0);
   if (!isNear) return false;
   if (kind === "streak") {
-    if (claim.polarity === "missed" && known.kind === "ago") return true;
+    if (known.polarity === "missed" && claim.polarity !== "missed") return false;
+    // "You have not run for 5 days" says what "you last ran 5 days ago" says.
+    if (known.kind === "ago") return claim.polarity === "missed" && !/streak/i.test(clause);
     const isOver = /\b(?:had|once|reached|built|managed|before|earlier)\b/i.test(clause);
     return known.kind === kind || (isOver && known.kind === "best-streak");
   }

@@ -23,7 +23,8 @@ const SUBJECT =
   /^(?:you|ve|have|has|had|haven|t|i|it|that|which|who|they|he|she|and|only|just|already|also|never|still|last|first|actually|even|then|score|scores|streak|average)$/;
 const ALWAYS_PAST = /^(?:was|were|had|wasn|weren|didn|did|ago|been)$/;
 const OPENER = /^(?:so|then|and|but|or|just|now|please|first|today|tonight|simply)$/;
-const MISSED = /\b(?:miss|skip|slip|laps|fail|broke)\w*|\b(?:not|never|without|no)\b|n['’]t\b/gi;
+const MISSED =
+  /\b(?:miss|skip|slip|laps|fail|broke)\w*|(?<!\bwhy )\b(?:not|never|without|no)\b|n['’]t\b/gi;
 const KEPT =
   /\b(?:complet|avoid|manag)\w*|\b(?:kept|keeping|done|did(?! not)|hit|stuck|back|showed up)\b/gi;
 

@@ -60,10 +60,18 @@ function habitFacts(
   }
   const latest =
     whole > 0 && whole <= days.length ? [recordFact(track, today, days.slice(-whole))] : [];
-  if (periods.length === 0 || figure.kind.endsWith("streak")) return [...general, ...latest];
+  if (periods.length === 0 || figure.kind.endsWith("streak"))
+    return [
+      ...general.filter(({ text }) => scope.otherDays || weekdaysIn(text).length === 0),
+      ...latest,
+    ];
   return [
     ...periods.map((period) => habitPeriodFact(track, period, today)),
-    ...general.filter(({ span }) => periods.some(({ first }) => first === span?.first)),
+    ...general.filter(
+      ({ span, text }) =>
+        periods.some(({ first }) => first === span?.first) &&
+        (scope.otherDays || weekdaysIn(text).length === 0),
+    ),
     ...(scope.namesItsWindow ? latest : []),
   ];
 }
@@ -87,7 +95,7 @@ function scoreFacts(
   const { periods, weekdays } = scope;
   const byHabit = facts.filter(({ habitId }) => habitId && (!track || habitId === track.habit.id));
   if (
-    /\b(?:on|the) (?:the )?days\b|\bdays (?:you|when|with)|\bwhen you\b|\bother days\b|\bwithout\b|\w+ing days\b|\bgoes with\b/i.test(
+    /\b(?:on|the) (?:the )?days\b|\bdays (?:you|when|with)\b|\bwhen you\b|\bother days\b|\bwithout\b|\w+ing days\b|\bgoes with\b/i.test(
       bare,
     ) &&
     weekdays.length === 0
@@ -177,10 +185,12 @@ function factsWithin(
   );
   const likely = carried ? [carried] : asked.length > 0 ? asked : activeTracks(history);
   const isBare = figure.kind.endsWith("streak") || figure.kind === "ratio";
+  if (figure.polarity === "missed")
+    return likely.flatMap((track) => habitFacts(track, figure, scope, evidence));
   return [
     ...(isBare || carried
       ? unbound
-      : [...evidence.asked, ...unbound.filter(({ entries }) => entries?.length)]),
+      : unbound.filter((fact) => evidence.asked.includes(fact) || fact.entries?.length)),
     ...likely.flatMap((track) => habitFacts(track, figure, scope, evidence)),
   ];
 }

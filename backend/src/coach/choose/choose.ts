@@ -3,12 +3,14 @@ import type { Track } from "@habit-coach/core/habits/track";
 
 import type { Conversation } from "../conversation";
 import type { Question } from "../gather/question";
-import { activeTracks, type History } from "../history";
+import type { History } from "../history";
+import { addressesTheCoach } from "../language/excerpt";
 import { habitsIn } from "../language/habit-names";
 import { sharedStems, stemOf, stemSet } from "../language/stems";
 import { wordCount } from "../language/wording";
 import type { Library, Obstacle, Playbook, Request } from "../library";
 import type { Models } from "../search/models";
+import { focusOf, habitByMeaning, REFERS_BACK } from "./focus";
 import { advance, begin, type Guided, isClosing, underWay } from "./guided";
 import { createMatcher, type Match } from "./matcher";
 import { asksForAdvice, boasts, type ShortMove, shortMoveOf } from "./short-moves";
@@ -43,7 +45,6 @@ const LIKELY = 0.4;
 const CLEAR = 0.55;
 const UNMISTAKABLE = 0.72;
 const ABOUT_THEMSELVES = /\b(?:I|me|my|mine|myself|we|our)\b/i;
-const REFERS_BACK = /\b(?:it|that|this|them|those)\b|^(?:why|and|so|how come|what about)\b/i;
 const NAMES_A_STOIC = /\b(?:stoics?|stoicism|marcus aurelius|seneca|epictetus)\b/i;
 /** A message of only these words asks for a method, and names nothing to use it on. */
 const ABOUT_THE_METHOD =
@@ -51,11 +52,11 @@ const ABOUT_THE_METHOD =
   mind obstacle stop same stuck feel slip restart review sort control thought test examine rehearse
   ahead hard prepare allow wrong perspective need step begin choose work bother bothering worry coming
   check true bad trouble big`);
-const ASKS_FOR_ANOTHER = /\b(?:else|more|other|another)\b/i;
 const A_HABIT_IS_THE_SUBJECT: readonly Move[] = ["progress", "commitments", "lessons"];
 
 function requestOf({ question }: Situation, { item, score }: Intent): Move | null {
   const { form, text, track, periods, terms } = question;
+  if (addressesTheCoach(text)) return "off-topic";
   if (NAMES_A_STOIC.test(text) && !question.aboutWriting) return "passage";
   const request = typeof item === "string" && score >= LIKELY ? item : null;
   const isPersonal = ABOUT_THEMSELVES.test(text.replace(/\b(?:tell|give|write|show) me\b/i, ""));
@@ -79,23 +80,6 @@ function requestOf({ question }: Situation, { item, score }: Intent): Move | nul
   if (request === "progress" && track) return "past";
   if (request === "success") return /\?|\b(?:not|never|but)\b|n['’]t/i.test(text) ? null : request;
   return request !== "off-topic" && score >= CLEAR ? request : null;
-}
-
-function focusOf(situation: Situation, guided: Guided | null): Track | undefined {
-  const { question, conversation, history } = situation;
-  const named = (text = ""): Track | undefined => habitsIn(text, activeTracks(history))[0]?.track;
-  if (guided?.isNew && !REFERS_BACK.test(question.text)) return question.track;
-  if (guided && !guided.isNew && named(guided.answers.aim)) return named(guided.answers.aim);
-  if (question.track) return question.track;
-  if (guided && named(guided.answers.action)) return named(guided.answers.action);
-  const { lastReply, messages } = conversation;
-  const followsOn = guided || REFERS_BACK.test(question.text) || question.terms.length <= 1;
-  if (!followsOn || lastReply?.date !== history.today || ASKS_FOR_ANOTHER.test(question.text))
-    return undefined;
-  // "Shall we make a plan for Run?"
-  const offered = history.tracks.find(({ habit }) => lastReply.text.endsWith(` ${habit.name}?`));
-  const previous = messages.findLast(({ role }) => role === "user")?.text;
-  return offered ?? named(previous) ?? named(lastReply.plan?.action);
 }
 
 export function createChooser(library: Library, models: Models | null): Chooser {
@@ -133,7 +117,8 @@ export function createChooser(library: Library, models: Models | null): Chooser 
     if (asking && (short === "accept" || short === "decline" || short === "unsure")) {
       return { move: "guide", guided: advance(asking, text) };
     }
-    const endsIt = short === "leave" || short === "thanks" || short === "accept";
+    const endsIt =
+      short === "leave" || short === "vent" || short === "thanks" || short === "accept";
     if (short) return { move: short, guided: endsIt ? null : current };
 
     const ranked = await intents.rank(text);
@@ -149,7 +134,8 @@ export function createChooser(library: Library, models: Models | null): Chooser 
     if (asking && request === "advice") {
       return { move: "guide", guided: { ...asking, stage: asking.playbook.stages.length } };
     }
-    const interrupts = request && (isQuestion || !asking || request === "passage");
+    const interrupts =
+      request && (isQuestion || !asking || request === "passage" || addressesTheCoach(text));
     if (interrupts) return { move: request, guided: asking };
     if (asking && !changesSubject) return { move: "guide", guided: advance(asking, text) };
     if (conversation.lastReply?.plan && !changesSubject && nearest.score < UNMISTAKABLE) {
@@ -171,12 +157,27 @@ export function createChooser(library: Library, models: Models | null): Chooser 
     async choose(situation) {
       const { move, guided } = await route(situation);
       const told = guided?.answers.obstacle ?? guided?.answers.aim;
-      const trouble = move === "guide" && told ? told : situation.question.text;
+      const { text } = situation.question;
+      const earlier = situation.conversation.messages
+        .filter(({ role }) => role === "user")
+        .slice(-3);
+      // "What would Seneca say?" is about whatever came before it.
+      const subject =
+        move === "passage" && wordCount(text) <= 6
+          ? earlier.map((one) => one.text).join(" ") || text
+          : text;
+      const trouble = move === "guide" && told ? told : subject;
       const [nearest] = shortMoveOf(trouble) ? [] : await obstacles.rank(trouble);
+      const isAboutAnAim =
+        move === "advice" || (move === "guide" && guided?.playbook.opens.includes("record"));
       return {
         move,
         guided,
-        focus: focusOf(situation, guided),
+        focus:
+          focusOf(situation, guided) ??
+          (isAboutAnAim
+            ? await habitByMeaning(guided?.answers.aim ?? trouble, situation.history, models)
+            : undefined),
         obstacle: nearest && nearest.score >= LIKELY ? nearest.item : undefined,
       };
     },

@@ -1,5 +1,8 @@
 import type { Conversation } from "../conversation";
-import { actionIn, cueIn, reasonIn } from "../language/intentions";
+import { actionIn } from "../language/answers/actions";
+import { cueIn } from "../language/answers/cues";
+import { isAComplaint, reasonIn } from "../language/answers/obstacles";
+import { ratingIn } from "../language/answers/ratings";
 import type { Library, Playbook, Slot } from "../library";
 import { shortMoveOf } from "./short-moves";
 
@@ -14,29 +17,36 @@ export interface Guided {
   /** The slot that the message in hand answered. Null on the first turn and after the closing. */
   answered: Slot | null;
   isNew: boolean;
+  /** The same stage is being put for the second time. */
+  isRetry: boolean;
 }
 
 export const isClosing = ({ playbook, stage }: Guided): boolean => stage >= playbook.stages.length;
 
-function withAnswer(answers: Answers, slot: Slot | undefined, text: string): Answers {
-  if (!slot || shortMoveOf(text)) return answers;
-  const volunteered: Answers = {};
-  const reason = slot === "aim" && reasonIn(text);
-  if (reason) volunteered.obstacle = reason;
-  if (slot === "aim" && /\b\d+ out of 10\b/.test(text)) volunteered.rating = text;
-  if (
-    slot !== "aim" &&
-    /^(?:maybe |perhaps )?I(?:['’]ll| will| could| can)\s/i.test(text) &&
-    actionIn(text)
-  ) {
-    volunteered.action = text;
+/** People often answer another question than the one asked. */
+function slotFor(asked: Slot, text: string): Slot {
+  if (asked === "rating" || asked === "confidence") {
+    return ratingIn(text) === null && cueIn(text) ? "cue" : asked;
   }
-  const isAStep = slot === "action" || slot === "aim" || volunteered.action;
-  if (isAStep && actionIn(text) && cueIn(text)) {
-    volunteered.cue = text;
-    volunteered.action = text;
+  const hopedFor =
+    asked === "exception" || asked === "outcome" || asked === "action" || asked === "cue";
+  return hopedFor && isAComplaint(text) ? "obstacle" : asked;
+}
+
+function withAnswer(answers: Answers, asked: Slot | undefined, text: string): Answers {
+  if (!asked || shortMoveOf(text)) return answers;
+  const slot = slotFor(asked, text);
+  const told: Answers = { [slot]: text };
+  if (slot === "aim") {
+    told.obstacle = reasonIn(text) ?? undefined;
+    if (/\b\d+ out of 10\b/.test(text)) told.rating = text;
+  } else if (/^(?:maybe |perhaps )?I(?:['’]ll| will| could| can)\s/i.test(text) && actionIn(text)) {
+    told.action = text;
   }
-  return { ...answers, ...volunteered, [slot]: text };
+  if ((slot === "aim" || told.action) && actionIn(text) && cueIn(text) && !isAComplaint(text)) {
+    told.action = told.cue = text;
+  }
+  return { ...answers, ...told };
 }
 
 function firstOpenStage({ stages }: Playbook, from: number, answers: Answers): number {
@@ -48,18 +58,26 @@ function firstOpenStage({ stages }: Playbook, from: number, answers: Answers): n
 export function begin(playbook: Playbook, opening: string | null): Guided {
   const answers = opening ? withAnswer({}, "aim", opening) : {};
   const stage = firstOpenStage(playbook, 0, answers);
-  return { playbook, stage, answers, answered: null, isNew: true };
+  return { playbook, stage, answers, answered: null, isNew: true, isRetry: false };
 }
 
-export function advance({ playbook, stage, answers }: Guided, text: string): Guided {
+export function advance({ playbook, stage, answers, isRetry }: Guided, text: string): Guided {
   const answered = playbook.stages[stage]?.slot ?? null;
   const updated = withAnswer(answers, answered ?? undefined, text);
-  const next = firstOpenStage(playbook, stage + 1, updated);
-  return { playbook, stage: next, answers: updated, answered, isNew: false };
+  const rest = { playbook, answers: updated, answered, isNew: false };
+  // With no step named, asking when they will take it or how sure they are would be empty.
+  const lacksAStep = answered === "action" && !actionIn(updated.action ?? "");
+  if (lacksAStep && !isRetry && !shortMoveOf(text)) return { ...rest, stage, isRetry: true };
+  const next =
+    lacksAStep || isRetry ? playbook.stages.length : firstOpenStage(playbook, stage + 1, updated);
+  return { ...rest, stage: next, isRetry: false };
 }
 
 /** Rebuilt from the stored messages alone, so it survives a restart and a change of device. */
-export function underWay({ messages, lastReply }: Conversation, library: Library): Guided | null {
+export function underWay(
+  { messages, replies, lastReply }: Conversation,
+  library: Library,
+): Guided | null {
   if (!lastReply?.playbook) return null;
   const playbook = library.playbooks[lastReply.playbook.id];
   let answers: Answers = {};
@@ -79,5 +97,8 @@ export function underWay({ messages, lastReply }: Conversation, library: Library
     }
     stage = next;
   }
-  return { playbook, stage: lastReply.playbook.stage, answers, answered: null, isNew: false };
+  const { stage: now } = lastReply.playbook;
+  const isRetry =
+    playbook.stages[now]?.slot === "action" && replies.at(-2)?.playbook?.stage === now;
+  return { playbook, stage: now, answers, answered: null, isNew: false, isRetry };
 }

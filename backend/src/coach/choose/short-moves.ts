@@ -16,6 +16,14 @@ const SHORT_MOVES = [
     /^(?:(?:ok|okay|no|please|lets|can we|i want to|id like to) )*(?:stop|cancel|quit|leave it|drop it|never ?mind|forget it|not now|maybe later|(?:stop|leave|end|quit) (?:this|the|that)(?: exercise| method)?|(?:talk about )?something else|change the subject)(?: please| for now| thanks)?$/,
   ],
   [
+    "vent",
+    /\b(?:(?:dont|do not) (?:want|need) (?:any )?(?:advice|a plan|fixing)|just (?:want(?:ed)?|need(?:ed)?) to (?:vent|say it|talk|rant|get it out)|just (?:venting|listen))\b/,
+  ],
+  [
+    "explain",
+    /^(?:(?:but|and|ok|okay) )*(?:why(?: is that| that| do you say that)?|how so|(?:how sure are you|are you sure|how do you know)(?: about that| that)?|really|what do you mean(?: by that)?|what does that mean|how does that (?:apply to|help) me|tell me more|explain(?: that)?)$/,
+  ],
+  [
     "greeting",
     whole(
       "hi|hello|hey|hiya|howdy|yo|good (?:morning|afternoon|evening)|morning|evening|how are you|what up",
@@ -44,7 +52,7 @@ const SHORT_MOVES = [
 export type ShortMove = (typeof SHORT_MOVES)[number][0];
 
 const ASKS_FOR_ADVICE =
-  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me a plan|how (?:do|can|could|should) i|best way to|stop asking|^(?:anything|what) else$)\b/;
+  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me a plan|where (?:should|do) i (?:start|begin)|how (?:do|can|could|should) i|best way to|stop asking|^(?:anything|what) else$)\b/;
 
 export function shortMoveOf(text: string): ShortMove | null {
   const words = wordsOf(text).join(" ");

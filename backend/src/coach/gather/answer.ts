@@ -6,7 +6,7 @@ import { activeTracks, type History } from "../history";
 import { excerptOf, type Field, FIELDS } from "../language/excerpt";
 import { habitKeywords } from "../language/habit-names";
 import { sharedStems, stemOf, stemSet } from "../language/stems";
-import { counted, during, entriesCounted, listed, sayDay } from "../language/wording";
+import { counted, during, entriesCounted, listed, sayDay, WEEKDAYS } from "../language/wording";
 import type { Period } from "../search/calendar";
 import { weakWeekday } from "./diagnosis";
 import { type Fact, present, quoted, quoteFact } from "./fact";
@@ -55,7 +55,11 @@ function habitAnswer(history: History, question: Question, track: Track): Fact[]
     const asked =
       weekdays.length > 0 ? weekdays : new Set([...ranked.slice(0, 1), ...ranked.slice(-1)]);
     const facts = present([...asked].map((one) => habits.weekdayRecordFact(track, one, days)));
-    return facts.length > 0 ? facts : [record];
+    const lead =
+      weekdays.length === 0 && ranked.length > 1 && share(ranked[0]!) < share(ranked[1]!)
+        ? [{ text: `${WEEKDAYS[ranked[0]!]} is your weakest day for ${track.habit.name}.` }]
+        : [];
+    return facts.length > 0 ? [...lead, ...facts] : [record];
   }
   if (form === "first" || form === "last" || form === "when") {
     const days = habits

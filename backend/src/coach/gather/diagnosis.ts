@@ -1,5 +1,6 @@
 import { type Day, EVERY_WEEKDAY, shiftDay } from "@habit-coach/core/day";
 import type { Track } from "@habit-coach/core/habits/track";
+import { chanceOfGap } from "@habit-coach/core/patterns/significance";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { entriesBetween, type History } from "../history";
@@ -8,7 +9,7 @@ import { habitKeywords, missedPhrase } from "../language/habit-names";
 import { entryStems, sharedStems, stemSet } from "../language/stems";
 import { WEEKDAYS, weekdaysIn } from "../language/wording";
 import type { Fact } from "./fact";
-import { habitDays, keptShare, missesIn, recentDays } from "./habit-days";
+import { type HabitDay, habitDays, keptShare, missesIn, recentDays } from "./habit-days";
 import { habitFact } from "./habit-facts";
 
 export interface WeakWeekday {
@@ -18,6 +19,7 @@ export interface WeakWeekday {
 }
 
 const WEEKS = 12;
+const BY_CHANCE = 0.15;
 const LOOK_BACK_DAYS = 180;
 /** With no weekday to narrow them, more entries than this hold a stray cause for anything. */
 const FEW = 8;
@@ -28,6 +30,7 @@ const SOUNDS_LIKE_A_CAUSE =
 export function weakWeekday(track: Track, today: Day): WeakWeekday | null {
   const span = { first: shiftDay(today, 1 - WEEKS * 7), last: today };
   const days = habitDays(track, today).filter(({ day }) => day >= span.first);
+  const weekdays = new Set(days.map(({ weekday }) => weekday)).size;
   const [worst] = EVERY_WEEKDAY.map((weekday) => ({
     weekday,
     those: days.filter((day) => day.weekday === weekday),
@@ -36,7 +39,10 @@ export function weakWeekday(track: Track, today: Day): WeakWeekday | null {
     .filter(({ those, others }) => {
       const rate = 1 - keptShare(those);
       const standsOut = rate >= 0.4 && rate >= 2.5 * (1 - keptShare(others));
-      return missesIn(those).length >= 3 && others.length >= 3 && standsOut;
+      if (missesIn(those).length < 3 || others.length < 3 || !standsOut) return false;
+      // Some weekday is always the worst, so the gap must be unlikely for any of them.
+      const marks = (some: HabitDay[]): number[] => some.map(({ kept }) => (kept ? 2 : 1));
+      return chanceOfGap(marks(others), marks(those)) * weekdays <= BY_CHANCE;
     })
     .sort((a, b) => keptShare(a.those) - keptShare(b.those));
   if (!worst) return null;
@@ -85,7 +91,9 @@ export function explanations(history: History, track: Track): Excerpt[] {
       .map(({ day }) => day),
   );
   const entries = entriesBetween(history, shiftDay(today, -LOOK_BACK_DAYS), today);
-  const around = entries.filter(({ date }) => missed.has(date) || missed.has(shiftDay(date, 1)));
+  const around = entries.filter(
+    ({ date }) => missed.has(date) || (track.habit.kind === "do" && missed.has(shiftDay(date, 1))),
+  );
   const weights = telltales(
     around,
     entries.filter((entry) => !around.includes(entry)),

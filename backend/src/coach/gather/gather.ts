@@ -79,6 +79,11 @@ export function gatherForMessage(
         ]
       : []),
   ];
+  if (facts[0]?.text.startsWith("I find nothing") && found.near.length > 0) {
+    facts[0] = {
+      text: `${facts[0].text} That goes by wording, and a related entry may mean the same.`,
+    };
+  }
   const explaining = focus ? explanations(history, focus).map(({ entry }) => entry) : [];
   const ofThePeriod = period ? entriesIn(history, period).slice(-7) : [];
   return gatherAround(history, facts, [

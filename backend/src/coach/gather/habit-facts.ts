@@ -64,9 +64,7 @@ export function habitPeriodFact(track: Track, period: Period | null, today: Day)
   const kept = extra > 0 ? `${counted(complete + extra, "day")}, including ${share}` : share;
   const missed = scheduled - complete;
   const misses =
-    missed > 0
-      ? `, and ${missedPhrase(habit, "it")} ${missed === 1 ? "once" : `${missed} times`}`
-      : "";
+    missed > 0 ? `, and ${missedPhrase(habit, "it")} on ${counted(missed, "day")}` : "";
   return habitFact(track, `${when} you ${keptPhrase(habit)} on ${kept}${rate}${misses}.`, span);
 }
 

@@ -73,7 +73,7 @@ export interface Question {
 }
 
 const ASKS =
-  /\?|(?:^|[.!,] )(?:(?:so|and|ok|okay|hey|please),? )?(?:when (?:did|was|were|have)|what|whats|which|who|where|why|how|have I|did I|do I|am I|was |were |is there|tell me|remind me|show me|list|compare|summari[sz]e|give me my|average|best|worst)/i;
+  /\?|(?:^|[.!,] )(?:(?:so|and|ok|okay|hey|please),? )?(?:when (?:did|was|were|have)|what|whats|which|who|where|why|how|have I|did I|do I|am I|was |were |is there|tell me|remind me|show me|quote|list|compare|summari[sz]e|give me my|average|best|worst)/i;
 const LOOKS_AHEAD =
   /\b(?:should|could|can|shall|will|would) I\b|\bbest (?:way|time|thing|approach) (?:to|for)\b|\bhow (?:do I|to)\b|\bwhat (?:do I do|now|next)\b|\b(?:advice|tips?|suggest\w*|help me)\b/i;
 const ABOUT_MISSES = /\b(?:miss|skip|slip|fail|br[eo]a?ke?|lapse|relapse|not|didn't)/i;
@@ -126,6 +126,13 @@ export function inContext(question: Question, previous: Question | undefined): Q
   const { text, form, track, terms, periods } = question;
   const hasSubject = Boolean(track) || terms.length > 0;
   const subject = hasSubject ? question : previous;
+  if (
+    previous.form === "streak" &&
+    !hasSubject &&
+    FOLLOWS_ON.test(text) &&
+    /best|longest/i.test(text)
+  )
+    return previous;
   if (!form && previous.form && FOLLOWS_ON.test(text) && (track || periods.length > 0)) {
     return {
       ...previous,
@@ -135,6 +142,8 @@ export function inContext(question: Question, previous: Question | undefined): Q
       periods: periods.length > 0 ? periods : previous.periods,
     };
   }
+  if (!form && track && terms.length === 0 && /^(?:what|how) about (?:the|my) \D+$/i.test(text))
+    return { ...question, form: "recall" };
   if (!form || hasSubject || !/\b(?:it|that|her|him|them)\b(?! been| since)/i.test(text))
     return question;
   return { ...question, track: previous.track, terms: previous.track ? [] : previous.terms };

@@ -3,7 +3,7 @@ import { missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
 import { activeTracks } from "../../history";
 import { excerptOf } from "../../language/excerpt";
-import { actionIn } from "../../language/intentions";
+import { actionIn } from "../../language/answers/actions";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { relatedExcerpts, show, showRecord } from "./exhibits";

@@ -4,10 +4,11 @@ import type { Move } from "../../choose/choose";
 import { boasts } from "../../choose/short-moves";
 import type { Draft } from "../../draft";
 import { duePlanFacts, openGoal } from "../../gather/commitment-facts";
+import { explanations, weakWeekday } from "../../gather/diagnosis";
 import { missesIn, recentDays } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
 import { excerptOf } from "../../language/excerpt";
-import { saidBack } from "../../language/intentions";
+import { saidBack } from "../../language/answers/second-person";
 import { sayDay, WEEKDAYS, weekdaysIn } from "../../language/wording";
 import type { Turn } from "../../turn";
 import { advise } from "./advice";
@@ -95,13 +96,41 @@ function offerPassage(turn: Turn, out: Composer): void {
   const isGeneral = turn.question.terms.every((term) =>
     /^(?:stoic|marcus|aurelius|seneca|epictetus|inspir|wisdom|need|share|passage)/.test(term),
   );
-  if (!out.quote(relatedExcerpts(turn)) && goal && isGeneral) {
+  if (!out.quote(relatedExcerpts(turn)) && goal && isGeneral && !turn.obstacle) {
     out.mention({
       text: `Hold it beside your goal of ${sayDay(goal.entry.date, turn.history.today)}, "${goal.text}".`,
       entries: [goal.entry],
     });
   }
   out.insist(passage.question);
+}
+
+function explain(turn: Turn, out: Composer): void {
+  const {
+    conversation: { lastReply },
+    guided,
+    focus,
+    history,
+  } = turn;
+  const stage = guided?.playbook.stages[guided.stage];
+  if (stage)
+    return out.insist(
+      `Put another way, I'm after whatever comes to mind first, in your own words. ${stage.ask.at(-1)}`,
+    );
+  if (!lastReply || lastReply.passageId) return advise(turn, out);
+  if (focus) {
+    out.mention(weakWeekday(focus, history.today)?.facts.at(-1));
+    out.quote(explanations(history, focus));
+  }
+  if (lastReply.plan) {
+    out.draft.plan = lastReply.plan;
+    return out.insist(
+      "An if-then plan works by making the choice now, while it is easy, so that the moment itself prompts you. If this one is wrong for you, name a better time or step.",
+    );
+  }
+  out.insist(
+    "The figures are counted from your own logs and scores, so I'm sure of those. The reasons behind them are only my reading, and you know those better than I do.",
+  );
 }
 
 function listen(turn: Turn, out: Composer): void {
@@ -128,10 +157,16 @@ const WRITERS: Record<Move, (turn: Turn, out: Composer) => void> = {
       "We'll leave it there. Come back to it whenever you like.",
       "Dropped. I'm here when you want me.",
     ),
+  vent: (_, out) =>
+    out.insist(
+      "Then no advice. It sounds like a lot, and saying it is worth something by itself. Say as much as you like.",
+      "I'm listening, and there is nothing you have to do with it.",
+    ),
   smaller: shrink,
+  explain,
   past: overviews.answerPast,
   progress: overviews.describeProgress,
-  patterns: overviews.describePatterns,
+  patterns: (turn, out) => overviews.describePatterns({ ...turn, focus: turn.question.track }, out),
   commitments: overviews.describeCommitments,
   lessons: overviews.describeLessons,
   advice: advise,

@@ -24,9 +24,20 @@ import type { Composer } from "./composer";
 const SELF_BLAME =
   /\b(?:lazy|useless|failure|hopeless|pathetic|rubbish|no (?:discipline|willpower)|terrible at|bad at|never (?:do|stick|manage)|always (?:fail|skip|miss|give))\b/i;
 const DOING_WELL = 0.6;
+const LESSONS_SEARCHED = 180;
+
+/** Lessons that tell of the same kind of obstacle, the latest first. */
+function lessonsAbout({ history, obstacle }: Turn): Excerpt[] {
+  const examples = (obstacle?.examples ?? []).map(stemSet);
+  const tellsOfIt = ({ lesson }: Reflection): boolean =>
+    examples.some((stems) => sharedStems(lesson, stems) >= 2);
+  const entries = history.entries.slice(-LESSONS_SEARCHED).filter(tellsOfIt).reverse();
+  return present(entries.map((entry) => excerptOf(entry, ["lesson"])));
+}
 
 /** What they have written on the subject: near it in meaning, and sharing a word of it. */
-export function relatedExcerpts({ found, question }: Turn): Excerpt[] {
+export function relatedExcerpts(turn: Turn): Excerpt[] {
+  const { found, question } = turn;
   const terms = new Set(question.terms.map(stemOf));
   const lineOf = (entry: Reflection): ReadonlySet<string> => stemSet(found.lines.get(entry) ?? "");
   const excerpts = present(
@@ -34,7 +45,10 @@ export function relatedExcerpts({ found, question }: Turn): Excerpt[] {
   );
   const shared = ({ text, entry }: Excerpt): number =>
     sharedStems(text, terms) + Number(found.relevant.includes(entry));
-  return excerpts.filter((excerpt) => shared(excerpt) >= 2).sort((a, b) => shared(b) - shared(a));
+  const related = excerpts
+    .filter((excerpt) => shared(excerpt) >= 2)
+    .sort((a, b) => shared(b) - shared(a));
+  return [...related, ...lessonsAbout(turn)];
 }
 
 /** The habit's record, set against what the user has just said of themselves. */

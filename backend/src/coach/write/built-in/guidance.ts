@@ -5,14 +5,17 @@ import { shortMoveOf } from "../../choose/short-moves";
 import type { IfThen } from "../../draft";
 import { ownFix, weakWeekday } from "../../gather/diagnosis";
 
+import { recordFact } from "../../gather/habit-facts";
 import { addressesTheCoach } from "../../language/excerpt";
-import { saidBack } from "../../language/intentions";
+import { actionIn } from "../../language/answers/actions";
+import { ratingIn } from "../../language/answers/ratings";
+import { saidBack } from "../../language/answers/second-person";
 import { sharedStems, stemSet } from "../../language/stems";
 import { sayDay, WEEKDAYS, wordCount } from "../../language/wording";
 import { offersAtOnce, type Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { show } from "./exhibits";
-import { habitPlan, lacksConfidence, planOf, ratingIn } from "./plans";
+import { habitPlan, lacksConfidence, planOf } from "./plans";
 
 export function offer(out: Composer, plan: IfThen, ...questions: string[]): void {
   out.draft.plan = plan;
@@ -107,13 +110,18 @@ function close(turn: Turn, guided: Guided, out: Composer): void {
   const { answers, playbook } = guided;
   const reason = saidBack(answers.reason ?? "");
   const hope = saidBack(answers.outcome ?? "");
-  if (!answers.action) show(["advice"], turn, out);
+  const isTheirs = Boolean(actionIn(answers.action ?? ""));
+  if (!isTheirs && turn.obstacle) show(["advice"], turn, out);
   if (lacksConfidence(answers.confidence)) {
     out.say("Under 7 means the step is too big, so I have made it smaller.");
   }
   if (reason) out.say(`Your reason, as you put it: ${reason}.`);
   else if (hope && playbook.id === "woop") out.say(`Remember what it is for: ${hope}.`);
-  out.say(...playbook.closing.say);
+  out.say(
+    ...(isTheirs
+      ? playbook.closing.say
+      : ["Here is a suggestion to start from, and yours to change."]),
+  );
   offer(out, planOf(turn));
 }
 
@@ -136,13 +144,23 @@ export function guide(turn: Turn, guided: Guided, out: Composer): void {
     acknowledge(turn, guided, out);
   }
   if (!stage || isClosing(guided)) return close(turn, guided, out);
+  if (guided.isRetry) {
+    return out.insist(
+      "For a plan we need one small act, as plain as sending a message or putting your shoes on. What exactly will you do?",
+    );
+  }
   // Two blank answers mean that more questions would only circle.
   const blanks = turn.conversation.messages.filter(({ role }) => role === "user").slice(-1);
   if (shortMoveOf(text) === "unsure" && blanks.some((one) => shortMoveOf(one.text) === "unsure")) {
     out.say("I'll stop asking and suggest something.");
     return close(turn, guided, out);
   }
-  if (!shortMoveOf(text) || isNew) out.say(...stage.say);
+  // A stage's opening line takes the last question as answered.
+  const wasAnswered = isNew || (guided.answered !== null && answers[guided.answered] === text);
+  if (guided.answered === "obstacle" && focus && turn.question.track === focus)
+    out.mention(recordFact(focus, turn.history.today));
+  if (wasAnswered) out.say(...stage.say);
+  else if (answers.obstacle === text) show(["advice"], turn, out);
   show(stage.shows, turn, out);
   out.insist(...stage.ask);
 }

@@ -116,6 +116,10 @@ export function describePatterns(
     if (entries.length > 0) scores.extremeDayFacts(history, null, side).forEach(out.mention);
     return;
   }
+  if (/\bcaus/i.test(text))
+    out.insist(
+      "Your journal can't show that: a good day may bring the habit as easily as the habit brings the day.",
+    );
   const all = patternFacts(history);
   const facts = all.filter(({ habitId }) => !focus || habitId === focus.habit.id).slice(0, 2);
   if (facts.length === 0) {
@@ -142,12 +146,14 @@ export function describePatterns(
   if (name) out.say(`To test it, protect ${name} for a week and watch your scores.`);
 }
 
-export function describeCommitments({ history }: Turn, out: Composer): void {
+export function describeCommitments({ history, text }: Turn, out: Composer): void {
   const { today } = history;
   const due = commitments.duePlanFacts(history);
   due.forEach(out.answer);
   const [unkept] = commitments.unkeptGoalFacts(history);
   if (unkept) out.answer(unkept);
+  else if (/\bkeep (?:set|miss|fail|not)|\bavoid/i.test(text))
+    out.say("No recent goal has been set three times without being kept.");
   out.mention(
     commitments.goalRecordFact(history, scores.lastDays(30, today), "In the last 30 days"),
   );

@@ -8,10 +8,13 @@ import { openGoal } from "../../gather/commitment-facts";
 import { ownFix, weakWeekday } from "../../gather/diagnosis";
 import type { History } from "../../history";
 import { habitKeywords } from "../../language/habit-names";
-import { actionIn, cueIn, obstacleCue } from "../../language/intentions";
+import { actionIn } from "../../language/answers/actions";
+import { cueIn, momentIn } from "../../language/answers/cues";
+import { obstacleCue } from "../../language/answers/obstacles";
+import { ratingIn } from "../../language/answers/ratings";
 import { sharedStems } from "../../language/stems";
 import { isLasting, isVerb, plainVerb } from "../../language/verbs";
-import { uncapitalised, WEEKDAYS, wordCount } from "../../language/wording";
+import { uncapitalised, WEEKDAYS } from "../../language/wording";
 import type { Turn } from "../../turn";
 
 const AGAINST_AN_URGE: IfThen = {
@@ -31,7 +34,6 @@ const TINY: [RegExp, string][] = [
 const TAKES_A_MOMENT =
   /^(?:turn|switch|put|leave|lay|set|close|open|charge|drink|floss|stand|say|pause|take three|go to bed|get up)\b/;
 const SURE_ENOUGH = 7;
-const RATINGS = "zero one two three four five six seven eight nine ten".split(" ");
 
 export function habitAction({ name }: Habit): string {
   const words = name.split(/\s+/);
@@ -66,16 +68,6 @@ export function smaller(action: string): string {
   return lasts
     ? `I ${phrase} for five minutes`
     : `I spend two minutes getting ready to ${phrase}, and may stop there`;
-}
-
-/** The number in "maybe a 6", from 0 to 10. */
-export function ratingIn(text: string): number | null {
-  const word = new RegExp(
-    `\\b(?:10|\\d|${RATINGS.join("|")})\\b(?![:.]\\d| ?[ap]m| ?min)`,
-    "i",
-  ).exec(text)?.[0];
-  if (!word || wordCount(text) > 12) return null;
-  return /\d/.test(word) ? Number(word) : RATINGS.indexOf(word.toLowerCase());
 }
 
 export const lacksConfidence = (text = ""): boolean =>
@@ -131,22 +123,21 @@ export function planOf(turn: Turn): IfThen {
   const isAMove = focus && /^I (?:move|shift|switch|reschedule)\b/.test(told ?? "");
   const own =
     (isAMove ? habitAction(focus.habit) : told) ??
-    (answers.rating ? actionIn(answers.exception ?? "") : null);
-  const intended = intention(turn, answers.aim ?? "") ?? actionIn(answers.outcome ?? "");
+    (answers.rating && !focus ? actionIn(answers.exception ?? "") : null);
+  const intended =
+    intention(turn, answers.aim ?? "") ??
+    (guided?.playbook.id === "grow" ? actionIn(answers.outcome ?? "") : null);
   const suggested = focus && habitPlan(turn, focus);
   const remedy = obstacle && (obstacle.shrinks && intended ? smaller(intended) : obstacle.action);
 
-  const named = cueIn(answers.cue ?? "") ?? (own && cueIn(answers.action ?? ""));
+  const named = momentIn(answers.cue ?? "") ?? (own && cueIn(answers.action ?? ""));
   const trouble = obstacleCue(answers.obstacle ?? "") ?? obstacle?.cue;
-  const unparsed =
-    answers.cue &&
-    wordCount(answers.cue) <= 6 &&
-    obstacleCue(answers.cue)?.replace(/(.+) gets? in the way$/, "it is time for $1");
   const meetsTheObstacle =
     closing?.triggeredBy === "obstacle"
       ? Boolean(answers.obstacle) || !suggested
       : !own && !suggested && Boolean(remedy);
-  if (!own && !named && !meetsTheObstacle && suggested) return suggested;
+  const hasARemedy = Boolean(answers.obstacle && obstacle);
+  if (!own && !named && !meetsTheObstacle && !hasARemedy && suggested) return suggested;
 
   const goal = actionIn(openGoal(history)?.text ?? "");
   const action =
@@ -155,11 +146,12 @@ export function planOf(turn: Turn): IfThen {
     (intended && smaller(intended)) ??
     suggested?.action ??
     (answers.aim ? null : goal) ??
+    closing?.action ??
     FIRST_STEP;
   const cue =
     named ||
     (meetsTheObstacle && trouble) ||
-    unparsed ||
+    (!own && hasARemedy && obstacle?.cue) ||
     closing?.cue ||
     (focus?.habit.kind === "dont" && suggested?.cue) ||
     nextChance(history, focus);

@@ -1,5 +1,7 @@
 import type { IfThen } from "../../draft";
-import { actionIn, cueIn, obstacleCue } from "../../language/intentions";
+import { actionIn } from "../../language/answers/actions";
+import { cueIn } from "../../language/answers/cues";
+import { obstacleCue } from "../../language/answers/obstacles";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { offer } from "./guidance";

@@ -1,0 +1,30 @@
+import { expect, it } from "vitest";
+
+import { actionIn } from "./actions";
+import { momentIn } from "./cues";
+import { obstacleCue } from "./obstacles";
+
+it.each([
+  ["I could go for a short walk after lunch", "I go for a short walk", "it is just after lunch"],
+  [
+    "When I get home, I'll put my phone in the drawer",
+    "I put my phone in the drawer",
+    "I get home",
+  ],
+  ["maybe reading ten pages at 9pm", "I read ten pages", "it is 9pm"],
+  ["Email her so that I can't duck it. Monday at 10:30", "I email her", "it is 10:30 on Monday"],
+  ["on the train", null, "I am on the train"],
+  ["I want to keep those.", null, null],
+])("reads a step and its moment from %j", (text, action, cue) => {
+  expect([actionIn(text), momentIn(text)]).toEqual([action, cue]);
+});
+
+it.each([
+  ["too tired", "I feel too tired"],
+  ["I get scared she'll say no, so I change the subject", "I get scared she'll say no"],
+  ["The demo could break, or the wifi", "the demo breaks"],
+  ["meetings", "meetings get in the way"],
+  ["I told myself there was no point", null],
+])("words the obstacle %j as a condition", (text, cue) => {
+  expect(obstacleCue(text)).toBe(cue);
+});

@@ -1,0 +1,20 @@
+import { sentencesOf } from "../sentences";
+import { straightApostrophes, wordCount } from "../wording";
+
+export const HEDGE =
+  /^(?:(?:ok(?:ay)?|yes|yeah|no|well|so|and|but|then|maybe|perhaps|probably|honestly|actually|mostly|usually|just|really|also|instead|hmm+|um+|i (?:think|guess|suppose|reckon)(?: that)?|how about|what about|because|it's that|say)\b[\s,.:]*)+/i;
+const LONGEST_PART = 20;
+
+export const tidy = (text: string): string =>
+  text
+    .replace(/["“”?]/g, "")
+    .replace(/\s+/g, " ")
+    .replace(/^[\s,;:.-]+|[\s,;:.!-]+$/g, "");
+
+export const clausesOf = (text: string): string[] =>
+  sentencesOf(straightApostrophes(text).replace(/\bi\b/g, "I")).map((sentence) =>
+    tidy(tidy(sentence).replace(HEDGE, "")),
+  );
+
+export const fits = (part: string): boolean =>
+  wordCount(part) <= LONGEST_PART && part.length <= 200;

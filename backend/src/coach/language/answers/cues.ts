@@ -1,0 +1,73 @@
+import { capitalised, uncapitalised, wordCount } from "../wording";
+import { clausesOf, fits, tidy } from "./clauses";
+
+const DAY = "(?:mon|tues|wednes|thurs|fri|satur|sun)day";
+const PART = "(?:morning|lunchtime|afternoon|evening|night)";
+const CLOCK =
+  "(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]\\.?m\\b\\.?|\\d{1,2}:\\d\\d|noon|midday|half (?:past )?(?:five|six|seven|eight|nine|ten)|(?<=\\b(?:at|around) )(?:\\d{1,2}|six|seven|eight|nine|ten)(?: o'clock)?(?! ?(?:\\w*min|k|%|pages)))";
+export const TIME = new RegExp(
+  `\\b(?:(?:at|around|about|on|in the|every|each|this|next) )?(?:${CLOCK}|${DAY}s?(?: ${PART}s?)?|tomorrow(?: ${PART})?|tonight|first thing|weekends?|(?<!\\b(?:my|a|the|one|whole|last|earlier|early|late|good|bad) )${PART}s?|(?<=in the )${PART}s?|(?<=at )lunch)(?!\\w)`,
+  "gi",
+);
+export const EVENT =
+  /\b(?:(?:right|straight|just) )?(if|when|whenever|once|as soon as|after|before|during|while)\s+(.+?)(?=,|;| is (?:the|my|what)\b| then\b| I(?:'ll| will| can| could|'d)\b| and\b|$)/i;
+export const HAS_A_SUBJECT =
+  /^(?:I|it|he|she|they|we|there|someone|somebody|people|things|nobody|everyone)\b|^(?:(?:my|the|a|our|his|her) )?\w+(?: \w+)? (?:is|are|was|were|gets?|got|goes|go|runs?|ran|comes?|came|starts?|ends?|takes?|says?|asks?|rings?|wakes?|needs?|keeps?|will|might|could|cancels?|piles?|overruns?|changes?|calls?)\b/i;
+
+function timeCue(clause: string): string | null {
+  const parts = [...clause.matchAll(TIME)].map(([part]) =>
+    part
+      .replace(/^(?:at|around|about|on|every|each|this|next) /i, "")
+      .replace(/(day|morning|time|noon|evening|night)s\b/gi, "$1")
+      .replace(new RegExp(DAY, "i"), capitalised),
+  );
+  if (parts.length === 0) return null;
+  const isClock = (part: string): boolean =>
+    /^(?:\d|half|noon|midday|six|seven|eight|nine|ten)/i.test(part);
+  const isDay = (part: string): boolean => new RegExp(`^${DAY}`, "i").test(part);
+  const days = parts.filter(isDay).join(" or ");
+  const clock = parts
+    .find(isClock)
+    ?.replace(/^\w+$/, (hour) =>
+      /^(?:\d+|six|seven|eight|nine|ten)$/i.test(hour) ? `${hour} o'clock` : hour,
+    );
+  const rest = parts
+    .filter((part) => !isClock(part) && !isDay(part))
+    .join(" ")
+    .toLowerCase();
+  if (clock) return tidy(`it is ${clock} ${days && `on ${days}`} ${rest}`);
+  const moment = tidy(`${days} ${rest.replace(/^in the /, "")}`);
+  return `it is ${moment
+    .replace(/^lunch$/, "lunchtime")
+    .replace(/^weekends?$/, "the weekend")
+    .replace(/^tonight$/, "this evening")}`;
+}
+
+/** The moment that a text names, worded to follow "If": "I get home", "it is 7am on Monday". */
+export function cueIn(text: string): string | null {
+  for (const clause of clausesOf(text)) {
+    const [, link, event] = EVENT.exec(clause) ?? [];
+    if (link && event && fits(event)) {
+      const word = link.toLowerCase();
+      if (word === "before") return `it is just before ${event}`;
+      if (HAS_A_SUBJECT.test(event)) return event;
+      if (word === "after") return `it is just after ${event}`;
+      if (word === "during") return `it is time for ${event}`;
+    }
+    const time = timeCue(clause);
+    if (time) return time;
+  }
+  return null;
+}
+
+/** The answer to "when?", which may be a bare "the train" or "in bed". */
+export function momentIn(text: string): string | null {
+  const [clause = ""] = clausesOf(text).map((one) =>
+    one.replace(/,? I (?:guess|think|suppose)$/, ""),
+  );
+  const cue = cueIn(text);
+  if (cue || wordCount(clause) > 5) return cue;
+  if (/^(?:on|in|at) /i.test(clause)) return `I am ${uncapitalised(clause)}`;
+  if (/^with /i.test(clause)) return `I have ${clause.slice("with ".length)}`;
+  return /^(?:the|my) /i.test(clause) ? `it is time for ${uncapitalised(clause)}` : null;
+}
