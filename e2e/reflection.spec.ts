@@ -257,6 +257,15 @@ test("a crisis gets help in place of a celebration, free and offline", async ({ 
   await expectAccessible(page);
 });
 
+test("grief keeps its summary, with support in place of the observation", async ({ page }) => {
+  await startAsNewUser(page);
+  await writeReflection(page, { score: 2, lesson: "My mum died last week." });
+  await expect(figure(page, "Streak: 1 day")).toBeVisible();
+  await expect(page.getByText("Your first entry.")).toHaveCount(0);
+  await button(page, "Find someone to talk to").click();
+  await expect(button(page, "Call 116 123")).toBeVisible();
+});
+
 test.describe("in a region with no listed line", () => {
   test.use({ locale: "pt-BR" });
   test("help points to the directory", async ({ page }) => {

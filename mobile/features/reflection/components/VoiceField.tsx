@@ -1,6 +1,6 @@
 import Mic from "lucide-react-native/icons/mic";
 import Square from "lucide-react-native/icons/square";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { Field, type FieldProps } from "@/components/ui/Field";
 import { Column } from "@/components/ui/Flex";
@@ -17,6 +17,23 @@ interface VoiceFieldProps extends FieldProps {
   onVoice?: () => void;
 }
 
+interface MicrophoneProps {
+  listening: boolean;
+  onPress: () => void;
+}
+
+// It is most of the field, and a keystroke does not change it.
+const Microphone = memo(function Microphone({ listening, onPress }: MicrophoneProps) {
+  return (
+    <RoundButton
+      icon={listening ? Square : Mic}
+      kind={listening ? "main" : "bare"}
+      label={t(listening ? "reflection.voice.stop" : "reflection.voice.start")}
+      onPress={onPress}
+    />
+  );
+});
+
 /** A field that can also be spoken into. */
 export function VoiceField({ onVoice, accessory, ...field }: VoiceFieldProps): ReactElement {
   const { offered, place, failure, toggle } = useDictation(field.value, (text) => {
@@ -24,14 +41,7 @@ export function VoiceField({ onVoice, accessory, ...field }: VoiceFieldProps): R
     onVoice?.();
   });
   const status = place ?? failure;
-  const microphone = offered && (
-    <RoundButton
-      icon={place ? Square : Mic}
-      kind={place ? "main" : "bare"}
-      label={t(place ? "reflection.voice.stop" : "reflection.voice.start")}
-      onPress={toggle}
-    />
-  );
+  const microphone = offered && <Microphone listening={place !== null} onPress={toggle} />;
   return (
     <Column>
       <Field

@@ -59,41 +59,41 @@ export function useDictation(text: string, onSpoken: (text: string) => void): Di
     }, [cancel]),
   );
 
-  function end(reason: DictationFailure | null): void {
-    cancel();
-    setFailure(reason);
-    if (reason === "denied") setOffered((lastOffered = false));
-  }
+  const toggle = useCallback(() => {
+    function end(reason: DictationFailure | null): void {
+      cancel();
+      setFailure(reason);
+      if (reason === "denied") setOffered((lastOffered = false));
+    }
 
-  async function start(): Promise<void> {
-    const own: NonNullable<typeof session.current> = { written: new Set() };
-    session.current = own;
-    setFailure(null);
-    const recogniser = await dictation.prepare();
-    if (session.current !== own) return;
-    if (!recogniser) return end("denied");
-    if (recogniser.place !== "device" && !isOnline()) return end("needs-connection");
+    async function start(): Promise<void> {
+      const own: NonNullable<typeof session.current> = { written: new Set() };
+      session.current = own;
+      setFailure(null);
+      const recogniser = await dictation.prepare();
+      if (session.current !== own) return;
+      if (!recogniser) return end("denied");
+      if (recogniser.place !== "device" && !isOnline()) return end("needs-connection");
 
-    const typed = latest.current.text;
-    let settled = typed;
-    setPlace(recogniser.place);
-    own.listening = dictation.listen(recogniser, {
-      onWords(words, final) {
-        const next = addSpoken(settled, words);
-        if (final) settled = next;
-        if (next === typed) return;
-        own.written.add(next);
-        latest.current.onSpoken(next);
-      },
-      // Falling silent after speaking is how a dictation usually ends.
-      onEnd: (reason) => end(reason === "heard-nothing" && settled !== typed ? null : reason),
-    });
-  }
+      const typed = latest.current.text;
+      let settled = typed;
+      setPlace(recogniser.place);
+      own.listening = dictation.listen(recogniser, {
+        onWords(words, final) {
+          const next = addSpoken(settled, words);
+          if (final) settled = next;
+          if (next === typed) return;
+          own.written.add(next);
+          latest.current.onSpoken(next);
+        },
+        // Falling silent after speaking is how a dictation usually ends.
+        onEnd: (reason) => end(reason === "heard-nothing" && settled !== typed ? null : reason),
+      });
+    }
 
-  function toggle(): void {
     if (session.current) session.current.listening?.finish();
     else start().catch(() => end("failed"));
-  }
+  }, [cancel]);
 
   return { offered, place, failure, toggle };
 }
