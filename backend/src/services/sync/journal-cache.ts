@@ -22,6 +22,7 @@ interface Cached {
   expiry?: NodeJS.Timeout;
 }
 
+const RECORDS_PER_TURN = 500;
 const CACHE_CHARACTERS = 48_000_000;
 // Another process may delete the account, and this one must not hold its text for long.
 const IDLE_MS = 10 * 60_000;
@@ -56,11 +57,10 @@ function take(cached: Cached, { entity, body }: RawChange): void {
 }
 
 function oldestFirst(held: Held): Stored[] {
-  const sortable = Array.from(held, ([key, { record }]) => ({
-    order: "createdAt" in record ? `${new Date(record.createdAt).toISOString()} ${key}` : key,
-    record,
-  }));
-  return sortable.sort((a, b) => (a.order < b.order ? -1 : 1)).map(({ record }) => record);
+  const records = [...held.keys()].sort().flatMap((key) => held.get(key)?.record ?? []);
+  const createdAt = (record: Stored): number =>
+    "createdAt" in record ? Date.parse(record.createdAt) : 0;
+  return records.sort((a, b) => createdAt(a) - createdAt(b));
 }
 
 async function bringUpToDate(
@@ -69,7 +69,7 @@ async function bringUpToDate(
   cached: Cached,
 ): Promise<Journal> {
   for (let more = true; more;) {
-    const page = await pullPage(context.db, profileId, cached.cursor);
+    const page = await pullPage(context.db, profileId, cached.cursor, RECORDS_PER_TURN);
     for (const change of page.changes) take(cached, change);
     ({ cursor: cached.cursor, more } = page);
     // A first load is long, and sync must not wait for all of it.

@@ -30,17 +30,18 @@ export async function pullPage(
   const isFull = (): boolean => characters >= PAGE_CHARACTERS || changes.length >= limit;
 
   while (cursor < lastSeq && !isFull()) {
-    const range = { after: cursor, upTo: lastSeq, limit: ROWS_PER_QUERY };
+    const wanted = Math.min(ROWS_PER_QUERY, limit - changes.length);
+    const range = { after: cursor, upTo: lastSeq, limit: wanted };
     const rows = await selectChanges(db, profileId, range);
+    let taken = 0;
     for (const row of rows) {
       if (isFull()) break;
       changes.push(row);
       characters += row.body.length;
       cursor = row.seq;
+      taken++;
     }
-    if (rows.length < ROWS_PER_QUERY && changes.at(-1) === (rows.at(-1) ?? changes.at(-1))) {
-      cursor = lastSeq;
-    }
+    if (taken === rows.length && taken < wanted) cursor = lastSeq;
   }
   if (profile.seq > start && profile.seq <= cursor) changes.unshift(profile);
   return { changes, cursor, more: cursor < lastSeq };
