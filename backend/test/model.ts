@@ -26,6 +26,8 @@ export interface Behaviour {
 export interface ModelRequest {
   body: { model: string; messages: { role: string; content: string }[] };
   authorization: string | undefined;
+  /** `performance.now()`. */
+  receivedAt: number;
   /** Resolves when the connection ends: true if the whole reply had been sent. */
   finished: Promise<boolean>;
 }
@@ -69,7 +71,12 @@ export async function startStandInModel(initial: Partial<Behaviour> = {}, port =
     const finished = once(response, "close").then(() => response.writableEnded);
     const body = (await json(request).catch(() => null)) as ModelRequest["body"] | null;
     if (!body) return response.writeHead(400).end();
-    requests.push({ body, authorization: request.headers.authorization, finished });
+    requests.push({
+      body,
+      authorization: request.headers.authorization,
+      receivedAt: performance.now(),
+      finished,
+    });
     await reply(response, behaviour);
   });
   await once(server.listen(port, "127.0.0.1"), "listening");
