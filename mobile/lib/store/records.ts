@@ -1,8 +1,8 @@
 import type { Track } from "@habit-coach/core/habits/track";
 import type { Entity, HabitLog, Profile, RecordOf } from "@habit-coach/core/schemas/records";
-import { useSyncExternalStore } from "react";
 
 import { device } from "../session/device";
+import { useStored } from "./useStored";
 
 // A screen can render once more as its session ends, and then reads these.
 const NO_RECORDS: ReadonlyMap<string, never> = new Map<string, never>();
@@ -20,10 +20,6 @@ const NO_PROFILE: Profile = {
   timezone: "UTC",
   onboarded: true,
 };
-
-function useStored<T>(read: () => T): T {
-  return useSyncExternalStore(device.onCommit, read, read);
-}
 
 /** Live records by key, oldest first. The map keeps its identity until that entity changes. */
 export function getRecords<E extends Entity>(entity: E): ReadonlyMap<string, RecordOf<E>> {
