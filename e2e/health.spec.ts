@@ -53,3 +53,13 @@ test("signing out takes the reminders away", async ({ page }) => {
   await button(page, "Sign out").click();
   await expect.poll(() => readDevice(page, "reminders")).toEqual([]);
 });
+
+test("a deletion elsewhere takes the reminders away at the next launch", async ({ page }) => {
+  await expect.poll(() => nextReminder(page)).toBeDefined();
+  const { token } = await page.evaluate(() => JSON.parse(localStorage["habit-coach/session"]));
+  await page.goto("/health");
+  await page.request.delete("/account", { headers: { authorization: `Bearer ${token}` } });
+  await page.goto("/");
+  await expect(page.getByLabel("Your name")).toBeVisible();
+  await expect.poll(() => readDevice(page, "reminders")).toEqual([]);
+});
