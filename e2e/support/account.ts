@@ -51,7 +51,7 @@ export async function createAccount(
         ...page.changes.filter((change) => change.entity === entity).map(({ record }) => record),
       );
     }
-    return records.filter((record) => !record.deletedAt);
+    return records.filter((record) => !record.deleted);
   }
 
   const session = await call("POST", "/auth/session", {
