@@ -1,13 +1,15 @@
-import { type FoundPattern } from "@habit-coach/core/patterns/find";
+import type { FoundPattern } from "@habit-coach/core/patterns/find";
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 
 import { Card } from "@/components/ui/Card";
 import { noticeFailure } from "@/components/ui/notice";
 import { useAccess } from "@/features/access/useAccess";
+import { CitedEntries } from "@/features/coach/components/CitedEntries";
 import { CoachText } from "@/features/coach/components/CoachText";
 import { WaitingNote } from "@/features/coach/components/WaitingNote";
 import { WriterNote } from "@/features/coach/components/WriterNote";
+import { useCitedEntries } from "@/features/coach/hooks/useCitedEntries";
 import { narrative } from "@/lib/ai/narrative";
 import { useWaiting } from "@/lib/ai/progress";
 import { enqueue } from "@/lib/ai/queue";
@@ -27,6 +29,7 @@ export function PatternNarrative({
   const wanted = useAccess().ai && patterns.length > 0;
   const written = narrative.use();
   const ready = written?.version === version;
+  const cited = useCitedEntries(written?.citations);
   const waiting = useWaiting("patterns", SUBJECT);
   const focused = useIsFocused();
 
@@ -41,7 +44,8 @@ export function PatternNarrative({
     <Card eyebrow={t("recap.narrative.title")}>
       {ready ? (
         <>
-          <CoachText text={written.text} />
+          <CoachText text={written.text} cited={cited} />
+          <CitedEntries entries={cited} />
           <WriterNote writer={written.writer} />
         </>
       ) : (

@@ -42,15 +42,15 @@ export function BriefBody({ brief }: { brief: Brief }): ReactElement {
             </Row>
           ))}
         </Column>
+        <WriterNote writer={brief.writer} tone="soft" />
       </Hero>
-      <CitedEntries entries={cited} />
       {!brief.reflectionId && (
         <Words kind="small" tone="soft">
           {t("brief.generic")}
         </Words>
       )}
       <Row wrap apart>
-        <WriterNote writer={brief.writer} />
+        <CitedEntries entries={cited} />
         <Button
           kind="link"
           label={t(brief.reflectionId ? "brief.talk" : "brief.writeLastNight")}

@@ -22,7 +22,7 @@ export function CitedEntries({ entries }: { entries: readonly Reflection[] }): R
   if (entries.length === 0) return null;
   const shown = all || entries.length <= IN_ONE_ROW ? entries : entries.slice(0, IN_ONE_ROW - 1);
   return (
-    <Row wrap role="group" aria-label={t("coach.cited.title")}>
+    <Row wrap style={{ flexShrink: 1 }} role="group" aria-label={t("coach.cited.title")}>
       {shown.map(({ date }) => {
         const label = shortDate(date, getToday());
         return (

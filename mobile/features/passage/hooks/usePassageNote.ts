@@ -1,11 +1,14 @@
 import type { Day } from "@habit-coach/core/day";
 import { passageNoteSchema } from "@habit-coach/core/schemas/records";
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
+import { AppState } from "react-native";
 
 import { noticeFailure } from "@/components/ui/notice";
 import { localValue } from "@/lib/store/local";
 import { useRecord } from "@/lib/store/records";
 import { deleteRecord, saveRecord } from "@/lib/store/write";
+
+const SAVE_AFTER_MS = 5000;
 
 /** What is typed and not yet saved, by day. It outlives the app being killed. */
 const drafts = localValue<Partial<Record<Day, string>>>("passageDrafts", {});
@@ -37,13 +40,27 @@ interface NoteEditing {
   remove: () => Promise<void>;
 }
 
-/** The day's note on a passage. Leaving saves it. */
+/** The day's note on a passage. A pause, or leaving the screen or the app, saves it. */
 export function usePassageNote(date: Day, passageId: number): NoteEditing {
   const note = useRecord("PassageNote", date);
   const draft = drafts.use()[date];
   const text = draft ?? note?.text ?? "";
 
-  useEffect(() => () => noticeFailure(saveDraft(date, passageId)), [date, passageId]);
+  const save = useCallback(() => noticeFailure(saveDraft(date, passageId)), [date, passageId]);
+
+  useEffect(() => {
+    const appState = AppState.addEventListener("change", save);
+    return () => {
+      appState.remove();
+      save();
+    };
+  }, [save]);
+
+  useEffect(() => {
+    if (!draft?.trim()) return;
+    const timer = setTimeout(save, SAVE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [draft, save]);
 
   return {
     text,
@@ -51,10 +68,11 @@ export function usePassageNote(date: Day, passageId: number): NoteEditing {
     exists: note !== undefined,
     changed: text !== (note?.text ?? ""),
     type: (typed) => noticeFailure(drafts.update((all) => ({ ...all, [date]: typed }))),
-    save: () => noticeFailure(saveDraft(date, passageId)),
+    save,
     async remove() {
-      await deleteRecord("PassageNote", date);
+      // The draft goes first, or leaving would save it as a new note.
       await dropDraft(date);
+      await deleteRecord("PassageNote", date);
     },
   };
 }
