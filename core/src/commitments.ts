@@ -38,23 +38,23 @@ export function tallyOutcomes(items: Iterable<{ outcome?: Outcome | null }>): Ou
 
 /** Groups of three or more items that say nearly the same, largest first, each in given order. */
 export function recurringTexts<T>(items: readonly T[], textOf: (item: T) => string): T[][] {
-  type Group = { size: number; members: T[] };
+  type Group = { size: number; members: T[]; shared: number };
   const groups: Group[] = [];
   const groupsByWord = new Map<string, Group[]>();
   const groupsByText = new Map<string, Group>();
 
   function closestGroup(words: Set<string>): Group | undefined {
-    const shared = new Map<Group, number>();
+    const touched: Group[] = [];
     for (const word of words) {
-      for (const group of groupsByWord.get(word) ?? []) {
-        shared.set(group, (shared.get(group) ?? 0) + 1);
-      }
+      for (const group of groupsByWord.get(word) ?? [])
+        if (group.shared++ === 0) touched.push(group);
     }
     let closest: Group | undefined;
     let most = SAME_SUBJECT_OVERLAP;
-    for (const [group, count] of shared) {
-      const overlap = count / (group.size + words.size - count);
+    for (const group of touched) {
+      const overlap = group.shared / (group.size + words.size - group.shared);
       if (overlap >= most) [closest, most] = [group, overlap];
+      group.shared = 0;
     }
     return closest;
   }
@@ -67,7 +67,7 @@ export function recurringTexts<T>(items: readonly T[], textOf: (item: T) => stri
       if (words.size === 0) continue;
       group = closestGroup(words);
       if (!group) {
-        group = { size: words.size, members: [] };
+        group = { size: words.size, members: [], shared: 0 };
         groups.push(group);
         for (const word of words) {
           if (!groupsByWord.get(word)?.push(group)) groupsByWord.set(word, [group]);

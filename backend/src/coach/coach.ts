@@ -10,6 +10,7 @@ import { loadLibrary } from "./library";
 import { type Narrative, narrative } from "./narrative";
 import { recap, type WrittenRecap } from "./recap";
 import type { Models } from "./search/models";
+import { periodsIn } from "./search/period";
 
 export type { CoachReply } from "./deliver";
 export type { Trace } from "./engine";
@@ -46,6 +47,10 @@ export function createCoach({ models = null, ...parts }: CoachParts): Coach {
     brief: (...request) => brief(engine, ...request),
     recap: (...request) => recap(engine, ...request),
     patterns: (...request) => narrative(engine, ...request),
-    warm: engine.chooser.warm,
+    warm() {
+      // The date parser compiles its patterns on first use.
+      periodsIn("on Friday 3 March 2000, last week", "2001-01-01");
+      return engine.chooser.warm();
+    },
   };
 }

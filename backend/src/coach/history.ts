@@ -4,6 +4,7 @@ import { answersText } from "@habit-coach/core/safety/recent";
 import type { Journal } from "@habit-coach/core/schemas/journal";
 import type { CoachMessage, Reflection } from "@habit-coach/core/schemas/records";
 
+import { createMemory } from "./remember";
 import type { Searchable } from "./search/search";
 import { localTimeIn } from "./time-zone";
 
@@ -36,35 +37,40 @@ function latestOfEach<T>(
   return latest;
 }
 
-export function historyOf(journal: Journal, now: LocalTime): History {
-  const today = dayAt(now);
-  const dayOf = (instant: string): Day =>
-    dayAt(localTimeIn(journal.profile.timezone, new Date(instant)));
+const rememberEntries = createMemory<Pick<History, "entries" | "entryOn">>();
+const rememberTracks = createMemory<Track[]>();
 
-  const entryOn = latestOfEach(
-    journal.reflections.filter(({ date }) => date <= today),
-    ({ date }) => date,
-    ({ completedAt }) => completedAt,
-  );
-  const logs = latestOfEach(
-    journal.habitLogs.filter(({ date }) => date <= today),
-    ({ habitId, date }) => date + habitId,
-    ({ loggedAt }) => loggedAt,
-  );
-  const habits = journal.habits.map((habit) =>
-    habit.createdOn ? habit : { ...habit, createdOn: dayOf(habit.createdAt) },
-  );
-  return {
-    journal,
-    now,
-    today,
-    entryOn,
-    entries: [...entryOn.values()].sort((a, b) => (a.date < b.date ? -1 : 1)),
-    tracks: tracksOf(habits, [...logs.values()]),
-    messages: journal.coachMessages
-      .map((message) => ({ ...message, date: message.date ?? dayOf(message.createdAt) }))
-      .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
-  };
+export function historyOf(journal: Journal, now: LocalTime): History {
+  const { reflections, habits, habitLogs, profile } = journal;
+  const today = dayAt(now);
+  const dayOf = (instant: string): Day => dayAt(localTimeIn(profile.timezone, new Date(instant)));
+
+  const written = rememberEntries(reflections, [today], () => {
+    const past = reflections.filter(({ date }) => date <= today);
+    const entryOn = latestOfEach(
+      past,
+      ({ date }) => date,
+      ({ completedAt }) => completedAt,
+    );
+    return { entryOn, entries: [...entryOn.values()].sort((a, b) => (a.date < b.date ? -1 : 1)) };
+  });
+  const tracks = rememberTracks(habitLogs, [today, habits, profile.timezone], () => {
+    const past = habitLogs.filter(({ date }) => date <= today);
+    const logs = latestOfEach(
+      past,
+      ({ habitId, date }) => date + habitId,
+      ({ loggedAt }) => loggedAt,
+    );
+    const dated = habits.map((habit) => ({
+      ...habit,
+      createdOn: habit.createdOn ?? dayOf(habit.createdAt),
+    }));
+    return tracksOf(dated, [...logs.values()]);
+  });
+  const messages = journal.coachMessages
+    .map((message) => ({ ...message, date: message.date ?? dayOf(message.createdAt) }))
+    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  return { journal, now, today, ...written, tracks, messages };
 }
 
 export function entriesBetween({ entries }: History, first: Day, last: Day): Reflection[] {

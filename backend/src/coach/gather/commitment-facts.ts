@@ -8,15 +8,20 @@ import {
   unkeptGoals,
 } from "@habit-coach/core/commitments";
 import { type Day, shiftDay } from "@habit-coach/core/day";
+import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import type { History } from "../history";
 import { type Excerpt, excerptOf } from "../language/excerpt";
 import { counted, listed, sayDay } from "../language/wording";
+import { createMemory } from "../remember";
 import { type Fact, present, type Span } from "./fact";
 
 export interface Recurring extends Fact {
   latest: Excerpt;
 }
+
+const rememberLessons = createMemory<Reflection[][]>();
+const rememberGoals = createMemory<Commitment[][]>();
 
 const STILL_ALIVE_DAYS = 90;
 const OUTCOME_WORDS = { kept: "kept", partly: "partly kept", missed: "missed" };
@@ -63,7 +68,7 @@ const isAlive = (day: Day, today: Day): boolean => day >= shiftDay(today, -STILL
 export function unkeptGoalFacts(history: History): Recurring[] {
   const missed = (group: Commitment[]): number => tallyOutcomes(group).missed || group.length / 1e4;
   return present(
-    unkeptGoals(commitmentsOf(history.entries))
+    rememberGoals(history.entries, [], () => unkeptGoals(commitmentsOf(history.entries)))
       .filter((group) => isAlive(group.at(-1)!.setOn, history.today))
       .sort((a, b) => missed(b) - missed(a))
       .slice(0, 2)
@@ -72,7 +77,7 @@ export function unkeptGoalFacts(history: History): Recurring[] {
 }
 
 export function recurringLessonFacts({ entries, today }: History): Recurring[] {
-  return recurringTexts(entries, ({ lesson }) => lesson)
+  return rememberLessons(entries, [], () => recurringTexts(entries, ({ lesson }) => lesson))
     .slice(0, 2)
     .flatMap((group) => {
       const latest = excerptOf(group.at(-1)!, ["lesson"]);

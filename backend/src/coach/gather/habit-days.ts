@@ -1,6 +1,8 @@
 import { type Day, dayFromNumber, dayNumber, weekdayOfNumber } from "@habit-coach/core/day";
 import { statusOn, type Track } from "@habit-coach/core/habits/track";
 
+import { createMemory } from "../remember";
+
 export interface HabitDay {
   day: Day;
   weekday: number;
@@ -9,22 +11,21 @@ export interface HabitDay {
 
 const RECENT_DAYS = 12;
 const RECENT_DAYS_OF_A_DAILY_HABIT = 14;
-const daysByTrack = new WeakMap<Track, { today: Day; days: HabitDay[] }>();
+const rememberDays = createMemory<HabitDay[]>();
 
 /** The scheduled days that are settled, oldest first. */
 export function habitDays(track: Track, today: Day): readonly HabitDay[] {
-  const known = daysByTrack.get(track);
-  if (known?.today === today) return known.days;
-  const days: HabitDay[] = [];
-  for (let number = dayNumber(track.start), end = dayNumber(today); number <= end; number++) {
-    const [day, weekday] = [dayFromNumber(number), weekdayOfNumber(number)];
-    const status = statusOn(track, day, today, weekday);
-    if (status === "complete" || status === "missed") {
-      days.push({ day, weekday, kept: status === "complete" });
+  return rememberDays(track, [today], () => {
+    const days: HabitDay[] = [];
+    for (let number = dayNumber(track.start), end = dayNumber(today); number <= end; number++) {
+      const [day, weekday] = [dayFromNumber(number), weekdayOfNumber(number)];
+      const status = statusOn(track, day, today, weekday);
+      if (status === "complete" || status === "missed") {
+        days.push({ day, weekday, kept: status === "complete" });
+      }
     }
-  }
-  daysByTrack.set(track, { today, days });
-  return days;
+    return days;
+  });
 }
 
 export function recentDays(track: Track, today: Day): readonly HabitDay[] {

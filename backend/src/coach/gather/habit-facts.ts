@@ -1,4 +1,4 @@
-import { type Day, dayRange } from "@habit-coach/core/day";
+import type { Day } from "@habit-coach/core/day";
 import { bestStreak, completionBetween, currentStreak } from "@habit-coach/core/habits/stats";
 import { isMet, isScheduled, statusOn, type Track } from "@habit-coach/core/habits/track";
 
@@ -40,8 +40,8 @@ export function streakFact(track: Track, today: Day): Fact {
 /** Days on which a do-habit was done although it was not due. */
 function extraDays(track: Track, { first, last }: Span): number {
   if (track.habit.kind === "dont") return 0;
-  const from = first > track.start ? first : track.start;
-  return dayRange(from, last).filter((day) => isMet(track, day) && !isScheduled(track, day)).length;
+  const isExtra = (day: Day): boolean => !isScheduled(track, day) && isMet(track, day);
+  return [...track.logs.keys()].filter((day) => day >= first && day <= last && isExtra(day)).length;
 }
 
 export function habitPeriodFact(track: Track, period: Period | null, today: Day): Fact {

@@ -5,6 +5,7 @@ import { findPatterns, type FoundPattern } from "@habit-coach/core/patterns/find
 import { activeTracks, type History } from "../history";
 import { keptPhrase } from "../language/habit-names";
 import { listed, oneDecimal } from "../language/wording";
+import { createMemory } from "../remember";
 import { reflectionStreakFact } from "./answer";
 import * as commitments from "./commitment-facts";
 import { weakWeekday } from "./diagnosis";
@@ -60,8 +61,7 @@ export function habitDetail(track: Track, { today }: History): Fact[] {
   ]);
 }
 
-/** What holds whatever the message is, the most useful first. */
-export function standingFacts(history: History): Fact[] {
+function computeStanding(history: History): Fact[] {
   const { today, entries } = history;
   const tracks = activeTracks(history);
   const month = scores.lastDays(30, today);
@@ -85,4 +85,12 @@ export function standingFacts(history: History): Fact[] {
     ...(isLong ? scores.trendFacts(history, month) : []),
     ...tracks.map((track) => habits.habitPeriodFact(track, null, today)),
   ]);
+}
+
+const rememberStanding = createMemory<Fact[]>();
+
+/** What holds whatever the message is, the most useful first. */
+export function standingFacts(history: History): Fact[] {
+  const { entries, tracks, journal } = history;
+  return rememberStanding(entries, [tracks, journal.plans], () => computeStanding(history));
 }
