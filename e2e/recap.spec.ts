@@ -74,3 +74,18 @@ test("the player waits while the recap is spoken, then plays and pauses it", asy
   await expect(button(page, "Play")).toBeVisible();
   expect(tokens).toEqual([expect.stringMatching(/^Bearer /), expect.stringMatching(/^Bearer /)]);
 });
+
+for (const recapPhotos of [true, false]) {
+  test(`the week's photos are ${recapPhotos ? "shown" : "left out"} as the user chose`, async ({
+    page,
+    newAccount,
+  }) => {
+    const account = await newAccount({ ...SHARING, recapPhotos });
+    await account.push("Reflection", [reflection(WEEK[6], { photoPath: "sunday.jpg" })]);
+    await openInsights(page, account, WEEK.slice(0, 3));
+    await expect(button(page, "Listen to the recap")).toBeVisible();
+    await expect(page.getByRole("group", { name: "The week's photos" })).toHaveCount(
+      Number(recapPhotos),
+    );
+  });
+}

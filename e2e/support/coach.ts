@@ -11,6 +11,7 @@ type Model = Awaited<ReturnType<typeof startStandInModel>>;
 /** For tests whose server talks to the stand-in model, which each test finds at its defaults. */
 export const modelTest = test.extend<{ model: Model }, { standIn: Model }>({
   standIn: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
     async ({}, use) => {
       const model = await startStandInModel();
       await use(model);

@@ -1,4 +1,6 @@
 import { aiQueue, retryRequests } from "@/lib/ai/queue";
+import { audioFiles } from "@/lib/device/audioFiles";
+import { signOut } from "@/lib/session/session";
 import { getProfile, getRecords } from "@/lib/store/records";
 import { acceptFromServer, deleteRecord, savePreferences, saveRecord } from "@/lib/store/write";
 import { syncNow } from "@/lib/sync/status";
@@ -219,7 +221,16 @@ test("the recap is made from Monday 04:00, once, and only with three entries", a
   await pass(60 * MINUTE);
   expect(asked("/ai/recap")).toMatchObject([{ weekStart: "2027-03-01" }]);
 
+  expect(audioFiles.keepOnly).toHaveBeenLastCalledWith([expect.stringMatching(/^2027-03-01-/)]);
+
   await deleteRecord("Reflection", "2027-03-03");
   await pass(MINUTE);
   expect([asked("/ai/recap").length, getRecords("WeeklyRecap").size]).toEqual([1, 0]);
+  expect(audioFiles.keepOnly).toHaveBeenLastCalledWith([]);
+});
+
+test("signing out removes downloaded audio", async () => {
+  jest.mocked(audioFiles.keepOnly).mockClear();
+  await signOut();
+  expect(audioFiles.keepOnly).toHaveBeenCalledWith([]);
 });

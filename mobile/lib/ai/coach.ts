@@ -3,6 +3,7 @@ import type { CoachAnswer, CoachEvent, CoachRequest } from "@habit-coach/core/sc
 import { ApiError, apiResponse, OfflineError } from "@/lib/api/client";
 import { getRecords } from "@/lib/store/records";
 import { acceptFromServer } from "@/lib/store/write";
+import { syncNow } from "@/lib/sync/status";
 
 import { requestContext } from "./context";
 import { repliedAt, useProgress } from "./progress";
@@ -61,6 +62,8 @@ export const coachTask: Task = {
         repliedAt.set(Date.now()),
         acceptFromServer("CoachMessage", answer.message),
       ]);
+      // The server may also have rewritten tomorrow's brief.
+      if (answer.safety === "crisis") void syncNow();
     } finally {
       useProgress.setState({ partial: undefined });
     }

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { Card } from "@/components/ui/Card";
 import { Words } from "@/components/ui/Words";
-import { longDate, shortDate } from "@/lib/text/dates";
+import { shortDate } from "@/lib/text/dates";
 import { t } from "@/locales";
 
 import { asSentence } from "../paragraphs";
@@ -32,7 +32,7 @@ export function AboutEntry({ entry, today, send }: AboutEntryProps): ReactElemen
   return (
     <>
       <Words level={2} kind="heading">
-        {t("coach.opening.about.title", { date: longDate(entry.date, today) })}
+        {t("coach.opening.about.title", { date: date })}
       </Words>
       <Card
         eyebrow={t("coach.opening.about.eyebrow", { score: entry.score })}
@@ -40,7 +40,7 @@ export function AboutEntry({ entry, today, send }: AboutEntryProps): ReactElemen
       >
         {ANSWERS.filter((answer) => entry[answer].trim()).map((answer) => (
           <Words key={answer} kind="small" tone="soft" numberOfLines={3}>
-            <Words kind="label">{t(`coach.opening.about.${answer}`)}</Words> {entry[answer].trim()}
+            <Words kind="label">{t(`coach.opening.about.${answer}`)}:</Words> {entry[answer].trim()}
           </Words>
         ))}
       </Card>

@@ -10,7 +10,7 @@ export function useMessageInput(text: string, onSubmit: () => void): Partial<Fie
   useLayoutEffect(() => {
     const area = ref.current as unknown as HTMLTextAreaElement;
     area.style.height = "0";
-    area.style.height = `${area.scrollHeight}px`;
+    if (text) area.style.height = `${area.scrollHeight}px`;
   }, [text]);
 
   return {
