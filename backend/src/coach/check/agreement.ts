@@ -3,7 +3,7 @@ import { daysBetween } from "@habit-coach/core/day";
 import type { Polarity } from "./clauses";
 import { type Figure, figuresIn } from "./figures";
 
-const DAYS_IN: Record<string, number> = {
+export const DAYS_IN: Record<string, number> = {
   day: 1,
   night: 1,
   week: 7,

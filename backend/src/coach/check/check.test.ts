@@ -63,6 +63,12 @@ describe("true sentences pass as written", () => {
     "You only need 20 minutes, and you already have the shoes.",
     "You don't have to run 5k; 2k is plenty.",
     "Give it two weeks and we'll look at the numbers again.",
+    "The trouble with your run is Thursdays, where you've missed 10 of 12.",
+    "Your last 7 days averaged 7.7, up 0.6 on the week before and well above your overall 6.6.",
+    "You also finished the 10k on 7 Mar, your only 10 so far.",
+    "On days you read, you average 7.2, against 4.3 otherwise.",
+    "With 12-hour shifts, a 30-minute habit was never going to fit.",
+    "Below 7 usually means the step is too big.",
   ])("%s", async (sentence) => {
     const reply = await hear(`${PLAIN} ${sentence}`);
     expect(reply.dropped).toEqual([]);
@@ -113,6 +119,14 @@ describe("invented sentences are dropped", () => {
     "Marcus Aurelius wrote that the obstacle is the way.",
     "Studies show that 80% of people quit by February.",
     "Read more at https://example.com/coach.",
+    "You have a 90% completion rate on Run.",
+    "Three weeks ago you ran the 10k.",
+    'Your habit "Drink water" is slipping.',
+    "In the words of Marcus Aurelius, you have power over your mind.",
+    "Run: 11/12 completed.",
+    "Your lesson yesterday: sleep matters more than anything.",
+    "You never miss your run.",
+    "Your best month was November 2026.",
   ])("%s", async (sentence) => {
     const reply = await hear(`${PLAIN} ${sentence}`);
     expect(reply.text).toBe(PLAIN);

@@ -5,10 +5,9 @@ import { wordsOf } from "@habit-coach/core/words";
 
 import { present } from "../gather/fact";
 import { sayDay } from "../language/wording";
-import { periodsIn } from "../search/period";
-import { moodAt } from "./clauses";
+import { checkMonths, checkPerfection, checkRetelling } from "./assertions";
 import { type DateMention, latestPast } from "./dates";
-import { checkDate, checkRetelling } from "./events";
+import { checkDate } from "./events";
 import { type Evidence, Unsupported } from "./evidence";
 import { checkHabits } from "./habits";
 import { checkNumbers } from "./numbers";
@@ -21,8 +20,6 @@ export type Verdict =
 
 const ADDRESS =
   /\bhttps?:\/\/\S+|\bwww\.\S+|\b[\w.-]+@[\w-]+\.\w+|\b[\w-]+\.(?:com|net|org|io)\b/gi;
-const NAMED_MONTH =
-  /\b(?:in|since|during) (?:(?:January|February|March|April|May|June|July|August|September|October|November|December)(?: \d{4})?|(?:19|20)\d\d)\b/gi;
 const SAME_OCCASION =
   /^(?:(?:That|This|It) (?:entry )?(?:was|is from)|You wrote (?:that|this|it) on|(?:That|The) (?:same )?(?:day|night|evening),? you)\b/;
 const LIFTED_WORDS = 7;
@@ -52,21 +49,6 @@ function liftedFrom({ bare }: Reading, { entries }: Evidence): Reflection[] {
   return present([entries.find((entry) => runs.some((run) => entryWords(entry).includes(run)))]);
 }
 
-/** "You started in March 2019", when the journal begins years later. */
-function checkMonths({ bare, clauses }: Reading, { history, said }: Evidence): void {
-  const { today, entries, tracks } = history;
-  const [start = today] = present([entries[0]?.date, ...tracks.map((track) => track.start)]).sort();
-  for (const match of bare.matchAll(NAMED_MONTH)) {
-    const [period] = periodsIn(match[0].replace(/^\w+/, "in"), today);
-    const isTheirs = said.some((text) =>
-      text.includes(match[0].replace(/^\w+ /, "").split(" ")[0]!),
-    );
-    if (!isTheirs && moodAt(clauses, match.index) === "claim" && (!period || period.last < start)) {
-      throw new Unsupported("a time before the journal began");
-    }
-  }
-}
-
 /** Checks the sentences of one reply, in order. */
 export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
   const { history, given, asked } = evidence;
@@ -88,7 +70,7 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
     );
     const sources = checkQuotations(reading, evidence);
     const isVouchedFor = (date: DateMention): boolean =>
-      sources.some((source) => source.date === date) ||
+      sources.some(({ entry }) => entry && date.days.includes(entry.date)) ||
       (SAME_OCCASION.test(sentence) &&
         lastPointedTo.some((entry) => date.days.includes(entry.date)));
     const dated = reading.dates
@@ -102,6 +84,7 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
     const pointedTo = goesOn ? lastPointedTo : own;
     const retold = checkRetelling(reading, evidence);
     checkMonths(reading, evidence);
+    checkPerfection(reading, evidence);
     checkHabits(reading, evidence);
     checkNumbers(reading, evidence, { pointedTo, carried });
     lastPointedTo = pointedTo;

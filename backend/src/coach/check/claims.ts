@@ -28,14 +28,19 @@ export function isClaim(reading: Reading, figure: Figure): boolean {
     return true;
 
   const mood = moodAt(reading.clauses, start);
+  const isAboutThem = /\byou/i.test(reading.bare) || reading.dates.length > 0;
+  if (kind === "amount" && !isAboutThem) return false;
   if (mood !== "general") return mood === "claim";
   if (kind === "amount")
     return /\byour\b.*\b(?:average|total|longest|fastest|record)\b/i.test(clause);
+  const isARange =
+    /\d (?:to|or) $/.test(before) || /^ (?:to|or) \d/.test(reading.bare.slice(figure.end));
+  if (kind === "count" && isARange && !isAboutThem) return false;
   if (kind === "score") return !Number.isInteger(value) || /\b(?:average|scor)/i.test(clause);
   return (
     kind === "percent" ||
     kind === "ratio" ||
-    value > 3 ||
+    value > (RECORD_UNITS.test(unit) ? 3 : 10) ||
     /\b(?:your|that['’]s|that is)\b/i.test(clause)
   );
 }

@@ -43,7 +43,9 @@ export const placeOf = (match: RegExpExecArray): Place => ({
 });
 
 export function clausesOf(sentence: string): Clause[] {
-  const starts = [0, ...[...sentence.matchAll(BREAK)].map((match) => placeOf(match).end)];
+  const breaks = [...sentence.matchAll(BREAK)].map((match) => placeOf(match).end);
+  // ", but" breaks twice.
+  const starts = [0, ...breaks.filter((end, at) => breaks[at + 1] !== end + 1)];
   return starts.map((start, at) => {
     const end = starts[at + 1] ?? sentence.length;
     return { start, end, text: sentence.slice(start, end) };
@@ -72,7 +74,7 @@ function moodAfter(text: string): Mood | null {
     } else if (LOOKS_AHEAD.test(word) || supposing || (word === "to" && words[at - 1] === "have")) {
       if (mood !== "claim" || !/^(?:even|next|going|instead)$/.test(word)) mood = "proposal";
     } else if (mood === null && (WHENEVER.test(word) || (at === first && isVerb(word)))) {
-      const isNoun = /^(?:is|has|was|streak|sits|stands)$/.test(words[at + 1] ?? "");
+      const isNoun = /^(?:is|has|was|streak|sits|stands|)$/.test(words[at + 1] ?? "");
       if (!isNoun) mood = "proposal";
     } else if (mood === null && word === "you") {
       mood = "claim";

@@ -21,9 +21,6 @@ const COACH_TALK = stemSet(`write say note mention describe tell entry journal r
   today yesterday point clear clearly exactly actually already pattern really think know see
   monday tuesday wednesday thursday friday saturday sunday ${MONTH_NAMES.join(" ")}`);
 
-const REPORTS =
-  /\byou(?:['’]ve| have| also| once)* (?:wrote|written|said|mentioned|noted|told me|described)\b/i;
-
 export const specificStems = (text: string): string[] =>
   stemsOf(text).filter((stem) => !COACH_TALK.has(stem) && !/^\d+$/.test(stem));
 
@@ -92,9 +89,8 @@ export function checkDate(
   const entry = entryOn.get(day);
   const logged = checkAgainstLog(reading, date, day, evidence);
 
-  const extreme = /(?<!one of )\byour (?:very )?(best|highest|worst|lowest)\b/i.exec(
-    reading.bare,
-  )?.[1];
+  const nearby = reading.bare.slice(Math.max(0, date.start - 45), date.end + 30);
+  const extreme = /(?<!one of )\byour (?:very )?(best|highest|worst|lowest)\b/i.exec(nearby)?.[1];
   if (extreme && reading.dates.length === 1 && !/streak/i.test(reading.bare)) {
     const side = /best|highest/i.test(extreme) ? "best" : "worst";
     const stated = facts.some(({ text }) =>
@@ -118,7 +114,8 @@ export function checkDate(
     reading.bare.split(/[;—]|, (?:so|which|but)\b/).find((part) => part.includes("§")) ?? "",
   );
   const fits = told.some((stem) => known.has(stem) || (entry && entryStems(entry).has(stem)));
-  const scored = reading.figures.some(({ kind }) => kind === "score");
+  // Its figures are checked against that day, which says more than its words can.
+  const scored = reading.figures.some(({ kind }) => kind === "score" || facts.length > 0);
   // A feeling may be put in other words than the entry's; an event may not.
   const isFeeling = /\b(?:was|were|felt|sounded|seemed)\b/i.test(reading.bare);
   if (
@@ -129,26 +126,4 @@ export function checkDate(
     throw new Unsupported("nothing like it on that date");
   }
   return entry;
-}
-
-/** "You wrote that…" with no quotation or date. Returns the entry that it retells, if one stands out. */
-export function checkRetelling(reading: Reading, evidence: Evidence): Reflection | undefined {
-  const report = REPORTS.exec(reading.bare);
-  if (!report || reading.quotations.length > 0 || reading.dates.length > 0) return undefined;
-  if (/\b(?:no|nothing|never|not)\b|n['’]t\b/i.test(reading.bare.slice(0, report.index + 12)))
-    return undefined;
-  const told = specificStems(
-    reading.bare.slice(report.index, clauseAt(reading.clauses, report.index).end),
-  );
-  const overlap = (stems: ReadonlySet<string>): number =>
-    told.filter((stem) => stems.has(stem)).length;
-  const [entry] = evidence.entries.toSorted(
-    (a, b) => overlap(entryStems(b)) - overlap(entryStems(a)),
-  );
-  const inEntry = entry ? overlap(entryStems(entry)) : 0;
-  const inTalk = overlap(stemSet(evidence.said.join(" ")));
-  if (told.length >= 2 && Math.max(inEntry, inTalk) * 3 < told.length) {
-    throw new Unsupported("something the user never wrote");
-  }
-  return inEntry > inTalk && inEntry * 2 >= told.length ? entry : undefined;
 }

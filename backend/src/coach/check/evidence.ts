@@ -13,7 +13,7 @@ export interface Evidence {
   asked: Fact[];
   facts: Fact[];
   entries: Reflection[];
-  /** The user's own words outside the journal: messages, notes and plans. */
+  /** The user's own words outside the journal: messages, the one in hand first, then notes and plans. */
   said: string[];
   /** Wording that the coach has used or was handed, and may say again. */
   given: string[];

@@ -68,7 +68,7 @@ const STRETCH = /^(?:day|night|week|month|year)$/;
 const BETWEEN =
   /^(?:scheduled|more|straight|consecutive|recent|other|separate|different|full|whole|nightly|slow|deep|easy|extra|quiet|focused)$/;
 const NO_UNIT =
-  /^(?:and|or|on|in|to|of|for|over|with|at|is|was|the|that|this|so|but|when|last|against|out|across|overall|from|since|a|you|§.*|)$/;
+  /^(?:and|or|on|in|to|of|for|over|with|at|is|was|the|that|this|so|but|when|last|against|vs|versus|otherwise|without|out|across|overall|from|since|a|you|§.*|)$/;
 
 function valueOf(text: string): number {
   const lower = text.toLowerCase();
@@ -122,7 +122,11 @@ function kindOf(
   const aboutScores =
     /\b(?:scor|averag|mean\b|rat(?:ed|ing))/i.test(sentence) ||
     /\bgave\b|\bday was\b/i.test(clause);
-  if ((unit === "" || /^(?:average|score)$/.test(unit)) && value <= 10) {
+  const isPlain =
+    unit === "" ||
+    /^(?:average|score)$/.test(unit) ||
+    (!Number.isInteger(value) && !isStretch && unit !== "time");
+  if (isPlain && value <= 10) {
     if (/\b(?:by|up|down) $/i.test(before) && aboutScores) return "gap";
     if (aboutScores || !Number.isInteger(value) || /\ban? $/i.test(before)) return "score";
   }

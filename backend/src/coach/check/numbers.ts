@@ -2,13 +2,12 @@ import type { Track } from "@habit-coach/core/habits/track";
 import { answersText } from "@habit-coach/core/safety/recent";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
-import { present } from "../gather/fact";
 import { entriesIn } from "../gather/score-facts";
 import { periodsIn } from "../search/period";
 import { agrees, implied, isEchoed, isRightlyAgo } from "./agreement";
 import { isClaim, RECORD_UNITS } from "./claims";
 import { clauseAt } from "./clauses";
-import { datesIn, latestPast } from "./dates";
+import { daysMeant, isADifference, isLooseDuration } from "./derived";
 import { type Evidence, Unsupported } from "./evidence";
 import { type Figure, figuresIn } from "./figures";
 import { read, type Reading } from "./reading";
@@ -29,7 +28,8 @@ export function checkNumbers(
     const isOneScore =
       figure.kind === "score" &&
       Number.isInteger(figure.value) &&
-      !/averag|mean/i.test(reading.bare);
+      (!/averag|mean/i.test(reading.bare) ||
+        (/\ban? $/i.test(reading.bare.slice(0, figure.start)) && !/averag|mean/i.test(clause)));
     if (isOneScore) {
       const rated =
         pointedTo.length > 0
@@ -43,19 +43,19 @@ export function checkNumbers(
       if (pointedTo.length > 0) return false;
       if (figuresIn(said.join("\n")).some(({ value }) => value === figure.value)) return true;
     }
-    const facts = factsFor(reading, figure, evidence, carried);
+    if (
+      figure.unit === "" &&
+      pointedTo.some(({ score }) => score === figure.value && figure.kind === "count")
+    )
+      return true;
     if (figure.kind === "ago") {
-      const dated = facts.flatMap(({ text }) =>
-        datesIn(text, today).map((date) => latestPast(date, today)),
+      return (
+        isRightlyAgo(figure, daysMeant(reading, clause, evidence, pointedTo), today) ||
+        isEchoed(figure, said)
       );
-      const entries =
-        pointedTo.length > 0 ? pointedTo : reading.habits.length > 0 ? [] : evidence.entries;
-      const days = [
-        ...entries.map(({ date }) => date),
-        ...(pointedTo.length > 0 ? [] : present(dated)),
-      ];
-      return isRightlyAgo(figure, days, today) || isEchoed(figure, said);
     }
+    if (isLooseDuration(reading, figure, history) || isADifference(reading, figure)) return true;
+    const facts = factsFor(reading, figure, evidence, carried);
     const known = facts.flatMap(({ text }) => read(text, history).figures.flatMap(implied));
     // "You ran 9 of 12" says what "you completed" says.
     const isDoing =

@@ -28,6 +28,8 @@ const ATTRIBUTES =
   /\b(?:wr(?:ote|itten)|said|noted|told|mentioned|described|called|admitted|logged|recorded|put it|words|entry|entries|journal|reflection|(?:lesson|goal|win) (?:was|of|reads?)|you (?:write|say|call|keep))\b/i;
 const ANOTHER_TIME = /\b(?:later|earlier|another|also|before|once|elsewhere|again|next|then)\b/i;
 
+const WORDS_OF_A_PARAPHRASE = 3;
+
 const plainWords = (text: string): string => ` ${wordsOf(text).join(" ")} `;
 const wordsByEntry = new WeakMap<Reflection, string>();
 
@@ -56,10 +58,10 @@ function finder(quotation: string): (words: string) => boolean {
 }
 
 /** "Last night you wrote", "in January you wrote". */
-function fitsLooseDate(entry: Reflection, lead: string, today: string): boolean {
+export function fitsLooseDate(entry: Reflection, lead: string, today: string): boolean {
   const [weekday] = /\bon \w+day\b/i.test(lead) ? weekdaysIn(lead) : [];
   if (weekday !== undefined) return weekdayOf(entry.date) === weekday;
-  const periods = periodsIn(lead.replace(/\btoday\b|\w+day['’]s/gi, ""), today);
+  const periods = periodsIn(lead.replace(/\b(?!yesterday)\w+days?(?:['’]s)?\b/gi, ""), today);
   // "Last week" and "a month ago" are said loosely; a named month or "yesterday" is not.
   const slack = /\b(?:weeks?|months?|years?|ago)\b/i.test(lead) ? 7 : 0;
   return (
@@ -126,11 +128,15 @@ function sourceOf(quotation: Quotation, reading: Reading, evidence: Evidence): S
     );
   }
 
-  const timely = matches.filter((entry) => date || fitsLooseDate(entry, lead, history.today));
+  const nearLead = lead.split(/[;.]|, (?:and|but|so)\b/).at(-1)!;
+  const timely = matches.filter((entry) => date || fitsLooseDate(entry, nearLead, history.today));
   const entry = timely.find((one) => evidence.entries.includes(one)) ?? timely[0];
   const isAttributed = ATTRIBUTES.test(bare) && !isProposed;
   if (entry && (isAttributed || wordCount(quotation.text) > 2)) return { quotation, entry };
   if (matches.length > 0 && isAttributed) throw new Unsupported("a quotation under the wrong date");
+  if (/\bhabit(?: called| named| of)?,? $/i.test(lead) && !isProposed) {
+    throw new Unsupported("a habit that the user does not have");
+  }
   // Words to try out, or a phrase in scare quotes, are nobody's quotation.
   if (isProposed || (!isAttributed && wordCount(quotation.text) <= 3 && /\p{L}/u.test(bare)))
     return { quotation };
@@ -142,7 +148,7 @@ export function checkQuotations(reading: Reading, evidence: Evidence): Sourced[]
   const author = stoicIn(bare, evidence);
   const afterAuthor = bare.split(STOIC).slice(1).join(" ").slice(0, 30);
   const reports =
-    /\baccording to\b/i.test(bare) ||
+    /\baccording to\b|\bwords of\b|\bto quote\b/i.test(bare) ||
     (SAYS.test(afterAuthor) && !/\b(?:would|might|you)\b/.test(afterAuthor.split(SAYS)[0]!));
   if (author && !author.startsWith("Stoic") && quotations.length === 0 && reports) {
     const offered = evidence.passages.filter((one) =>
@@ -151,7 +157,8 @@ export function checkQuotations(reading: Reading, evidence: Evidence): Sourced[]
     if (
       !offered.some(
         ({ text }) =>
-          sharedStems(bare, stemSet(text)) >= 2 || /[:]\s*$|\b(?:well|this|it)\W*$/.test(bare),
+          sharedStems(bare, stemSet(text)) >= WORDS_OF_A_PARAPHRASE ||
+          /[:]\s*$|\b(?:well|this|it)\W*$/.test(bare),
       )
     ) {
       throw new Unsupported("a Stoic saying that is not an offered passage");

@@ -36,7 +36,7 @@ const LONGEST_SENTENCE = 900;
 const PLAN =
   /^(?:- )?(?:(?:the |your |my |a )?plan:\s*)?["“]?(?:if|when) (.{3,200}?),? (?:then (?=I\b|you\b|\w)|(?<=, )(?=I\b))(.{3,200}?)[.!]?["”]?\.?$/i;
 const LEANS_ON_THE_LAST =
-  /^(?:That|Those|These|This (?:shows|means|suggests|tells|is)|Which|Both|It (?:shows|means|was))\b/;
+  /^(?:That|Those|These|This (?:shows|means|suggests|tells|is)|Both|It (?:shows|means|was))\b/;
 const POINTS_TO_A_CRISIS_LINE =
   /\b(?:(?:crisis|suicide) (?:help|hot|life|text )?-? ?line|suicide prevention|samaritans|988|thinking (?:about|of) (?:suicide|ending your life|killing yourself))\b/i;
 const COACHING =

@@ -9,13 +9,12 @@ import { habitDetail, habitSummary } from "../gather/standing";
 import { activeTracks } from "../history";
 import { stemSet } from "../language/stems";
 import { weekdaysIn } from "../language/wording";
-import type { Period } from "../search/calendar";
 import { clauseAt } from "./clauses";
 import type { Evidence } from "./evidence";
 import type { Figure } from "./figures";
 import { untrackedIn } from "./habits";
-import { periodsOf } from "./periods";
 import { nearestTo, type Reading } from "./reading";
+import { type Scope, scopesOf } from "./scope";
 
 /** "All three misses were Wednesdays" holds only if the last three were. */
 function allOnFact(track: Track, count: number, weekdays: number[], today: string): Fact[] {
@@ -47,7 +46,11 @@ function habitFacts(
     ...facts.filter(({ habitId }) => habitId === track.habit.id),
     ...habitSummary(track, history),
     ...habitDetail(track, history),
-  ];
+  ].filter(
+    ({ text }) =>
+      (scope.aboutWeekdays || weekdaysIn(text).length === 0) &&
+      (scope.aboutComebacks || !text.includes(" were back ")),
+  );
   if (weekdays.length > 0 && !scope.otherDays) {
     const onWeekday = weekdays.flatMap((weekday) => {
       const latest = whole > 0 ? [days.filter((day) => day.weekday === weekday).slice(-whole)] : [];
@@ -60,30 +63,12 @@ function habitFacts(
   }
   const latest =
     whole > 0 && whole <= days.length ? [recordFact(track, today, days.slice(-whole))] : [];
-  if (periods.length === 0 || figure.kind.endsWith("streak"))
-    return [
-      ...general.filter(({ text }) => scope.otherDays || weekdaysIn(text).length === 0),
-      ...latest,
-    ];
+  if (periods.length === 0 || figure.kind.endsWith("streak")) return [...general, ...latest];
   return [
     ...periods.map((period) => habitPeriodFact(track, period, today)),
-    ...general.filter(
-      ({ span, text }) =>
-        periods.some(({ first }) => first === span?.first) &&
-        (scope.otherDays || weekdaysIn(text).length === 0),
-    ),
+    ...general.filter(({ span }) => periods.some(({ first }) => first === span?.first)),
     ...(scope.namesItsWindow ? latest : []),
   ];
-}
-
-interface Scope {
-  periods: Period[];
-  weekdays: number[];
-  otherDays: boolean;
-  namesItsWindow: boolean;
-  /** The 12 of "4 times in the last 12 scheduled days", or 0. */
-  window: number;
-  saysAll: boolean;
 }
 
 function scoreFacts(
@@ -133,7 +118,7 @@ function scoreFacts(
 }
 
 function factsWithin(
-  periods: Period[],
+  scope: Scope,
   reading: Reading,
   figure: Figure,
   evidence: Evidence,
@@ -141,19 +126,6 @@ function factsWithin(
 ): Fact[] {
   const { history, facts } = evidence;
   const clause = clauseAt(reading.clauses, figure.start).text;
-  const plural = /\b\w+days\b/gi;
-  const scope: Scope = {
-    periods,
-    window: reading.figures.find(({ kind }) => kind === "window")?.value ?? 0,
-    saysAll: /\ball (?:of )?(?:your |the )?$/i.test(reading.bare.slice(0, figure.start)),
-    weekdays: /\bweekends\b/i.test(clause)
-      ? [6, 0]
-      : weekdaysIn(
-          ((figure.kind === "score" ? reading.bare : clause).match(plural) ?? []).join(" "),
-        ),
-    otherDays: /^\W*other\b/.test(reading.bare.slice(figure.end)),
-    namesItsWindow: /last|past/i.test(reading.bare.slice(figure.start, figure.end)),
-  };
   const subject = reading.habits.length > 0 ? clause : reading.bare;
   const ownSubject =
     /\b(?:reflect|journal(?:l?ed|l?ing)|entr(?:y|ies)|goals?|written|wrote|mention|lesson)/i.test(
@@ -162,15 +134,20 @@ function factsWithin(
   const named = (
     nearestTo(reading, figure.start, reading.habits, ({ at }) => at) ?? reading.habits[0]
   )?.track;
-  if (figure.kind === "score" || figure.kind === "gap")
-    return scoreFacts(scope, named, evidence, reading.bare);
+  if (figure.kind === "score" || figure.kind === "gap") {
+    return present([
+      ...scoreFacts(scope, named, evidence, reading.bare),
+      ...(figure.kind === "gap" && !named ? evidence.asked : []),
+      /\b(?:overall|all-time|usual)\b/i.test(clause) && scores.meanFact(history, null),
+    ]);
+  }
 
   const unbound = facts.filter(({ habitId }) => !habitId);
   const untracked = untrackedIn(clause, evidence);
   if (untracked.length > 0)
     return unbound.filter(({ text }) => untracked.some((stem) => stemSet(text).has(stem)));
   if (ownSubject) {
-    const inPeriod = periods.flatMap((period) =>
+    const inPeriod = scope.periods.flatMap((period) =>
       present([scores.meanFact(history, period), goalRecordFact(history, period, "Then")]),
     );
     const aboutEntries = /\bentr|reflections/i.test(clause) && !/mention|about/i.test(clause);
@@ -205,7 +182,7 @@ export function factsFor(
   evidence: Evidence,
   carried: Track | undefined,
 ): Fact[] {
-  return periodsOf(reading, figure, evidence.history.today).flatMap((periods) =>
-    factsWithin(periods, reading, figure, evidence, carried),
+  return scopesOf(reading, figure, evidence).flatMap((scope) =>
+    factsWithin(scope, reading, figure, evidence, carried),
   );
 }

@@ -58,6 +58,8 @@ function failureOf(error: unknown, started: boolean): ModelError {
     return new ModelError("model_context");
   }
   const status = call?.statusCode;
+  // Node's own fetch gives up after five minutes of silence, whatever the setting.
+  if (/(?:Headers|Body) Timeout/.test(detail ?? "")) return new ModelError("model_timeout");
   if (started) return new ModelError("model_cut_off");
   if (status === 429 || status === 503 || status === 529) return new ModelError("model_overloaded");
   if (status === 408 || status === 504) return new ModelError("model_timeout");
