@@ -1,9 +1,10 @@
 import type { WeeklyRecap } from "@habit-coach/core/schemas/records";
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
+import { useIsFocused } from "expo-router";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { Column, Row } from "@/components/ui/Flex";
@@ -23,14 +24,21 @@ function clock(seconds: number): string {
 
 function Playback({ uri }: { uri: string }): ReactElement {
   const player = useAudioPlayer(uri);
+  const focused = useIsFocused();
+  // The audio can take minutes, and a diary must not start speaking behind another screen.
+  const [arrivedInView] = useState(focused);
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
   const [elapsed, length] = [Math.round(currentTime || 0), Math.round(duration || 0)];
 
   useEffect(() => {
     // Someone who taps Listen expects sound, whatever the ring switch says.
     void setAudioModeAsync({ playsInSilentMode: true });
-    player.play();
-  }, [player]);
+    if (arrivedInView) player.play();
+  }, [player, arrivedInView]);
+
+  useEffect(() => {
+    if (!focused) player.pause();
+  }, [player, focused]);
 
   async function play(fromStart: boolean): Promise<void> {
     if (fromStart) await player.seekTo(0);
