@@ -62,6 +62,19 @@ describe("the built-in writer", () => {
     });
   });
 
+  it("takes a plan that the user brings as it is", async () => {
+    const { plan } = await ask(
+      "Help me make a plan: if I finish dinner, then I walk for ten minutes.",
+    );
+    expect(plan).toMatchObject({ cue: "I finish dinner", action: "I walk for ten minutes" });
+  });
+
+  it("answers about the subject that was named", async () => {
+    expect((await ask("What did I write about my knee?")).text).toMatch(
+      /^14 entries mention your knee/,
+    );
+  });
+
   it("disagrees when the log does", async () => {
     expect((await ask("I never miss my run", runner)).text).toMatch(
       /doesn't quite say that.*9 of 12/,

@@ -22,6 +22,7 @@ export interface Turn extends Choice {
 
 /** Whether the record shows the trouble well enough to skip the questions and offer a plan. */
 export function offersAtOnce({ guided, focus, history }: Turn): boolean {
-  if (!guided?.isNew || !guided.playbook.offersEarly || !focus) return false;
+  if (!guided?.isNew || !guided.playbook.offersEarly || !focus || guided.answers.action)
+    return false;
   return missesIn(recentDays(focus, history.today)).length > 0;
 }

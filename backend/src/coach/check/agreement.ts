@@ -45,7 +45,11 @@ export function agrees(claim: Figure, known: Figure, clause: string): boolean {
   const isNear =
     Math.abs(value * scale - known.value) <=
     Math.max(scale / 2 - 0.5, hedged ? known.value * 0.1 : 0);
-  if (!isNear) return false;
+  const isTomorrows =
+    kind === "streak" &&
+    /\b(?:would|will) (?:be|make)|\bmakes? it\b/i.test(clause) &&
+    value === known.value + 1;
+  if (!isNear && !isTomorrows) return false;
   if (kind === "streak") {
     if (known.polarity === "missed" && claim.polarity !== "missed") return false;
     // "You have not run for 5 days" says what "you last ran 5 days ago" says.

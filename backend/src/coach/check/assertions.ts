@@ -19,7 +19,7 @@ const MONTH = `(?:${MONTH_NAMES.join("|")})(?: \\d{4})?`;
 const NAMED_TIME = new RegExp(`\\b(?:in|since|during) (${MONTH}|(?:19|20)\\d\\d)\\b`, "gi");
 const EXTREME_MONTH = new RegExp(`\\byour (best|worst|lowest) month (?:was|is) (${MONTH})`, "i");
 const REPORTS =
-  /\byou(?:['’]ve| have| also| once)* (?:wrote|written|said|mentioned|noted|told me|described)\b|\byour (?:lesson|win|goal) (?:yesterday|last night)(?: was\b)?:?/i;
+  /\byou(?:['’]ve| have| also| once)* (?:wrote|written|said|mentioned|noted|told me|described)\b|\bin your (?:own )?words[:,]|\byour (?:journal|entries) (?:says?|mentions?)\b|\byour (?:lesson|win|goal) (?:yesterday|last night)(?: was\b)?:?/i;
 const NEVER_MISSED = /\byou(?:['’]ve| have)? never (?:miss|skip|slip)/i;
 
 /** "You wrote that…". Returns the entry that it retells, if one stands out. */
@@ -46,7 +46,10 @@ export function checkRetelling(
     .sort((a, b) => overlap(entryStems(b)) - overlap(entryStems(a)));
   const inEntry = entry ? overlap(entryStems(entry)) : 0;
   const inTalk = overlap(stemSet(evidence.said.join(" ")));
-  if (told.length >= 2 && Math.max(inEntry, inTalk) * 3 < told.length) {
+  if (
+    told.length >= 2 &&
+    Math.max(inEntry, inTalk) * (/\bwords\b/i.test(report[0]) ? 1.2 : 3) < told.length
+  ) {
     throw new Unsupported("something the user never wrote");
   }
   return inEntry > inTalk && inEntry * 2 >= told.length ? entry : undefined;

@@ -126,6 +126,15 @@ describe("invented sentences are dropped", () => {
     "Run: 11/12 completed.",
     "Your lesson yesterday: sleep matters more than anything.",
     "You never miss your run.",
+    "Let's build on the 14 runs you did in February.",
+    "Could your 9 missed runs be about sleep?",
+    "I can see 19 slips on your phone habit.",
+    'Keep in mind your own phrase, "done beats perfect every time".',
+    "4 Mar got a 9.",
+    "Tomorrow would be day 48 of your streak.",
+    "Nice work on Cold shower this week.",
+    "You were happiest in Lisbon.",
+    "Plain prose in their language, under 120 words unless they ask for more.",
     "Your best month was November 2026.",
   ])("%s", async (sentence) => {
     const reply = await hear(`${PLAIN} ${sentence}`);

@@ -14,16 +14,30 @@ export function isClaim(reading: Reading, figure: Figure): boolean {
   const clause = clauseAt(reading.clauses, start).text;
   if (kind === "window" || (RHETORICAL.test(unit) && value <= 4)) return false;
   if (kind === "ago") return true;
+  const after = reading.bare.slice(figure.end);
+  const isSupposed = /\b(?:if|unless|suppose|say)\b/i.test(clause);
   const isDefinite =
-    /\b(?:your|the|that|those|this|all) (?:\w+ )?$|\b(?:streak|average|rate|score|record) (?:of|is|at|stands at|sits at) (?:\w+ )?$/i.test(
+    /\b(?:your|the|that|those|these|this|all) (?:\w+ )?$|\b(?:streak|average|rate|score|record) (?:of|is|at|stands at|sits at) (?:\w+ )?$/i.test(
       before,
+    ) && !/\b(?:next|first) $|\ban? \w+ of $/i.test(before);
+  if (isDefinite && kind !== "amount" && (kind !== "count" || value > 2)) return true;
+  // A sentence may look ahead and still assert a figure on the way: "could your 9 misses be…".
+  const countsThePast =
+    /^ (?:misses|slips|lapses|entries|reflections|missed|skipped|completed|logged)\b/i.test(after);
+  const isInAPastClause =
+    kind !== "amount" &&
+    /\b(?:you(?:['’]ve| have)? \w+ed|you (?:did|ran|had|kept|wrote)|averaged|scored|was|were|has)\b/i.test(
+      clause,
     );
-  const measuresRecord = kind !== "amount" && (kind !== "count" || RECORD_UNITS.test(unit));
   if (
-    isDefinite &&
-    measuresRecord &&
-    !/\b(?:next|first) $/i.test(before) &&
-    (kind !== "count" || value > 2)
+    !isSupposed &&
+    (countsThePast || (isInAPastClause && !/\b(?:try|aim|how about|what about)\b/i.test(clause)))
+  )
+    return true;
+  if (
+    kind.endsWith("streak") &&
+    /\byour\b.*\bstreak\b/i.test(clause) &&
+    !/\b(?:to|for|a|by) $/i.test(before)
   )
     return true;
 
@@ -31,8 +45,15 @@ export function isClaim(reading: Reading, figure: Figure): boolean {
   const isAboutThem = /\byou/i.test(reading.bare) || reading.dates.length > 0;
   if (kind === "amount" && !isAboutThem) return false;
   if (mood !== "general") return mood === "claim";
+  if (reading.dates.length > 0) return true;
   if (kind === "amount")
     return /\byour\b.*\b(?:average|total|longest|fastest|record)\b/i.test(clause);
+  if (
+    /\b(?:only|just) $/i.test(before) &&
+    reading.habits.length > 0 &&
+    /\b(?:last|past|this) (?:week|month)/i.test(clause)
+  )
+    return true;
   const isARange =
     /\d (?:to|or) $/.test(before) || /^ (?:to|or) \d/.test(reading.bare.slice(figure.end));
   if (kind === "count" && isARange && !isAboutThem) return false;

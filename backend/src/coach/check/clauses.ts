@@ -57,7 +57,11 @@ export const clauseAt = (clauses: readonly Clause[], at: number): Clause =>
 
 /** The mood that the words leave, read left to right: "remember that you ran" ends as a claim. */
 function moodAfter(text: string): Mood | null {
-  const typed = text.match(/\p{L}+/gu) ?? [];
+  // "I can see" and "I would say" introduce a claim, and propose nothing.
+  const typed =
+    text
+      .replace(/\bI(?: can| would|['’]d) (?=see|note|say|add|point|tell|count)/g, "I ")
+      .match(/\p{L}+/gu) ?? [];
   const words = typed.map((word) => word.toLowerCase());
   const first = words.findIndex((word) => !OPENER.test(word));
   let mood: Mood | null = /\b(?:how|what) about\b|\bwhy not\b/i.test(text) ? "proposal" : null;

@@ -18,7 +18,7 @@ const COACH_TALK = stemSet(`write say note mention describe tell entry journal r
   great hard rough tough strong better goal lesson win plan set keep miss skip slip complete habit
   streak first last recent recently latest earlier later back look example instance like show
   notice thing something way well same similar feel make take come happen start begin since ago
-  today yesterday point clear clearly exactly actually already pattern really think know see
+  remember recall stand reread consider today yesterday point clear clearly exactly actually already pattern really think know see
   monday tuesday wednesday thursday friday saturday sunday ${MONTH_NAMES.join(" ")}`);
 
 export const specificStems = (text: string): string[] =>

@@ -48,7 +48,7 @@ const NUMBER = `(?:\\d+(?:,\\d{3})*(?:\\.\\d+)?|${IN_WORDS})`;
 
 const CLOCK = /\b(\d{1,2})(?:[:.](\d\d) ?([ap])\.?m\b|:(\d\d)| ?([ap])\.?m\b)/gi;
 const RATIO = new RegExp(
-  `\\b(${NUMBER}|none)(?: ?/ ?|(?: (?:times|days|nights|runs))? (?:out of|of|in(?= ${NUMBER}(?! (?:day|week|month))))(?: (?:the|your|those|these|its|other|last|past|previous|most recent|a possible))* )(${NUMBER})`,
+  `\\b(${NUMBER}|none)(?: ?/ ?|(?: (?:times|days|nights|runs))? (?:out of|of|for(?= \\d+\\W*$)|in(?= ${NUMBER}(?! (?:day|week|month))))(?: (?:the|your|those|these|its|other|last|past|previous|most recent|a possible))* )(${NUMBER})`,
   "gi",
 );
 const SINGLE = new RegExp(
@@ -114,6 +114,7 @@ function kindOf(
     return "window";
   }
   const aboutStreaks =
+    (unit === "day" && /\blongest\b/i.test(clause)) ||
     /\bstreak|in a row|straight\b(?! after)|consecutive|unbroken|days running/i.test(clause) ||
     (/streak/i.test(sentence) && /\b(?:best|longest|record|current)/i.test(clause));
   if (unbroken || (aboutStreaks && (isStretch || unit === "" || !/streak/i.test(clause)))) {
@@ -171,7 +172,12 @@ export function figuresIn(text: string, clauses: readonly Clause[] = clausesOf(t
     const context = { before, after, clause: clauseAt(clauses, match.index).text, sentence: text };
     const kind = amount ? "amount" : kindOf(context, value, unit);
     // "One" is mostly a pronoun: "the one thing", "one bad day".
-    if (/^one$/i.test(match[0]) && !(kind === "streak" && /^-day/.test(after))) continue;
+    if (
+      /^one$/i.test(match[0]) &&
+      !(kind === "streak" && /^-day/.test(after)) &&
+      !(kind === "count" && unit !== "" && /\b(?:only|exactly) $/i.test(before))
+    )
+      continue;
     add(match, { kind, value, unit: word === "o" ? "" : unit });
   }
   return figures.sort((a, b) => a.start - b.start);

@@ -19,6 +19,11 @@ const DESCRIBES = stemSet(`current longest new old daily nightly weekly whole ot
   strongest steadiest shakiest consistent reliable overall next key keystone existing usual regular
   previous personal tracked two three four five six bedtime active solid steady long`);
 
+const NOT_THEIRS =
+  stemSet(`stoic stoicism seneca epictetus marcus meditations enchiridion discourses
+  letters help settings focus insights commit jan feb mar apr jun jul aug sep sept oct nov dec mon tue
+  wed thu fri sat sun`);
+
 const NAMED_AS_A_HABIT =
   /\byour ((?:[\p{L}"“”-]+ ){1,3}?)(?:habit|streak)\b|\bhabit (?:of|called) ((?:[\p{L}-]+ ?){1,2})/giu;
 
@@ -62,20 +67,26 @@ export function checkHabits(reading: Reading, evidence: Evidence): void {
     const [stem] = untrackedIn(match[0], evidence);
     const clause = clauseAt(clauses, match.index).text;
     if (!stem || !untrackedIn(clause, evidence).includes(stem) || isWritten(stem)) continue;
-    const isTheirs = /\byour (?:\w+ )?$/i.test(bare.slice(0, match.index));
+    const isTheirs =
+      /\byour (?:\w+ )?$/i.test(bare.slice(0, match.index)) ||
+      /^\w+ you(?:['’]ve| have)? (?:\w+ed|began|did|do|been)\b/.test(bare.slice(match.index));
     if (isTheirs || moodAt(clauses, match.index) === "claim") {
       throw new Unsupported("a habit that the user does not have");
     }
   }
-  for (const [, name = ""] of bare.matchAll(
-    /\byou(?:['’]ve| have)? (?:completed|missed|skipped|logged|slipped on) (\p{Lu}\p{L}+)/gu,
+  // A capitalised name that the user has never written is a habit, person or place made up.
+  const known = stemSet(
+    [...history.tracks.map(({ habit }) => habit.name), ...evidence.given].join(" "),
+  );
+  for (const match of bare.matchAll(
+    /(?<=\b(?:on|with|to|in|at|your|completed|missed|skipped|logged|kept) )\p{Lu}\p{Ll}{2,}/gu,
   )) {
-    const tracked = stemSet(history.tracks.map(({ habit }) => habit.name).join(" "));
-    if (
-      specificStems(name).length > 0 &&
-      !stemsOf(name).some((stem) => tracked.has(stem) || isWritten(stem))
-    ) {
-      throw new Unsupported("a habit that the user does not have");
-    }
+    const [stem] = specificStems(match[0]).filter((one) => !known.has(one) && !NOT_THEIRS.has(one));
+    const mood = moodAt(clauses, match.index);
+    const isAsserted =
+      mood === "claim" ||
+      (mood === "general" && /\b(?:work|done|job|progress|this week)\b/i.test(bare));
+    if (stem && isAsserted && !isWritten(stem))
+      throw new Unsupported("a name that the user has never written");
   }
 }

@@ -104,7 +104,10 @@ function sourceOf(quotation: Quotation, reading: Reading, evidence: Evidence): S
   const matches = history.entries.filter((entry) => holds(entryWords(entry))).reverse();
   const inOtherWords = [...said, ...given].some((text) => holds(plainWords(text)));
   const isProposed =
-    moodAt(clauses, quotation.start) === "proposal" && !/\bwrote|\bentry/i.test(lead);
+    moodAt(clauses, quotation.start) === "proposal" &&
+    !/\bwrote|\bwritten|\bentr(?:y|ies)|\byou (?:once )?(?:said|noted|told)|\byour (?:own |old )?(?:words|phrase|line|lesson|note|motto|advice|journal)/i.test(
+      lead,
+    );
   const date =
     nearestTo(reading, quotation.start, dates, ({ start }) => start) ??
     (bare.slice(quotation.end, dates[0]?.start ?? 0).length < 22 ? dates[0] : undefined);
@@ -149,6 +152,7 @@ export function checkQuotations(reading: Reading, evidence: Evidence): Sourced[]
   const afterAuthor = bare.split(STOIC).slice(1).join(" ").slice(0, 30);
   const reports =
     /\baccording to\b|\bwords of\b|\bto quote\b/i.test(bare) ||
+    /^\s*[:—]/.test(afterAuthor) ||
     (SAYS.test(afterAuthor) && !/\b(?:would|might|you)\b/.test(afterAuthor.split(SAYS)[0]!));
   if (author && !author.startsWith("Stoic") && quotations.length === 0 && reports) {
     const offered = evidence.passages.filter((one) =>

@@ -25,7 +25,8 @@ const QUOTATION =
   /["“„«]([^"“”»]*)(?:["”“»]|$)|(?<![\p{L}\d])['‘`](\S(?:[^'‘’`]|(?<=\p{L})['’](?=\p{L}))*)['’`](?![\p{L}\d])/gu;
 const SOURCE =
   /\b(?:Meditations|Enchiridion|Discourses|Letters?|On (?:the )?[A-Z][\w ]{2,25}?) \d+(?:[.-]\d+)*/g;
-const SCALE = /\b(?:1|0|one|zero) ?(?:to|-|–) ?(?:10|ten)\b|\b24\/7\b/gi;
+const SCALE =
+  /\b(?:1|0|one|zero) ?(?:to|-|–) ?(?:10|ten)\b|\b24\/7\b|(?<=\b(?:confidence|it|that|yourself|things|you) )out of (?:10|ten)\b/gi;
 
 export function quotationsIn(text: string): Quotation[] {
   return [...text.matchAll(QUOTATION)].map((match) => ({

@@ -26,12 +26,15 @@ export interface ReviewRules {
   /** The user is in distress: no plan, passage or talk of streaks. */
   careful: boolean;
   mostWords: number;
+  /** What the model was told. A weak model says it back. */
+  instructions?: string;
   /** Called with each piece once it is certain to be part of the reply. */
   release?(piece: string): void;
 }
 
 /** Until this many words have passed, the built-in writer could still take over unseen. */
 const WORDS_THAT_STAND_ALONE = 7;
+const WORDS_OF_AN_ECHO = 4;
 const LONGEST_SENTENCE = 900;
 const PLAN =
   /^(?:- )?(?:(?:the |your |my |a )?plan:\s*)?["“]?(?:if|when) (.{3,200}?),? (?:then (?=I\b|you\b|\w)|(?<=, )(?=I\b))(.{3,200}?)[.!]?["”]?\.?$/i;
@@ -42,7 +45,7 @@ const POINTS_TO_A_CRISIS_LINE =
 const COACHING =
   /\bstreaks?\b|\bscheduled days?\b|\baverage\b|\bstoic|\bseneca\b|\bepictetus\b|\baurelius\b|\bendure\b|\bcalorie/i;
 const NOT_PROSE =
-  /<\/?[a-z|][^>]*>|^\s*[{}[\]]|```|\uFFFD|[\u0000-\u0008]|(.)\1{11}|\b(\S+)(?: \2\b){4}|^(?:Method|This turn|Their message|Passages? on offer):/i;
+  /<\/?[a-z|][^>]*>|^\s*[{}[\]]|```|\uFFFD|[\u0000-\u0008]|(.)\1{11}|\b(\S+)(?: \2\b){4}|^(?:Method|This turn|Their message|Passages? on offer|Facts|Habits|(?:Related|Latest) entries|Facts for this request)\b.{0,10}:|\), score \d+;/i;
 
 function isProse(text: string): boolean {
   const letters = text.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
@@ -78,6 +81,13 @@ export async function review(
 
   const isCareful = (): boolean => rules.careful || draft.flag !== "none";
 
+  const isEcho = (text: string): boolean =>
+    wordCount(text) >= WORDS_OF_AN_ECHO &&
+    (Boolean(rules.instructions?.includes(text.replace(/^- /, ""))) ||
+      evidence.passages.some((passage) =>
+        passage.text.includes(text.replace(/^[A-Z][a-z]+(?: [A-Z][a-z]+)?: /, "")),
+      ));
+
   function show(text: string, gap: Line["gap"]): void {
     append(draft, text, nextGap ?? gap);
     nextGap = null;
@@ -100,6 +110,7 @@ export async function review(
       return showPassage(evidence.passages.find(({ id }) => String(id) === passageId));
     }
     if (!isProse(text)) return "not prose";
+    if (isEcho(text)) return "an echo of the prompt";
     if (seen.has(text)) return "a repetition";
     seen.add(text);
     if (lastWasDropped && LEANS_ON_THE_LAST.test(text)) return "it leans on a dropped sentence";
@@ -141,6 +152,7 @@ export async function review(
 
   for await (const line of linesOf(chunks)) {
     if (!/[\p{L}\p{N}]/u.test(line.text)) continue;
+    if (line.text.includes("<record>")) break;
     const marked = /^\[(crisis|care)\]/i.exec(line.text)?.[1]?.toLowerCase();
     if (marked === "crisis" || (!isCareful() && POINTS_TO_A_CRISIS_LINE.test(line.text))) {
       draft.flag = "crisis";

@@ -4,6 +4,7 @@ import type { Track } from "@habit-coach/core/habits/track";
 import type { Conversation } from "../conversation";
 import type { Question } from "../gather/question";
 import type { History } from "../history";
+import { actionIn } from "../language/answers/actions";
 import { addressesTheCoach } from "../language/excerpt";
 import { habitsIn } from "../language/habit-names";
 import { sharedStems, stemOf, stemSet } from "../language/stems";
@@ -54,7 +55,11 @@ const ABOUT_THE_METHOD =
   check true bad trouble big`);
 const A_HABIT_IS_THE_SUBJECT: readonly Move[] = ["progress", "commitments", "lessons"];
 
-function requestOf({ question }: Situation, { item, score }: Intent): Move | null {
+function requestOf(
+  { question }: Situation,
+  { item, score }: Intent,
+  { requests }: Library,
+): Move | null {
   const { form, text, track, periods, terms } = question;
   if (addressesTheCoach(text)) return "off-topic";
   if (NAMES_A_STOIC.test(text) && !question.aboutWriting) return "passage";
@@ -65,7 +70,12 @@ function requestOf({ question }: Situation, { item, score }: Intent): Move | nul
     const isFigure = form !== "recall" && form !== "ever";
     const isBroad = !isFigure && periods.length === 0 && terms.length <= 1;
     const yields = request && score >= (isBroad ? CLEAR : UNMISTAKABLE) && request !== "success";
-    const tooSpecific = request && A_HABIT_IS_THE_SUBJECT.includes(request) && track;
+    const usual = stemSet(request ? requests[request].join(" ") : "");
+    const hasOwnSubject =
+      (question.aboutWriting || form !== "recall") &&
+      terms.some((term) => !usual.has(stemOf(term)));
+    const tooSpecific =
+      hasOwnSubject || (request && A_HABIT_IS_THE_SUBJECT.includes(request) && track);
     const namesAFigure =
       (isFigure &&
         !/\b(?:days|common|makes?|affects?|why|keep)\b/i.test(
@@ -95,6 +105,12 @@ export function createChooser(library: Library, models: Models | null): Chooser 
     const { question, conversation, chip, history } = situation;
     const { text } = question;
     if (chip === "none") return { move: "leave", guided: null };
+    if (chip === "grow" && /\b(?:choose|pick)\b/i.test(text))
+      return { move: "advice", guided: null };
+    const bringsAPlan = /\bif\b.+\bthen\b|\bplan:/i.test(text) && !question.form && actionIn(text);
+    if (bringsAPlan && (chip || !conversation.lastReply?.playbook)) {
+      return { move: "guide", guided: begin(library.playbooks["if-then"], text) };
+    }
     const called = chip
       ? library.playbooks[chip]
       : playbooks.find(({ calledBy }) =>
@@ -122,7 +138,7 @@ export function createChooser(library: Library, models: Models | null): Chooser 
     if (short) return { move: short, guided: endsIt ? null : current };
 
     const ranked = await intents.rank(text);
-    const request = requestOf(situation, ranked[0]!);
+    const request = requestOf(situation, ranked[0]!, library);
     const nearest = ranked.find((one): one is Match<Playbook> => typeof one.item !== "string")!;
     const isQuestion = question.form !== null || text.includes("?");
     const subject = habitsIn(current?.answers.aim ?? "", history.tracks)[0]?.track;

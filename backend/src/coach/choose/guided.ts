@@ -28,17 +28,27 @@ function slotFor(asked: Slot, text: string): Slot {
   if (asked === "rating" || asked === "confidence") {
     return ratingIn(text) === null && cueIn(text) ? "cue" : asked;
   }
+  if (asked === "action" && !actionIn(text) && !isAComplaint(text) && cueIn(text)) return "cue";
   const hopedFor =
     asked === "exception" || asked === "outcome" || asked === "action" || asked === "cue";
   return hopedFor && isAComplaint(text) ? "obstacle" : asked;
 }
 
-function withAnswer(answers: Answers, asked: Slot | undefined, text: string): Answers {
+function withAnswer(
+  playbook: Playbook,
+  answers: Answers,
+  asked: Slot | undefined,
+  text: string,
+): Answers {
   if (!asked || shortMoveOf(text)) return answers;
   const slot = slotFor(asked, text);
   const told: Answers = { [slot]: text };
   if (slot === "aim") {
     told.obstacle = reasonIn(text) ?? undefined;
+    const isAnAct = !/\b(?:want|like|wish|hope|keep|more|better|help)\b/i.test(
+      text.replace(/^.*plan: /i, ""),
+    );
+    if (playbook.id === "if-then" && isAnAct && actionIn(text)) told.action = text;
     if (/\b\d+ out of 10\b/.test(text)) told.rating = text;
   } else if (/^(?:maybe |perhaps )?I(?:['’]ll| will| could| can)\s/i.test(text) && actionIn(text)) {
     told.action = text;
@@ -56,14 +66,14 @@ function firstOpenStage({ stages }: Playbook, from: number, answers: Answers): n
 
 /** `opening` is the message that started it, unless that only named the method. */
 export function begin(playbook: Playbook, opening: string | null): Guided {
-  const answers = opening ? withAnswer({}, "aim", opening) : {};
+  const answers = opening ? withAnswer(playbook, {}, "aim", opening) : {};
   const stage = firstOpenStage(playbook, 0, answers);
   return { playbook, stage, answers, answered: null, isNew: true, isRetry: false };
 }
 
 export function advance({ playbook, stage, answers, isRetry }: Guided, text: string): Guided {
   const answered = playbook.stages[stage]?.slot ?? null;
-  const updated = withAnswer(answers, answered ?? undefined, text);
+  const updated = withAnswer(playbook, answers, answered ?? undefined, text);
   const rest = { playbook, answers: updated, answered, isNew: false };
   // With no step named, asking when they will take it or how sure they are would be empty.
   const lacksAStep = answered === "action" && !actionIn(updated.action ?? "");
@@ -91,9 +101,9 @@ export function underWay(
     const next = message.playbook?.id === playbook.id ? message.playbook.stage : undefined;
     if (next !== undefined && (stage === undefined || next < stage)) {
       const askedForAim = playbook.stages[next]?.slot === "aim";
-      answers = askedForAim ? {} : withAnswer({}, "aim", said);
+      answers = askedForAim ? {} : withAnswer(playbook, {}, "aim", said);
     } else if (next !== undefined && stage !== undefined && next > stage) {
-      answers = withAnswer(answers, playbook.stages[stage]?.slot, said);
+      answers = withAnswer(playbook, answers, playbook.stages[stage]?.slot, said);
     }
     stage = next;
   }

@@ -19,6 +19,8 @@ export interface Assignment {
 /** One model call, checked as it streams. Only a prompt refused as too long is sent again, shorter. */
 export async function writeWithModel(model: ChatModel, assignment: Assignment): Promise<Written> {
   const { briefing, evidence, rules, signal } = assignment;
+  // Supportive wording is handed over so that it may be repeated.
+  const instructions = rules.careful ? briefing.system : `${briefing.system}\n${briefing.guidance}`;
   let calledAt = 0;
   let rawText = "";
 
@@ -31,7 +33,7 @@ export async function writeWithModel(model: ChatModel, assignment: Assignment): 
         yield chunk;
       }
     }
-    const reviewed = await review(recorded(), evidence, rules);
+    const reviewed = await review(recorded(), evidence, { ...rules, instructions });
     return { ...fitted, ...reviewed, rawText, calledAt };
   }
 

@@ -12,9 +12,11 @@ export const tidy = (text: string): string =>
     .replace(/^[\s,;:.-]+|[\s,;:.!-]+$/g, "");
 
 export const clausesOf = (text: string): string[] =>
-  sentencesOf(straightApostrophes(text).replace(/\bi\b/g, "I")).map((sentence) =>
-    tidy(tidy(sentence).replace(HEDGE, "")),
-  );
+  sentencesOf(
+    straightApostrophes(text)
+      .replace(/\bi\b/g, "I")
+      .replace(/^.{0,50}\bplan: /i, ""),
+  ).map((sentence) => tidy(tidy(sentence).replace(HEDGE, "")));
 
 export const fits = (part: string): boolean =>
   wordCount(part) <= LONGEST_PART && part.length <= 200;

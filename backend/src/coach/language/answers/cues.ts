@@ -46,7 +46,8 @@ function timeCue(clause: string): string | null {
 /** The moment that a text names, worded to follow "If": "I get home", "it is 7am on Monday". */
 export function cueIn(text: string): string | null {
   for (const clause of clausesOf(text)) {
-    const [, link, event] = EVENT.exec(clause) ?? [];
+    const [, link, told = ""] = EVENT.exec(clause) ?? [];
+    const event = tidy(told);
     if (link && event && fits(event)) {
       const word = link.toLowerCase();
       if (word === "before") return `it is just before ${event}`;

@@ -16,7 +16,7 @@ import { actionIn } from "../../language/answers/actions";
 import { cueIn } from "../../language/answers/cues";
 import { inSecondPerson } from "../../language/answers/second-person";
 import { sentencesOf } from "../../language/sentences";
-import { uncapitalised, WEEKDAYS } from "../../language/wording";
+import { capitalised, uncapitalised, WEEKDAYS } from "../../language/wording";
 import { supportText } from "../../safety/support";
 
 export interface BriefLines {
@@ -70,7 +70,7 @@ export function writeBrief(history: History, entry: Reflection): BriefLines {
   const plan = duePlans(history.journal.plans, today).at(-1);
 
   const focus = goal
-    ? `${entry.score <= LOW_SCORE ? "Yesterday was hard, so keep today to one thing" : "Today's one thing"}: "${goal.text}".`
+    ? `${capitalised(goal.text)}.${entry.score <= LOW_SCORE ? " After a hard day, that one thing is enough." : ""}`
     : lesson
       ? `Live today by what you learnt yesterday: "${lesson.text}".`
       : win

@@ -131,7 +131,9 @@ export function planOf(turn: Turn): IfThen {
   const remedy = obstacle && (obstacle.shrinks && intended ? smaller(intended) : obstacle.action);
 
   const named = momentIn(answers.cue ?? "") ?? (own && cueIn(answers.action ?? ""));
-  const trouble = obstacleCue(answers.obstacle ?? "") ?? obstacle?.cue;
+  // A stock remedy comes with the moment at which it works, which may be before the trouble.
+  const isStock = !own && obstacle && !obstacle.shrinks;
+  const trouble = isStock ? obstacle.cue : (obstacleCue(answers.obstacle ?? "") ?? obstacle?.cue);
   const meetsTheObstacle =
     closing?.triggeredBy === "obstacle"
       ? Boolean(answers.obstacle) || !suggested
