@@ -139,11 +139,11 @@ test("a long history opens at its end, keeps its place going back, and clears ev
   await account.push("CoachMessage", messages.flat());
   await openCoach(page, account);
   await expect(page.getByText("Answer 99")).toBeInViewport();
-  await expect(questions(page)).toHaveCount(6);
+  await expect(questions(page)).toHaveCount(3);
   await button(page, "Show earlier messages").click();
-  await expect(questions(page)).toHaveCount(26);
-  await expect(page.getByText("Question 94")).toBeInViewport();
-  await page.getByText("Question 74").scrollIntoViewIfNeeded();
+  await expect(questions(page)).toHaveCount(23);
+  await expect(page.getByText("Question 97")).toBeInViewport();
+  await page.getByText("Question 77").scrollIntoViewIfNeeded();
   await button(page, "Go to the latest message").click();
   await expect(page.getByText("Answer 99")).toBeInViewport();
 

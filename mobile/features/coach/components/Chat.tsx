@@ -29,7 +29,7 @@ import { Opening } from "./Opening";
 import { UnderWay } from "./UnderWay";
 
 // Only the latest exchanges are drawn, so years of talk open as fast as a day's.
-const FIRST_PAGE = 6;
+const FIRST_PAGE = 3;
 const PAGE = 20;
 
 export function Chat(): ReactElement {
