@@ -4,7 +4,7 @@ import { wordsOf } from "@habit-coach/core/words";
 import type { History } from "../history";
 import { excerptOf, type Field } from "../language/excerpt";
 import { habitKeywords } from "../language/habit-names";
-import { entryStems, stemOf, stemSet } from "../language/stems";
+import { entryStems, sharedStems, stemOf, stemSet } from "../language/stems";
 import { isPastForm, isVerb } from "../language/verbs";
 import { during, entriesCounted, sayDay } from "../language/wording";
 import { type Fact, present, quoted, quoteFact } from "./fact";
@@ -53,7 +53,10 @@ function topicOf(question: Question, entries: readonly Reflection[]): Topic {
     return { name: nameFor(words, question), stems: new Set(stems), matches };
   };
   const [strict, loose] = [topicFor(all), topicFor(weighty.length > 0 ? weighty : all)];
-  return strict.matches.length > 0 && question.form !== "count" ? strict : loose;
+  const isOnlyAGoal = strict.matches.every(
+    ({ goal }) => sharedStems(goal, strict.stems) === strict.stems.size,
+  );
+  return isOnlyAGoal || question.form === "count" ? loose : strict;
 }
 
 /** Entries in which it happened, as far as that can be told: a goal is only an intention. */
