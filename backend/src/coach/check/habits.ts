@@ -1,6 +1,6 @@
 import { wordsOf } from "@habit-coach/core/words";
 
-import { entryStems, stemOf, stemSet, stemsOf } from "../language/stems";
+import { entryStems, stemOf, stemSet } from "../language/stems";
 import { clauseAt, moodAt } from "./clauses";
 import { specificStems } from "./events";
 import { type Evidence, Unsupported } from "./evidence";
