@@ -1,5 +1,8 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import type { ScrollViewProps } from "react-native";
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { gap, size } from "@/constants/theme";
 
 /** Shrinks as the keyboard rises, so that it covers neither a field nor its button. */
 export function KeyboardRoom({ children }: PropsWithChildren): ReactElement {
@@ -8,4 +11,9 @@ export function KeyboardRoom({ children }: PropsWithChildren): ReactElement {
       {children}
     </KeyboardAvoidingView>
   );
+}
+
+/** Keeps the focused field above the keyboard and the footer's button. */
+export function FormScroll(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={size.button + gap.xxl} {...props} />;
 }

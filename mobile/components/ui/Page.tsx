@@ -1,11 +1,11 @@
 import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { gap, palette } from "@/constants/theme";
 
-import { KeyboardRoom } from "./KeyboardRoom";
+import { FormScroll, KeyboardRoom } from "./KeyboardRoom";
 
 export interface PageProps {
   header?: ReactNode;
@@ -30,13 +30,13 @@ export function Page({ header, footer, scroll = true, tab, children }: PageProps
       <KeyboardRoom>
         {header && <View style={styles.header}>{header}</View>}
         {scroll ? (
-          <ScrollView
+          <FormScroll
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={pageContent}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.page}>{children}</View>
         )}

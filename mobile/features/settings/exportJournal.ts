@@ -3,6 +3,7 @@ import type { ListedEntity } from "@habit-coach/core/sync/keys";
 import { strToU8, zipSync } from "fflate/browser";
 
 import { shareFile } from "@/lib/device/share";
+import { entryPhotoNames, restoreAllPhotos } from "@/lib/photos/restore";
 import { readPhoto } from "@/lib/photos/store";
 import { getProfile, getRecords } from "@/lib/store/records";
 import { getToday } from "@/lib/time/today";
@@ -24,9 +25,9 @@ function journalJson(): string {
 export async function exportJournal(): Promise<{ photosMissing: number }> {
   const name = `habit-coach-${getToday()}`;
   const json = strToU8(journalJson()) as Uint8Array<ArrayBuffer>;
-  const photoNames = [...getRecords("Reflection").values()].flatMap(
-    ({ photoPath }) => photoPath ?? [],
-  );
+  const photoNames = entryPhotoNames();
+  // Offline, the export goes ahead and says how many photos it lacks.
+  await Promise.allSettled([restoreAllPhotos()]);
   const photos: Record<string, Uint8Array> = {};
   for (const photoName of photoNames) {
     const jpeg = await readPhoto(photoName);

@@ -19,9 +19,13 @@ import { TodaysHabits } from "./components/TodaysHabits";
 
 const MorningCards = deferred(async () => (await import("../brief/MorningCards")).MorningCards);
 
+function LeadingSupport(): ReactElement | null {
+  const risk = useRecentRisk();
+  return risk.level === "crisis" ? <SupportCard risk={risk} /> : null;
+}
+
 export function TodayScreen(): ReactElement {
   const today = useToday();
-  const risk = useRecentRisk();
   const actions = (
     <>
       <RoundButton icon={Shield} label={t("today.focus")} onPress={() => router.push("/focus")} />
@@ -34,7 +38,7 @@ export function TodayScreen(): ReactElement {
   );
   return (
     <Screen tab title={t("today.title")} subtitle={longDate(today, today)} actions={actions}>
-      {risk.level === "crisis" && <SupportCard risk={risk} />}
+      <LeadingSupport />
       <Hero>
         <DayProgress today={today} />
         <Evening today={today} />

@@ -1,6 +1,6 @@
 import { ApiError, apiResponse } from "@/lib/api/client";
 import type { PhotoAddress } from "@/lib/device/photos/types";
-import { getProfile } from "@/lib/store/records";
+import { getProfile, getRecords } from "@/lib/store/records";
 
 import { isPhotoName, ownPhotos } from "./store";
 
@@ -30,4 +30,13 @@ export async function findPhoto(name: string): Promise<PhotoAddress | null> {
     throw error;
   }
   return photos.locate(name);
+}
+
+export function entryPhotoNames(): string[] {
+  return [...getRecords("Reflection").values()].flatMap(({ photoPath }) => photoPath ?? []);
+}
+
+/** Brings every backed-up photo to this device. Rejects when the backup cannot be reached. */
+export async function restoreAllPhotos(): Promise<void> {
+  for (const name of entryPhotoNames()) (await findPhoto(name))?.release();
 }

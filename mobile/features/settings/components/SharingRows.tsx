@@ -1,12 +1,23 @@
 import { type ReactElement, useState } from "react";
 
 import { RowGroup, SwitchRow } from "@/components/ui/ListRows";
-import { noticeFailure } from "@/components/ui/notice";
+import { noticeFailure, showNotice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { AiConsentCard } from "@/features/access/AiConsentCard";
+import { restoreAllPhotos } from "@/lib/photos/restore";
 import { useProfile } from "@/lib/store/records";
 import { savePreferences } from "@/lib/store/write";
 import { t } from "@/locales";
+
+async function setPhotoBackup(photoBackup: boolean): Promise<void> {
+  try {
+    // The account's copies go with the backup, and this device may not hold them all yet.
+    if (!photoBackup) await restoreAllPhotos();
+  } catch {
+    return showNotice(t("settings.photoBackup.needsPhotos"));
+  }
+  await savePreferences({ photoBackup });
+}
 
 export function SharingRows(): ReactElement {
   const profile = useProfile();
@@ -27,13 +38,8 @@ export function SharingRows(): ReactElement {
           value={profile.aiSharing}
           onChange={setAiSharing}
         />
-        {(["recapPhotos", "photoBackup"] as const).map((preference) => (
-          <SwitchRow
-            key={preference}
-            label={t(`settings.${preference}.label`)}
-            detail={t(`settings.${preference}.detail`)}
-            value={profile[preference] ?? false}
-            onChange={(on) => noticeFailure(savePreferences({ [preference]: on }))}
+        <SwitchRow label={t("settings.recapPhotos.label")} detail={t("settings.recapPhotos.detail")} value={profile.recapPhotos ?? false} onChange={(recapPhotos) => noticeFailure(savePreferences({ recapPhotos }))} />
+<SwitchRow label={t("settings.photoBackup.label")} detail={t("settings.photoBackup.detail")} value={profile.photoBackup ?? false} onChange={(on) => noticeFailure(setPhotoBackup(on))} />
           />
         ))}
       </RowGroup>

@@ -11,6 +11,7 @@ import { DayDots } from "@/components/ui/DayDots";
 import { FigureBox } from "@/components/ui/FigureBox";
 import { Row } from "@/components/ui/Flex";
 import { NO_FIGURE } from "@/features/habits/format";
+import { drafts } from "@/features/reflection/drafts";
 import { useRecords } from "@/lib/store/records";
 import { getToday } from "@/lib/time/today";
 import { t } from "@/locales";
@@ -18,6 +19,7 @@ import { t } from "@/locales";
 /** The way into tonight's reflection, and how the last seven went. */
 export function Evening({ today }: { today: Day }): ReactElement {
   const reflections = useRecords("Reflection");
+  const begun = today in drafts.use();
   const streak = reflectionStreak(reflections, today);
   const week = daysEndingOn(today, 7);
   const scores = week.flatMap((day) => reflections.get(day)?.score ?? []);
@@ -35,7 +37,7 @@ export function Evening({ today }: { today: Day }): ReactElement {
       ) : (
         <Button
           icon={Moon}
-          label={t("today.start")}
+          label={t(begun ? "today.continue" : "today.start")}
           onPress={() => router.push(`/reflect?date=${getToday()}`)}
           style={{ minHeight: 68 }}
         />
