@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { useOnline } from "@/lib/sync/status";
 
-import { type Follower, FOLLOWERS } from "./followers";
+import { type Follower, loadFollowers } from "./followers";
 import { preloadScreens } from "./preload";
 
 // Long enough for the first screen to be painted before anything competes with it.
@@ -22,7 +22,7 @@ export function Background(): ReactElement | null {
     if (screensLoaded) return;
     const timer = setTimeout(async () => {
       try {
-        const loaded = await Promise.all(FOLLOWERS.map((load) => load()));
+        const loaded = await loadFollowers();
         setFollowers((current) => current ?? loaded);
         await preloadScreens();
         setScreensLoaded(true);

@@ -11,10 +11,10 @@ import { onSessionEnd, restoreSession, useSession } from "@/lib/session/session"
 import { t } from "@/locales";
 
 import { AppProviders } from "./AppProviders";
-import { FOLLOWERS } from "./followers";
+import { loadFollowers } from "./followers";
 
 // A session can end at launch, before the followers that clean up after it have loaded.
-onSessionEnd(async () => void (await Promise.allSettled(FOLLOWERS.map((load) => load()))));
+onSessionEnd(async () => void (await Promise.allSettled(loadFollowers.map((load) => load()))));
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.ground } };
 

@@ -4,7 +4,7 @@ export interface Follower {
 }
 
 /** What follows from the user's writes for as long as they are signed in. No screen calls these. */
-export const FOLLOWERS: (() => Promise<Follower>)[] = [
+const FOLLOWERS: (() => Promise<Follower>)[] = [
   () => import("../settings/exportCleanup"),
   () => import("../reminders/follower"),
   () => import("../health/follower"),
@@ -12,3 +12,7 @@ export const FOLLOWERS: (() => Promise<Follower>)[] = [
   () => import("../coach/follower"),
   () => import("../reflection/photoFollower"),
 ];
+
+export function loadFollowers(): Promise<Follower[]> {
+  return Promise.all(FOLLOWERS.map((load) => load()));
+}

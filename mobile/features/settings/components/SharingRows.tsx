@@ -38,10 +38,18 @@ export function SharingRows(): ReactElement {
           value={profile.aiSharing}
           onChange={setAiSharing}
         />
-        <SwitchRow label={t("settings.recapPhotos.label")} detail={t("settings.recapPhotos.detail")} value={profile.recapPhotos ?? false} onChange={(recapPhotos) => noticeFailure(savePreferences({ recapPhotos }))} />
-<SwitchRow label={t("settings.photoBackup.label")} detail={t("settings.photoBackup.detail")} value={profile.photoBackup ?? false} onChange={(on) => noticeFailure(setPhotoBackup(on))} />
-          />
-        ))}
+        <SwitchRow
+          label={t("settings.recapPhotos.label")}
+          detail={t("settings.recapPhotos.detail")}
+          value={profile.recapPhotos ?? false}
+          onChange={(recapPhotos) => noticeFailure(savePreferences({ recapPhotos }))}
+        />
+        <SwitchRow
+          label={t("settings.photoBackup.label")}
+          detail={t("settings.photoBackup.detail")}
+          value={profile.photoBackup ?? false}
+          onChange={(on) => noticeFailure(setPhotoBackup(on))}
+        />
       </RowGroup>
       {asking && !profile.aiSharing && (
         <Sheet title={t("settings.groups.sharing")} onClose={() => setAsking(false)}>
