@@ -1,6 +1,7 @@
 import { createInstance } from "i18next";
 
 import access from "./en/access.json";
+import appPicker from "./en/appPicker.json";
 import brief from "./en/brief.json";
 import coach from "./en/coach.json";
 import common from "./en/common.json";
@@ -23,6 +24,7 @@ import widgets from "./en/widgets.json";
 
 const en = {
   access,
+  appPicker,
   brief,
   coach,
   common,
