@@ -14,7 +14,7 @@ import { AppProviders } from "./AppProviders";
 import { loadFollowers } from "./followers";
 
 // A session can end at launch, before the followers that clean up after it have loaded.
-onSessionEnd(async () => void (await Promise.allSettled(loadFollowers.map((load) => load()))));
+onSessionEnd(async () => void (await Promise.allSettled([loadFollowers()])));
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.ground } };
 
