@@ -5,7 +5,12 @@ export default defineConfig({
   // The sync simulation drives the app's own store, which imports by "@/".
   resolve: { alias: { "@": fileURLToPath(new URL("mobile", import.meta.url)) } },
   test: {
-    include: ["core/**/*.test.ts", "backend/**/*.test.ts", "e2e/simulation/**/*.test.ts"],
+    include: [
+      "core/**/*.test.ts",
+      "backend/**/*.test.ts",
+      "e2e/simulation/**/*.test.ts",
+      "scripts/native-syntax.test.ts",
+    ],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
