@@ -1,0 +1,15 @@
+const { AndroidConfig, withGradleProperties } = require("expo/config-plugins");
+
+/**
+ * Android's AsyncStorage stops at 6 MB, which a long journal outgrows.
+ * @type {import("expo/config-plugins").ConfigPlugin<{ megabytes: number }>}
+ */
+module.exports = (config, { megabytes }) =>
+  withGradleProperties(config, (mod) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      "AsyncStorage_db_size_in_MB",
+      String(megabytes),
+    );
+    return mod;
+  });

@@ -1,0 +1,1 @@
+module.exports = require("../../plugins/shield-target").shieldTarget("device-activity-monitor");
