@@ -43,6 +43,14 @@ export function isScheduled(track: Track, day: Day, weekday: number = weekdayOf(
   return !terms.archived && terms.scheduleDays.includes(weekday);
 }
 
+/** The habits scheduled on `day`: those to do, then those to avoid. */
+export function dueOn(tracks: readonly Track[], day: Day): Track[] {
+  const due = tracks.filter((track) => isScheduled(track, day));
+  return (["do", "dont"] as const).flatMap((kind) =>
+    due.filter(({ habit }) => habit.kind === kind),
+  );
+}
+
 export function statusOn(track: Track, day: Day, today: Day, weekday?: number): DayStatus {
   if (day > today || !isScheduled(track, day, weekday)) return "off";
   if (isMet(track, day)) return "complete";

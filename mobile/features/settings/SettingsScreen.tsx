@@ -14,6 +14,7 @@ import { HealthRow } from "./components/device/HealthRow";
 import { LockRow } from "./components/device/LockRow";
 import { AutoAdjustRow, ReminderTimeRow } from "./components/device/ReminderRows";
 import { SubscriptionRow } from "./components/device/SubscriptionRow";
+import { WidgetNamesRow } from "./components/device/WidgetNamesRow";
 import { ExportRow } from "./components/ExportRow";
 import { SharingRows } from "./components/SharingRows";
 import { SyncRow } from "./components/SyncRow";
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <RowGroup title={t("settings.groups.privacy")}>
         <LockRow />
+        <WidgetNamesRow />
       </RowGroup>
       <SharingRows />
       <RowGroup title={t("settings.groups.account")}>

@@ -10,7 +10,9 @@ const FOLLOWERS: (() => Promise<Follower>)[] = [
   () => import("../health/follower"),
   () => import("../paywall/follower"),
   () => import("../coach/follower"),
+  () => import("../focus/follower"),
   () => import("../reflection/photoFollower"),
+  () => import("../widgets/follower"),
 ];
 
 export function loadFollowers(): Promise<Follower[]> {

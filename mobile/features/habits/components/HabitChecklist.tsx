@@ -1,6 +1,6 @@
 import type { Day } from "@habit-coach/core/day";
 import { currentStreak } from "@habit-coach/core/habits/stats";
-import { isScheduled, type Track } from "@habit-coach/core/habits/track";
+import { dueOn, type Track } from "@habit-coach/core/habits/track";
 import { memo, type ReactElement } from "react";
 
 import { Column } from "@/components/ui/Flex";
@@ -23,17 +23,14 @@ const HabitOnDay = memo(function HabitOnDay({
   return <LogRow track={track} day={day} title={track.habit.name} detail={detail} />;
 });
 
-/** The habits scheduled on `day`: those to do, then those to avoid. */
 export function HabitChecklist({ day }: { day: Day }): ReactElement {
   const today = useToday();
-  const due = useTracks().filter((track) => isScheduled(track, day));
+  const due = dueOn(useTracks(), day);
   return (
     <Column>
-      {(["do", "dont"] as const)
-        .flatMap((kind) => due.filter(({ habit }) => habit.kind === kind))
-        .map((track) => (
-          <HabitOnDay key={track.habit.id} track={track} day={day} today={today} />
-        ))}
+      {due.map((track) => (
+        <HabitOnDay key={track.habit.id} track={track} day={day} today={today} />
+      ))}
     </Column>
   );
 }
