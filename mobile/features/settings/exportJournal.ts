@@ -2,6 +2,7 @@ import { JOURNAL_FORMAT_VERSION, JOURNAL_LISTS } from "@habit-coach/core/schemas
 import type { ListedEntity } from "@habit-coach/core/sync/keys";
 import { strToU8, zipSync } from "fflate/browser";
 
+import { exportableBlocks } from "@/features/focus/blocks";
 import { shareFile } from "@/lib/device/share";
 import { entryPhotoNames, restoreAllPhotos } from "@/lib/photos/restore";
 import { readPhoto } from "@/lib/photos/store";
@@ -17,6 +18,7 @@ function journalJson(): string {
     formatVersion: JOURNAL_FORMAT_VERSION,
     profile: getProfile(),
     ...Object.fromEntries(lists),
+    ...exportableBlocks(),
   };
   return JSON.stringify(journal, null, 2);
 }

@@ -42,3 +42,7 @@ export const Summary = screen(
 export const Help = screen(async () => (await import("../help/HelpScreen")).HelpScreen);
 export const Journal = screen(async () => (await import("../journal/JournalScreen")).JournalScreen);
 export const Entry = screen(async () => (await import("../journal/EntryScreen")).EntryScreen);
+export const Focus = screen(async () => (await import("../focus/FocusScreen")).FocusScreen);
+export const FocusSchedule = screen(
+  async () => (await import("../focus/ScheduleScreen")).ScheduleScreen,
+);

@@ -1,0 +1,1 @@
+export { Focus as default } from "@/features/shell/screens";

@@ -1,0 +1,1 @@
+export { FocusSchedule as default } from "@/features/shell/screens";

@@ -1,0 +1,2 @@
+// For the compiler: the bundler picks the platform's own file.
+export { blocker } from "./index.web";
