@@ -39,7 +39,9 @@ export function BlockNow(): ReactElement {
         {PRESETS.map((count) => (
           <Chip
             key={count}
-            label={t("focus.short", { count })}
+            label={
+              count < 60 ? t("focus.short", { count }) : t("focus.hours", { count: count / 60 })
+            }
             selected={minutes === count}
             onPress={() => setMinutes(count)}
           />

@@ -30,7 +30,16 @@ export function AppPicker({ token, onPick, onClose }: AppPickerProps): ReactElem
       {apps === "failed" && (
         <ErrorCard title={t("appPicker.failed")} onRetry={() => setApps("loading")} />
       )}
-      {Array.isArray(apps) && <AppList apps={apps} token={token} onPick={onPick} />}
+      {Array.isArray(apps) && (
+        <AppList
+          apps={apps}
+          token={token}
+          onPick={(...picked) => {
+            onPick(...picked);
+            onClose();
+          }}
+        />
+      )}
     </Sheet>
   );
 }
