@@ -20,12 +20,10 @@ export function weekFacts(history: History, week: Period): Fact[] {
   return present([
     ...scores.trendFacts(history, week),
     ...(varied ? (["best", "worst"] as const) : []).flatMap((extreme) =>
-      scores
-        .extremeDayFacts(history, week, extreme)
-        .map((fact) => ({
-          ...fact,
-          text: fact.text.replace(/ in the week of \d+ \w+(?: \d{4})?/, ""),
-        })),
+      scores.extremeDayFacts(history, week, extreme).map((fact) => ({
+        ...fact,
+        text: fact.text.replace(/ in the week of \d+ \w+(?: \d{4})?/, ""),
+      })),
     ),
     goalRecordFact(history, week, "Over the week"),
   ]);
