@@ -4,6 +4,7 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 import type { Copy } from "@habit-coach/core/sync/conflicts";
 
 import { noticeFailure } from "@/components/ui/notice";
+import { isPhotoName, ownPhotos } from "@/lib/photos/store";
 import { getRecords } from "@/lib/store/records";
 import { deleteRecord, updateRecord } from "@/lib/store/write";
 
@@ -26,8 +27,12 @@ export async function finishReflection(
 }
 
 export async function deleteReflection(date: Day): Promise<void> {
+  const entry = getRecords("Reflection").get(date);
   await deleteRecord("Reflection", date);
   await discardDraft(date);
+  // Not left to the photo follower, which may not have started yet.
+  const names = [entry, ...(entry?.conflictCopies ?? [])].flatMap((one) => one?.photoPath ?? []);
+  await Promise.all(names.filter(isPhotoName).map(ownPhotos().remove));
 }
 
 /** Recovers or discards a conflict copy. A second tap finds it gone, and changes nothing. */
