@@ -207,7 +207,11 @@ describe("a model that misbehaves", () => {
   it("gives way to the built-in writer when it only lies", async () => {
     model.set({ mode: "lying" });
     const answer = await (await subscriber()).send({ text: "How am I doing?" }, NDJSON);
-    expect(answer.body).not.toMatch(/gliding|947|Hustle|trampolin/);
+    // Only the texts: a random id or a timestamp can hold "947".
+    const texts = eventsOf(answer).flatMap(
+      (event) => event.text ?? [event.answer.text, event.answer.message.text],
+    );
+    expect(texts.join(" ")).not.toMatch(/gliding|947|Hustle|trampolin/);
     expect(eventsOf(answer).at(-1).answer).toMatchObject({
       writer: "built-in",
       citations: [bread.id],
