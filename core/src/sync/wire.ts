@@ -44,12 +44,6 @@ export interface PushedChange {
   origin?: Origin;
 }
 
-export interface PushRequest {
-  changes: PushedChange[];
-  /** The device's clock as it sends, from which the server sees how far ahead it runs. */
-  sentAt?: string;
-}
-
 /** `record` is what the server now holds; `stale` means that another version stands. */
 export type ChangeResult =
   | { status: "applied" | "stale"; entity: Entity; id: string; record: Stored }

@@ -1,5 +1,5 @@
 import type { Track } from "@habit-coach/core/habits/track";
-import type { Entity, HabitLog, Profile, RecordOf } from "@habit-coach/core/schemas/records";
+import type { Entity, Profile, RecordOf } from "@habit-coach/core/schemas/records";
 
 import { device } from "../session/device";
 import { useStored } from "./useStored";
@@ -56,9 +56,4 @@ export function useTracks(): readonly Track[] {
 
 export function useTrack(habitId: string | undefined): Track | undefined {
   return useStored(() => getTracks().find(({ habit }) => habit.id === habitId));
-}
-
-/** Unpacks every log, so it is for export. Screens read tracks. */
-export function getHabitLogs(): HabitLog[] {
-  return [...getRecords("HabitLog").values()];
 }

@@ -1,4 +1,5 @@
 import { type Day, daysEndingOn } from "@habit-coach/core/day";
+import { meanScore } from "@habit-coach/core/reflections/answers";
 import { reflectionStreak } from "@habit-coach/core/reflections/streak";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
@@ -22,8 +23,7 @@ export function Evening({ today }: { today: Day }): ReactElement {
   const begun = today in drafts.use();
   const streak = reflectionStreak(reflections, today);
   const week = daysEndingOn(today, 7);
-  const scores = week.flatMap((day) => reflections.get(day)?.score ?? []);
-  const mean = scores.reduce((sum, score) => sum + score, 0) / scores.length;
+  const nights = week.flatMap((day) => reflections.get(day) ?? []);
 
   return (
     <>
@@ -50,17 +50,14 @@ export function Evening({ today }: { today: Day }): ReactElement {
           good={streak > 0}
           icon={Flame}
         />
-        <FigureBox label={t("today.lastScore")} value={String(scores.at(-1) ?? NO_FIGURE)} />
-        <FigureBox
-          label={t("today.weekMean")}
-          value={scores.length > 0 ? mean.toFixed(1) : NO_FIGURE}
-        />
+        <FigureBox label={t("today.lastScore")} value={String(nights.at(-1)?.score ?? NO_FIGURE)} />
+        <FigureBox label={t("today.weekMean")} value={meanScore(nights)?.toFixed(1) ?? NO_FIGURE} />
       </Row>
       <DayDots
         days={week}
         today={today}
         isFilled={(day) => reflections.has(day)}
-        label={t("today.week", { count: scores.length })}
+        label={t("today.week", { count: nights.length })}
       />
     </>
   );
