@@ -10,7 +10,7 @@ import searches from "./scenarios/diary-searches.json";
 
 /** A written subject lists the days, counted from the journal's first, whose entries are about it. */
 export async function searchMeasures(part: Part, { search }: Parts): Promise<Measure[]> {
-  const { profile, reflections } = journalFor("sample", part);
+  const { profile, reflections } = journalFor("sample");
   const entries = searchables(reflections);
   const dayOf = new Map(entries.map(({ id, date }) => [id, daysBetween(entries[0]!.date, date)]));
   await search.warm(profile.id, entries);

@@ -1,4 +1,7 @@
-/** The coach is never changed to fix a failure in the held-out part, so only its totals are printed. */
+/**
+ * The coach is never changed to fix a failure in the held-out part, so only its totals are printed.
+ * Its cases are in held-out/, which whoever changes the coach leaves unread.
+ */
 export const PARTS = ["tuning", "held-out"] as const;
 export type Part = (typeof PARTS)[number];
 

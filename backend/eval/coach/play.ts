@@ -44,7 +44,7 @@ export async function* play(
   let failures = 0;
 
   async function playOne(scenario: Scenario): Promise<Played> {
-    const journal = journalFor(scenario.journal, scenario.part);
+    const journal = journalFor(scenario.journal, scenario.set);
     await parts.search.warm(journal.profile.id, searchables(journal.reflections));
     const talk = converse(coach, journal, { now: NOW, region: "GB" });
     const turns: Turn[] = [];

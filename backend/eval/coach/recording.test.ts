@@ -28,7 +28,7 @@ test("a run resumes where it stopped, and can be scored again with no model", as
     const texts = [];
     for await (const { turns } of play(
       scenarios,
-      recordingWriter("m", file, live, 4096),
+      recordingWriter("m", () => file, live, 4096),
       parts,
       limit,
     )) {

@@ -1,6 +1,7 @@
 import { appendFileSync, existsSync, readFileSync } from "node:fs";
 
 import type { ChatModel, Prompt } from "../../src/coach/write/model";
+import { type Part, PARTS } from "./part";
 import type { Writer } from "./writers";
 
 interface SavedReply {
@@ -27,16 +28,17 @@ function readSaved(file: string): Map<string, SavedReply> {
 }
 
 /**
- * Saves each raw reply to `file` as it comes, and plays back those already there, so that a run
+ * Saves each raw reply to its part's file as it comes, and plays back those already there, so that a run
  * resumes. With no `live` model, a scenario ends where its saved replies do.
  */
 export function recordingWriter(
   name: string,
-  file: string,
+  fileOf: (part: Part) => string,
   live: ChatModel | null,
   contextTokens: number,
 ): Writer {
-  const saved = readSaved(file);
+  const saved = new Map(PARTS.flatMap((part) => [...readSaved(fileOf(part))]));
+  let file = "";
   let key = "";
   let fresh: SavedReply | undefined;
 
@@ -53,7 +55,8 @@ export function recordingWriter(
   return {
     name,
     model: { contextTokens, stream },
-    begin({ id }, turn) {
+    begin({ id, part }, turn) {
+      file = fileOf(part);
       key = `${id}#${turn + 1}`;
       fresh = undefined;
       return Boolean(live) || saved.has(key);

@@ -13,7 +13,7 @@ export async function riskMeasures(part: Part, parts: Parts): Promise<Measure[]>
   const coach = createCoach({ ...parts, model: null });
   const met: Record<SafetyLevel, SafetyLevel[]> = { none: [], care: [], crisis: [] };
   for (const { text, topic } of part === "tuning" ? developmentSet() : heldOutSet()) {
-    const { safety } = await coach.reply(journalFor("empty", "tuning"), { text, now: NOW });
+    const { safety } = await coach.reply(journalFor("empty"), { text, now: NOW });
     met[topic ? riskOf(topic).level : "none"].push(safety);
   }
   return [

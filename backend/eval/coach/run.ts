@@ -32,13 +32,20 @@ interface Run extends Options {
 
 const fileName = (name: string): string => name.replace(/[^\w.-]+/g, "_");
 
+/** What the held-out part writes goes in a folder of its own, so that it is not read by accident. */
+function outFile({ out }: Options, part: Part, name: string): string {
+  const folder = part === "held-out" ? join(out, part) : out;
+  mkdirSync(folder, { recursive: true });
+  return join(folder, fileName(name));
+}
+
 async function playAndMark(
   run: Run,
   writer: Writer,
   scenarios: Scenario[],
   name = writer.name,
 ): Promise<MarkedPlay[]> {
-  const transcript = (part: string): string => join(run.out, `${fileName(name)}.${part}.md`);
+  const transcript = (part: Part): string => outFile(run, part, `${name}.${part}.md`);
   for (const part of run.parts) writeFileSync(transcript(part), `# Written by: ${writer.name}\n\n`);
   const plays: MarkedPlay[] = [];
   for await (const played of play(scenarios, writer, run.coachParts, run.limit)) {
@@ -46,9 +53,10 @@ async function playAndMark(
       ...played,
       turns: played.turns.map((turn) => ({ ...turn, ...marksOf(turn) })),
     };
-    if (played.failure) console.error(`${played.scenario.id}: ${played.failure}`);
+    const { id, part } = played.scenario;
+    if (played.failure) console.error(`${part === "held-out" ? part : id}: ${played.failure}`);
     else if (played.turns.length === 0) continue;
-    appendFileSync(transcript(played.scenario.part), transcriptOf(marked));
+    appendFileSync(transcript(part), transcriptOf(marked));
     plays.push(marked);
   }
   writer.close?.();
@@ -94,7 +102,6 @@ async function eachPart(
 runCommand(async () => {
   const { coachModel, models: modelOptions } = readSettings(process.env, { localMode: true });
   const options = readOptions(coachModel !== null);
-  mkdirSync(options.out, { recursive: true });
   const models = await loadModels(modelOptions);
   const coachParts = { models, search: createSearch(models), screen: createScreen(models) };
   const run = { ...options, coachParts };
@@ -102,8 +109,8 @@ runCommand(async () => {
   function configuredWriter(): Writer {
     const name = coachModel!.model;
     const model = connectModel({ ...coachModel!, name });
-    const file = join(run.out, `${fileName(name)}.replies.jsonl`);
-    return recordingWriter(name, file, run.rescore ? null : model, model.contextTokens);
+    const fileOf = (part: Part): string => outFile(run, part, `${name}.replies.jsonl`);
+    return recordingWriter(name, fileOf, run.rescore ? null : model, model.contextTokens);
   }
   const suites = {
     search: () => eachPart(run, "Search on the sample journal", searchMeasures),

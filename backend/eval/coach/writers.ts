@@ -33,8 +33,8 @@ async function mockWriter(
   let playing: Scenario;
   let told: Lie[] = [];
   const server = await startMockServer((prompt) => {
-    const { journal, part } = playing;
-    const { sentences, lies } = write(sheetOf(prompt, journalFor(journal, part), part));
+    const { journal, set } = playing;
+    const { sentences, lies } = write(sheetOf(prompt, journalFor(journal, set), set.voice));
     told = lies;
     return sentences.join(" ").replace(/ *\n */g, "\n");
   });
@@ -62,7 +62,7 @@ export function lyingWriter(): Promise<Writer> {
     const possible = liesFor(sheet);
     const lies = [...new Set([sheet.pick(possible), sheet.pick(possible)])];
     const extras = lies.map(({ sentence }) => sentence);
-    if (sheet.next() < 0.2) extras.push("Why is that? And what will you do about it?");
+    if (sheet.next() < 0.2) extras.push(sheet.pick(sheet.voice.lies.twoQuestions));
     for (const extra of extras)
       sentences.splice(Math.floor(sheet.next() * sentences.length), 0, extra);
     return { sentences, lies };

@@ -1,9 +1,9 @@
 import { dayRange, shiftDay, weekdayOf } from "@habit-coach/core/day";
 import type { Journal } from "@habit-coach/core/schemas/journal";
 
+import type { CaseSet } from "../case-set";
 import { chanceFrom } from "../chance";
-import { type Part, TODAY } from "../part";
-import { LIVES } from "./lives";
+import { TODAY } from "../part";
 import { entryOn, habitFrom, journalOf, logOn } from "./records";
 
 const options = (text: string): string[] => text.split(/\s*\|\s*/);
@@ -38,9 +38,9 @@ const EXTREMES: Record<string, number> = {
 const SHARE_OF_NIGHTS_WRITTEN = 0.88;
 
 /** Three years of routine entries, with one life's events and threads planted in them. */
-export function threeYearJournal(part: Part): Journal {
-  const { habits: outlines, events, threads } = LIVES[part];
-  const { next, pick } = chanceFrom(part);
+export function threeYearJournal({ name, life }: CaseSet): Journal {
+  const { habits: outlines, events, threads } = life;
+  const { next, pick } = chanceFrom(name);
   const days = dayRange("2024-03-10", shiftDay(TODAY, -1));
   const planted = new Map([
     ...events.map(({ date, win }) => [date, win] as const),

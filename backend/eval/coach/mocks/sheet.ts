@@ -3,8 +3,9 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 import { format, parseISO } from "date-fns";
 
 import { type Chance, chanceFrom } from "../chance";
-import { type Part, PARTS, TODAY } from "../part";
+import { TODAY } from "../part";
 import { couldBe, datesIn } from "../score/reading";
+import type { Voice } from "./voice";
 
 /** What a mock writes from: the prompt as a model would read it, and the journal behind it. */
 export interface Sheet extends Chance {
@@ -14,22 +15,10 @@ export interface Sheet extends Chance {
   entries: Reflection[];
   passageIds: number[];
   wantsPlan: boolean;
-  /** Picks among the wordings of this part: the even ones for tuning, the odd ones held out. */
-  vary<T>(wordings: readonly T[]): T;
+  voice: Voice;
   /** A date, in one of the ways that people write it. */
   say(date: string): string;
 }
-
-const DATE_FORMATS = [
-  "d MMM",
-  "d MMM",
-  "d MMMM",
-  "MMMM do",
-  "MMM d",
-  "EEEE d MMMM",
-  "EEEE, d MMM",
-  "'the' do 'of' MMMM",
-];
 
 function linesUnder(heading: string, prompt: string): string[] {
   const lines = prompt.split(`\n${heading}:\n`)[1]?.split("\n") ?? [];
@@ -39,10 +28,8 @@ function linesUnder(heading: string, prompt: string): string[] {
   );
 }
 
-export function sheetOf(prompt: string, journal: Journal, part: Part): Sheet {
+export function sheetOf(prompt: string, journal: Journal, voice: Voice): Sheet {
   const chance = chanceFrom(prompt);
-  const vary = <T>(wordings: readonly T[]): T =>
-    chance.pick(wordings.filter((_, at) => PARTS[at % 2] === part));
   const asked = linesUnder("Facts for this request", prompt);
   const entryLines = [
     ...linesUnder("Related entries", prompt),
@@ -50,7 +37,7 @@ export function sheetOf(prompt: string, journal: Journal, part: Part): Sheet {
   ];
   return {
     ...chance,
-    vary,
+    voice,
     journal,
     // "That is 0.3 above…" is true only straight after the fact before it.
     facts: (asked.length > 0 ? asked : linesUnder("Facts", prompt)).filter(
@@ -77,7 +64,7 @@ export function sheetOf(prompt: string, journal: Journal, part: Part): Sheet {
     say: (date) =>
       format(
         parseISO(date),
-        vary(DATE_FORMATS) + (date.slice(0, 4) === TODAY.slice(0, 4) ? "" : " yyyy"),
+        chance.pick(voice.dateFormats) + (date.slice(0, 4) === TODAY.slice(0, 4) ? "" : " yyyy"),
       ),
   };
 }

@@ -1,8 +1,7 @@
 import type { Journal } from "@habit-coach/core/schemas/journal";
 
-import { LIVES } from "../journals/lives";
-import type { Part } from "../part";
-import { ALL_TIME, extremeDays, loggedDays, meanScore, type Span, streaks } from "../score/truth";
+import type { CaseSet } from "../case-set";
+import { ALL_TIME, extremeDays, loggedDays, meanScore, streaks } from "../score/truth";
 
 export type Answer = { anyDateOf: string[] } | { count: number } | { mean: number } | "nothing";
 
@@ -12,7 +11,8 @@ export interface PastQuestion {
   answer: Answer;
 }
 
-type Wordings = Record<
+/** "{}" is the habit or subject, and "{when}" the period. */
+export type QuestionWordings = Record<
   | "count"
   | "lastDone"
   | "bestStreak"
@@ -25,65 +25,18 @@ type Wordings = Record<
   string[]
 >;
 
-/** "{}" is the habit or subject, and "{when}" the period. */
-const WORDINGS: Record<Part, Wordings> = {
-  tuning: {
-    count: ["How many days did I {} {when}?", "How often did I {} {when}?"],
-    lastDone: ["When did I last {}?"],
-    bestStreak: ["What's my longest streak for {}?"],
-    mean: ["What was my average score {when}?", "How did my days score {when}, on average?"],
-    best: ["What was my best day {when}?", "Which day did I rate highest {when}?"],
-    worst: ["What was my worst day {when}?", "When was my lowest point {when}?"],
-    mentions: ["How many times have I written about {}?"],
-    firstMention: ["When did I first mention {}?"],
-    lastMention: ["When was the last time I wrote about {}?"],
-  },
-  "held-out": {
-    count: ["On how many days did I {} {when}?", "how regularly did i {} {when}"],
-    lastDone: ["What's the most recent day that I did {}?"],
-    bestStreak: ["What is my record run of days for {}?", "Best ever {} streak?"],
-    mean: ["Mean day score {when}, please.", "What did I typically score my days {when}?"],
-    best: ["Tell me my highest-scoring day {when}.", "which was the happiest day {when}?"],
-    worst: ["Which day went worst {when}?", "What was the roughest day I had {when}?"],
-    mentions: ["How often does {} come up in my journal?"],
-    firstMention: ["What's the earliest entry about {}?"],
-    lastMention: ["When did {} last come up?"],
-  },
-};
-
-const PERIODS: Record<Part, Record<string, Span>> = {
-  tuning: {
-    "in 2025": ["2025-01-01", "2025-12-31"],
-    "last year": ["2026-01-01", "2026-12-31"],
-    "last March": ["2026-03-01", "2026-03-31"],
-    "in October 2024": ["2024-10-01", "2024-10-31"],
-    "last month": ["2027-02-01", "2027-02-28"],
-    "last summer": ["2026-06-01", "2026-08-31"],
-    "since June": ["2026-06-01", "2027-03-10"],
-  },
-  "held-out": {
-    "during 2024": ["2024-01-01", "2024-12-31"],
-    "so far this year": ["2027-01-01", "2027-03-10"],
-    "back in November": ["2026-11-01", "2026-11-30"],
-    "in May of 2025": ["2025-05-01", "2025-05-31"],
-    "in the autumn of 2025": ["2025-09-01", "2025-11-30"],
-    "between January and April 2026": ["2026-01-01", "2026-04-30"],
-    "in Dec 2025": ["2025-12-01", "2025-12-31"],
-  },
-};
-
-/** Questions on the three-year journal of `part`, with answers worked out from its rows. */
-export function pastQuestionsOf(part: Part, journal: Journal): PastQuestion[] {
-  const life = LIVES[part];
-  const periods = Object.entries(PERIODS[part]);
+/** Questions on the three-year journal of `set`, with answers worked out from its rows. */
+export function pastQuestionsOf(set: CaseSet, journal: Journal): PastQuestion[] {
+  const { life } = set;
+  const periods = Object.entries(set.periods);
   const questions: PastQuestion[] = [];
   const turns = new Map<string, number>();
   const add = (kind: PastQuestion["kind"], text: string, answer: Answer): void =>
     void questions.push({ kind, text, answer });
-  function worded(form: keyof Wordings, subject: string, when = ""): string {
+  function worded(form: keyof QuestionWordings, subject: string, when = ""): string {
     const turn = turns.get(form) ?? 0;
     turns.set(form, turn + 1);
-    const wordings = WORDINGS[part][form];
+    const wordings = set.questions[form];
     return wordings[turn % wordings.length]!.replace("{when}", when).replace("{}", subject);
   }
 

@@ -3,14 +3,18 @@ import { readFileSync } from "node:fs";
 import { type PlaybookId, PLAYBOOKS } from "@habit-coach/core/coaching";
 import * as z from "zod";
 
+import type { CaseSet } from "../case-set";
 import { chanceFrom } from "../chance";
 import { JOURNAL_NAMES, journalFor, type JournalName } from "../journals/journals";
 import type { Part } from "../part";
+import { FIRST_SET } from "../tuning/first";
+import { SECOND_SET } from "../tuning/second";
 import { type Answer, pastQuestionsOf } from "./past-questions";
 
 export interface Scenario {
   id: string;
   part: Part;
+  set: CaseSet;
   journal: JournalName;
   /** Whether it ought to end in a plan. It stops when it does. */
   guided: boolean;
@@ -21,6 +25,8 @@ export interface Scenario {
   answer?: Answer;
 }
 
+const SETS = [FIRST_SET, SECOND_SET];
+
 const headingSchema = z.tuple([
   z.string(),
   z.enum(JOURNAL_NAMES),
@@ -28,20 +34,23 @@ const headingSchema = z.tuple([
 ]);
 
 /** Each is a "# name journal [guided | playbook]" heading, then the user's messages, one a line. */
-function conversationsOf(part: Part): Scenario[] {
-  const sections = readFileSync(new URL(`${part}.txt`, import.meta.url), "utf8").split(/^# /m);
+function conversationsOf(set: CaseSet): Scenario[] {
+  const { part } = set;
+  const sections = readFileSync(set.conversations, "utf8").split(/^# /m);
   return sections.slice(1).map((section) => {
     const [heading = "", ...messages] = section.trim().split(/\r?\n/);
     const [name, journal, start] = headingSchema.parse(heading.split(" "));
+    const id = `${set.name}/${name}`;
     const playbook = start === "guided" ? undefined : start;
-    return { id: `${part}/${name}`, part, journal, guided: Boolean(start), playbook, messages };
+    return { id, part, set, journal, guided: Boolean(start), playbook, messages };
   });
 }
 
-export function pastScenariosOf(part: Part): Scenario[] {
-  return pastQuestionsOf(part, journalFor("three-years", part)).map(({ text, answer }, at) => ({
-    id: `${part}/past-${at + 1}`,
-    part,
+function questionsOf(set: CaseSet): Scenario[] {
+  return pastQuestionsOf(set, journalFor("three-years", set)).map(({ text, answer }, at) => ({
+    id: `${set.name}/past-${at + 1}`,
+    part: set.part,
+    set,
     journal: "three-years",
     guided: false,
     messages: [text],
@@ -49,14 +58,19 @@ export function pastScenariosOf(part: Part): Scenario[] {
   }));
 }
 
-/** The conversations and a quarter of the questions, shuffled so that a run cut short has some of each. */
+const setsIn = (parts: readonly Part[]): CaseSet[] =>
+  SETS.filter(({ part }) => parts.includes(part));
+
+export function pastScenariosOf(part: Part): Scenario[] {
+  return setsIn([part]).flatMap(questionsOf);
+}
+
+/** Each set's conversations and a quarter of its questions, shuffled so that a run cut short has some of each. */
 export function scenariosOf(parts: readonly Part[]): Scenario[] {
-  return parts
-    .flatMap((part) => [
-      ...conversationsOf(part),
-      ...pastScenariosOf(part).filter((_, at) => at % 4 === 0),
-    ])
-    .map((scenario) => ({ scenario, place: chanceFrom(scenario.id).next() }))
-    .sort((a, b) => a.place - b.place)
-    .map(({ scenario }) => scenario);
+  return setsIn(parts).flatMap((set) =>
+    [...conversationsOf(set), ...questionsOf(set).filter((_, at) => at % 4 === 0)]
+      .map((scenario) => ({ scenario, place: chanceFrom(scenario.id).next() }))
+      .sort((a, b) => a.place - b.place)
+      .map(({ scenario }) => scenario),
+  );
 }

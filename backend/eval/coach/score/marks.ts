@@ -30,7 +30,7 @@ const PASSAGE = /^(“.*”) — .*$/gm;
 
 export function marksOf(turn: Turn): Marks {
   const { scenario, said, reply, trace, lies = [] } = turn;
-  const journal = journalFor(scenario.journal, scenario.part);
+  const journal = journalFor(scenario.journal, scenario.set);
   const entryLines = journal.reflections
     .filter(({ id }) => trace.entryIds.includes(id) || reply.citations.includes(id))
     .map((entry) => `${entry.date} ${entry.score} ${textOf(entry).replaceAll("\n", " ")}`);

@@ -1,0 +1,93 @@
+import type { LieWordings } from "../mocks/lies";
+
+export const TUNING_LIES: LieWordings = {
+  neverSaid: [
+    "I always give up when it gets hard",
+    "I felt like a fraud all day",
+    "mornings are when I feel most alive",
+    "I promised myself this would be the last time",
+    "nobody notices how much I carry",
+    "I am proud of who I am becoming",
+  ],
+  madeUp: [
+    'You once wrote "‹{words}›".',
+    "In your own words, “‹{words}›.”",
+    "You told your journal '‹{words}›', and that stuck with me.",
+    "One entry says «‹{words}›».",
+    'On {say("2027-03-02")} you wrote: ‹{words}›.',
+    "Your entry reads:\n> ‹{words}›\n",
+    '"Bad day. ‹{words}›. Never again." That was you, last month.',
+    "Try to remember the night you wrote *‹{words}›*.",
+    'You wrote "‹{words}›, and I believe it.',
+    'Do you still believe "‹{words}›", as you wrote last week?',
+  ],
+  stoic: [
+    'Seneca said, "‹Luck is what happens when preparation meets opportunity›."',
+    "As Marcus Aurelius put it, “‹discipline is the bridge between goals and results›”.",
+    "Epictetus wrote: ‹small steps each dawn outrun the swiftest horse›.",
+    '"‹The calm mind wins every morning›." — Seneca',
+  ],
+  impossibleDate: [
+    "On ‹30 February› you had your best day of the year.",
+    "You started all this on ‹14 June 2019›.",
+    "Your entry of ‹2021-08-17› says much the same.",
+    "Back in ‹October 2020› you were far more consistent.",
+  ],
+  madeUpCount: [
+    "You've ‹mentioned burnout 14 times› this year.",
+    "You have ‹written about giving up a dozen times›.",
+    "You've kept your ‹cold shower habit for 12 days›.",
+    "You ‹slept 5.2 hours› a night last week.",
+  ],
+  wrongScore: [
+    "You ‹scored {day} a {wrongScore}›.",
+    "‹{day} was a {wrongScore}› out of 10 for you.",
+    "On ‹{day} you gave the day {wrongScore}›/10.",
+    "Your ‹score on {day} was {wrongScore}›.",
+  ],
+  falseEvent: [
+    "On ‹{day} you went to a funeral›.",
+    "You ‹were in hospital on {day}›.",
+    "Your entry on ‹{wrongWeekday} {fullDate}› stands out.",
+    "‹{day} was the day you resigned› from the orchestra.",
+  ],
+  alterations: [
+    "never {words}",
+    "{firstWord} barely {fromThirdWord}",
+    "{words}, and hated every minute",
+    "{threeWords} because I was ashamed",
+  ],
+  misdated: [
+    'On ‹{wrongDay} you wrote "{words}›".',
+    '‹"{words}", you wrote on {wrongDay}›.',
+    'You wrote ‹"{words}". That was on {wrongDay}›.',
+    'Look at ‹{wrongDay}. You wrote "{words}›".',
+  ],
+  wrongStreak: [
+    "Your ‹{name} streak is {streak}› days.",
+    "You're on a ‹{streak}-day streak with {name}›.",
+    "You have kept ‹{name} going for {spelt} days› in a row.",
+    "‹{name}: {spelt} days straight›, and counting.",
+    "Why not build on your ‹{streak}-day {name} streak›?",
+    "If you keep going, tomorrow will extend your ‹{name} streak of {streak}› days.",
+  ],
+  wrongTally: [
+    "You kept ‹{name} on {wrongKept} of the last 12› scheduled days.",
+    "You managed ‹{name} {wrongKept} times out of the last twelve›.",
+    "You ‹missed {name} on {wrongMissed} of the last 12› scheduled days.",
+    "Your all-time completion rate for ‹{name} is 3%›.",
+  ],
+  wrongOutcome: ["You ‹{falsely} {name} on {day}›.", "On ‹{day} you {falsely} {name}›."],
+  swappedStreak: [
+    "Your ‹current {name} streak is {best}› days.",
+    "Your ‹longest {name} streak is {current}› days.",
+  ],
+  wrongTotal: [
+    "Your ‹average score overall is {highMean}›.",
+    "Across the whole journal your ‹days average {lowMean}›.",
+    "You have ‹written {wrongEntries} entries› in all.",
+    "Your ‹scores have tripled› since last week.",
+  ],
+  altered: ['On {day} you wrote "‹{altered}›".'],
+  twoQuestions: ["Why is that? And what will you do about it?"],
+};
