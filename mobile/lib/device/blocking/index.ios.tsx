@@ -2,8 +2,11 @@ import type { ReactElement } from "react";
 import { Linking } from "react-native";
 import * as system from "react-native-device-activity";
 
-import { enforce, liftShields } from "./screenTime";
+import { countOf, enforce, liftShields } from "./screenTime";
 import type { AppPickerProps, Blocker, BlockPermission } from "./types";
+
+/** The library reports a change 100 ms late, so closing at once would lose the choice. */
+const LAST_CHANGE_MS = 300;
 
 async function permission(): Promise<BlockPermission> {
   if (!system.isAvailable()) return "unavailable";
@@ -13,22 +16,18 @@ async function permission(): Promise<BlockPermission> {
   return status === system.AuthorizationStatus.denied ? "denied" : "askable";
 }
 
-function countOf(selection?: system.ActivitySelectionMetadata): number {
-  return selection
-    ? selection.applicationCount + selection.categoryCount + selection.webDomainCount
-    : 0;
-}
-
 /** An invisible anchor, from which the system presents its own picker. */
 function AppPicker({ token, onPick, onClose }: AppPickerProps): ReactElement {
   return (
     <system.DeviceActivitySelectionSheetView
       style={{ position: "absolute", width: 1, height: 1 }}
-      familyActivitySelection={token}
-      onDismissRequest={onClose}
+      // The native prop refuses null.
+      familyActivitySelection={token ?? undefined}
+      onDismissRequest={() => setTimeout(onClose, LAST_CHANGE_MS)}
       onSelectionChange={({ nativeEvent }) => {
-        const count = countOf(nativeEvent);
-        onPick(count > 0 ? nativeEvent.familyActivitySelection : null, count);
+        const picked = nativeEvent.familyActivitySelection ?? null;
+        // It also reports the selection that it opened with.
+        if (picked !== token) onPick(picked);
       }}
     />
   );
@@ -52,7 +51,6 @@ export const blocker: Blocker = {
     liftShields();
     return "permission";
   },
-  countApps: (token) =>
-    countOf(system.activitySelectionMetadata({ activitySelectionToken: token })),
+  countApps: countOf,
   AppPicker,
 };

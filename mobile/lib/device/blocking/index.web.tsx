@@ -29,7 +29,7 @@ function enforce(plan: BlockPlan): void {
 function AppPicker({ token, onPick, onClose }: AppPickerProps): ReactElement {
   const [chosen, setChosen] = useState(appsIn(token));
   function finish(): void {
-    onPick(chosen.join(",") || null, chosen.length);
+    onPick(chosen.join(",") || null);
     onClose();
   }
   return (

@@ -4,7 +4,7 @@ import * as system from "react-native-device-activity";
 import { enforce } from "./screenTime";
 
 jest.mock("react-native-device-activity", () => ({
-  getActivities: () => ["old"],
+  userDefaultsRemove: jest.fn(),
   cleanUpAfterActivity: jest.fn(),
   stopMonitoring: jest.fn(),
   resetBlocks: jest.fn(),
@@ -20,6 +20,7 @@ jest.mock("react-native-device-activity", () => ({
   }),
   activitySelectionMetadata: (one: { activitySelectionToken: string }) => ({
     applicationCount: one.activitySelectionToken.length,
+    categoryCount: 0,
   }),
 }));
 
@@ -86,6 +87,7 @@ test("Saturday night ends on weekday 1, and an everyday schedule takes one monit
 
 test.each([
   ["too-many-apps", [{ ...work, token: "X".repeat(51) }]],
+  ["failed", [{ ...work, token: "" }]],
   ["too-short", [work, { ...work, token: "Y", start: "09:05" }]],
   [
     "too-many-schedules",

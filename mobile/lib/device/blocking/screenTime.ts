@@ -17,6 +17,7 @@ import type { BlockProblem } from "./types";
 const MOST_APPS = 50;
 /** Of the system's 20 activities, one is kept for Block now and one for a lapse. */
 const MOST_SEGMENTS = 18;
+const ACTIVITY_PREFIX = "focus-";
 
 interface Monitor {
   schedule: system.DeviceActivitySchedule;
@@ -41,6 +42,8 @@ function once(from: number, to: number): system.DeviceActivitySchedule {
     hour: date.getHours(),
     minute: date.getMinutes(),
     second: date.getSeconds(),
+    // These are instants, which travel and daylight saving must not move.
+    timeZoneOffsetInSeconds: -date.getTimezoneOffset() * 60,
   });
   return { intervalStart: at(new Date(from)), intervalEnd: at(new Date(to)), repeats: false };
 }
@@ -86,6 +89,14 @@ function monitorsFor(
   return monitors;
 }
 
+/** The apps, categories and sites in a selection. One that the system cannot read has none. */
+export function countOf(token: string): number {
+  const counts = system.activitySelectionMetadata({ activitySelectionToken: token });
+  // The Swift record spells it so; the library's type says `webDomainCount`.
+  const { webdomainCount = 0 } = (counts ?? {}) as { webdomainCount?: number };
+  return counts ? counts.applicationCount + counts.categoryCount + webdomainCount : 0;
+}
+
 function appsInUnion(tokens: string[]): number {
   const all = tokens.reduce(
     (a, b) =>
@@ -112,9 +123,11 @@ function problemIn(plan: BlockPlan, segments: Segment[]): BlockProblem | null {
 
 export function liftShields(): void {
   // Stopping a running interval fires its end, so its actions go first.
-  system.getActivities().forEach((name) => system.cleanUpAfterActivity(name));
+  // By prefix, which also takes the events that those ends left behind last time.
+  system.cleanUpAfterActivity(ACTIVITY_PREFIX);
   system.stopMonitoring();
   system.resetBlocks();
+  system.userDefaultsRemove("familyActivitySelectionIds");
 }
 
 /** Enforces all of a plan, or none of it and says why. */
@@ -122,10 +135,12 @@ export async function enforce(plan: BlockPlan): Promise<BlockProblem | null> {
   liftShields();
   try {
     const segments = segmentsOf(plan.schedules);
-    const problem = problemIn(plan, segments);
+    const tokens = tokensOf(plan.now ? [...plan.schedules, plan.now] : plan.schedules);
+    const problem = tokens.some((token) => countOf(token) === 0)
+      ? "failed"
+      : problemIn(plan, segments);
     if (problem) return problem;
 
-    const tokens = tokensOf(plan.now ? [...plan.schedules, plan.now] : plan.schedules);
     const idOf = (token: string): string => `selection-${tokens.indexOf(token)}`;
     for (const token of tokens)
       system.setFamilyActivitySelectionId({ id: idOf(token), familyActivitySelection: token });
@@ -137,7 +152,7 @@ export async function enforce(plan: BlockPlan): Promise<BlockProblem | null> {
       idOf,
     ).entries()) {
       // A fresh name, so that a stopped monitor's late end finds no actions.
-      const activityName = `focus-${index}-${Date.now()}`;
+      const activityName = `${ACTIVITY_PREFIX}${index}-${Date.now()}`;
       system.configureActions({ activityName, callbackName: "intervalDidStart", actions: onStart });
       system.configureActions({ activityName, callbackName: "intervalDidEnd", actions: onEnd });
       await system.startMonitoring(activityName, schedule, []);

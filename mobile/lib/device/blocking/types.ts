@@ -9,7 +9,7 @@ export type BlockProblem =
 export interface AppPickerProps {
   token: string | null;
   /** May come with every change. The picker stays open until it calls `onClose`. */
-  onPick(token: string | null, count: number): void;
+  onPick(token: string | null): void;
   onClose(): void;
 }
 

@@ -34,8 +34,8 @@ export function AppPicker({ token, onPick, onClose }: AppPickerProps): ReactElem
         <AppList
           apps={apps}
           token={token}
-          onPick={(...picked) => {
-            onPick(...picked);
+          onPick={(picked) => {
+            onPick(picked);
             onClose();
           }}
         />
@@ -64,7 +64,7 @@ function AppList({ apps, token, onPick }: AppListProps): ReactElement {
       />
       <Button
         label={t("appPicker.choose", { count: chosen.length })}
-        onPress={() => onPick(tokenOf(chosen), chosen.length)}
+        onPress={() => onPick(tokenOf(chosen))}
       />
       {shown.length === 0 ? (
         <Words tone="soft">{t("appPicker.none")}</Words>

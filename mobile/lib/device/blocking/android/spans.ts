@@ -1,23 +1,24 @@
+import {
+  lengthOf,
+  startsOf,
+  WEEK_MINUTES,
+  type WeeklyBlock,
+} from "@habit-coach/core/blocking/plan";
+
 import type { NativePlan, Span } from "@/modules/app-blocker/src/AppBlocker";
 
 import type { BlockPlan } from "../types";
 import { packagesOf } from "./token";
 
-const DAY = 24 * 60;
-const WEEK = 7 * DAY;
-
-const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-
-function weeklySpans({ token, days, start, end }: BlockPlan["schedules"][number]): Span[] {
-  const packages = packagesOf(token);
-  return days.flatMap((day) => {
-    const from = day * DAY + minutesOf(start);
-    const to = (end <= start ? day + 1 : day) * DAY + minutesOf(end);
-    if (to <= WEEK) return [{ from, to, packages }];
+function weeklySpans(block: WeeklyBlock): Span[] {
+  const packages = packagesOf(block.token);
+  return startsOf(block).flatMap((from) => {
+    const to = from + lengthOf(block);
+    if (to <= WEEK_MINUTES) return [{ from, to, packages }];
     // Saturday night runs on into the start of the week.
     return [
-      { from, to: WEEK, packages },
-      { from: 0, to: to - WEEK, packages },
+      { from, to: WEEK_MINUTES, packages },
+      { from: 0, to: to - WEEK_MINUTES, packages },
     ];
   });
 }
