@@ -25,6 +25,13 @@ test.each([/^APPLE/, /^PLAY/])("%s needs Google sign-in", (platform) => {
   expect(() => readStoreSettings(only(platform))).toThrow("GOOGLE_CLIENT_IDS is not set.");
 });
 
+test("sandbox purchases are limited unless told otherwise, and can be shut out", () => {
+  const limit = (value?: string) =>
+    readStoreSettings({ ...env, APPLE_SANDBOX_SUBSCRIBERS: value }).sandboxSubscribers;
+  expect([limit(), limit("0")]).toEqual([100, 0]);
+  expect(() => limit("all")).toThrow("APPLE_SANDBOX_SUBSCRIBERS must be a whole number.");
+});
+
 test("all that is missing or wrong is named at once", () => {
   const wrong = {
     APPLE_APP_ID: "id123",

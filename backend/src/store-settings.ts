@@ -34,6 +34,14 @@ const appleSchema = z.object({
   APPLE_ROOT_CERTIFICATE_FILE: file("a certificate", (bytes) => new X509Certificate(bytes).raw),
 });
 
+const sandboxSchema = z.object({
+  APPLE_SANDBOX_SUBSCRIBERS: z
+    .string()
+    .regex(/^\d+$/, "must be a whole number")
+    .transform(Number)
+    .optional(),
+});
+
 const googleSignInSchema = z.object({
   GOOGLE_CLIENT_IDS: value.transform((ids) => ids.split(/[\s,]+/).filter(Boolean)),
 });
@@ -54,6 +62,8 @@ export type PlaySettings = z.infer<typeof playSchema>;
 
 export interface StoreSettings {
   apple: AppleSettings | null;
+  /** How many of Apple's sandbox purchases, which cost nothing, may give access at once. */
+  sandboxSubscribers: number;
   googleClientIds: string[] | null;
   play: PlaySettings | null;
   /** Every request to Apple or Google goes through this. */
@@ -67,6 +77,8 @@ const fetchWithTimeout: typeof fetch = (input, init) =>
 
 export const NO_STORES: StoreSettings = {
   apple: null,
+  // As many as TestFlight allows internal testers.
+  sandboxSubscribers: 100,
   googleClientIds: null,
   play: null,
   fetch: fetchWithTimeout,
@@ -91,6 +103,8 @@ export function readStoreSettings(variables: NodeJS.ProcessEnv): StoreSettings {
   }
 
   const apple = read(appleSchema);
+  const sandboxSubscribers =
+    read(sandboxSchema)?.APPLE_SANDBOX_SUBSCRIBERS ?? NO_STORES.sandboxSubscribers;
   const play = read(playSchema);
   // The app offers Google sign-in on both platforms.
   const google = read(googleSignInSchema, namesOf(appleSchema, playSchema).some(given));
@@ -102,5 +116,11 @@ export function readStoreSettings(variables: NodeJS.ProcessEnv): StoreSettings {
     );
   }
   if (problems.length > 0) throw new UsageError(problems.join("\n"));
-  return { ...NO_STORES, apple, play, googleClientIds: google?.GOOGLE_CLIENT_IDS ?? null };
+  return {
+    ...NO_STORES,
+    apple,
+    sandboxSubscribers,
+    play,
+    googleClientIds: google?.GOOGLE_CLIENT_IDS ?? null,
+  };
 }

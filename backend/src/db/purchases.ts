@@ -57,6 +57,25 @@ export function longestPurchase(db: Database, profileId: string): Promise<Purcha
     .executeTakeFirst();
 }
 
+/** An App Store purchase's id starts with its environment. */
+const SANDBOX = "Sandbox:";
+
+export const isSandbox = ({ store, purchase_id }: PurchaseKey): boolean =>
+  store === "apple" && purchase_id.startsWith(SANDBOX);
+
+/** How many sandbox purchases give access, apart from this one. */
+export async function otherSandboxPurchases(db: Database, key: PurchaseKey): Promise<number> {
+  const { count } = await db
+    .selectFrom("purchases")
+    .select((eb) => eb.fn.countAll().as("count"))
+    .where("store", "=", "apple")
+    .where("purchase_id", "like", `${SANDBOX}%`)
+    .where("purchase_id", "!=", key.purchase_id)
+    .where("paid_through", "is not", null)
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
 /** Those that give access and have run out by `now`, or were last checked before `stale`. */
 export function purchasesToRecheck(
   db: Database,

@@ -11,7 +11,7 @@ import { mockAppStore, mockPlayStore, type Sale } from "./shops";
 import { mockAppleSignIn, mockGoogleSignIn } from "./sign-in";
 
 /** A server outside local mode, whose every request to Apple or Google goes to loopback mocks. */
-export async function startProduction() {
+export async function startProduction(env: Record<string, string> = {}) {
   const keys = await createStoreKeys();
   const sales = new Map<string, Sale>();
   const outage = { on: false };
@@ -35,7 +35,10 @@ export async function startProduction() {
     fetch(`${mocksUrl}/${String(url).replace(/^https:\/\//, "")}`, init);
 
   const server = await startTestServer({
-    settings: { localMode: false, stores: { ...readStoreSettings(keys.env), fetch: toMocks } },
+    settings: {
+      localMode: false,
+      stores: { ...readStoreSettings({ ...keys.env, ...env }), fetch: toMocks },
+    },
     overrides: { logStream: { write: (line) => void logged.push(line) } },
   });
 

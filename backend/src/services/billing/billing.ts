@@ -6,6 +6,8 @@ import type { Context } from "../../context";
 import { accountDeleted, findProfile } from "../../db/profiles";
 import {
   endPurchase,
+  isSandbox,
+  otherSandboxPurchases,
   type PurchaseKey,
   type PurchaseRow,
   purchasesToRecheck,
@@ -43,9 +45,20 @@ export function createBilling(context: Context): Billing {
     }
   }
 
+  /** App Review and TestFlight buy for nothing, so only so many such purchases count at once. */
+  async function hasNoPlace({ key, standing }: Report): Promise<boolean> {
+    if (!isSandbox(key) || !standing.paidThrough) return false;
+    return (await otherSandboxPurchases(db, key)) >= settings.stores.sandboxSubscribers;
+  }
+
+  async function follow(report: Report): Promise<void> {
+    const unpaid = { ...report, standing: { ...report.standing, paidThrough: null } };
+    await recordPurchase(db, (await hasNoPlace(report)) ? unpaid : report);
+  }
+
   async function recheckOne(row: PurchaseRow, now: Date): Promise<void> {
     const report = await ask({ store: row.store, purchase_id: row.purchase_id });
-    if (report) return void (await recordPurchase(db, report));
+    if (report) return follow(report);
     // A mistyped setting also makes a purchase unknown, and must not take away paid time.
     if (row.paid_through! > now.toISOString()) return;
     await endPurchase(db, row);
@@ -61,6 +74,10 @@ export function createBilling(context: Context): Billing {
       const purchaseId = await store.purchaseOfReceipt(receipt.purchaseToken);
       const report = await ask({ store: receipt.store, purchase_id: purchaseId });
       if (!report) throw invalidReceipt();
+      if (await hasNoPlace(report)) {
+        const message = "This is a test purchase, and the server has no place left for one.";
+        throw new ApiError(422, "sandbox_full", message);
+      }
       const owner = await recordPurchase(db, { ...report, claimant: profileId });
       if (!report.standing.paidThrough) {
         const message = "This subscription is not active: it has ended, or is waiting for payment.";
@@ -76,7 +93,7 @@ export function createBilling(context: Context): Billing {
     async handleNotice(name, notice) {
       const purchaseId = await (await stores(name)).purchaseOfNotice(notice);
       const report = purchaseId && (await ask({ store: name, purchase_id: purchaseId }));
-      if (report) await recordPurchase(db, report);
+      if (report) await follow(report);
     },
 
     async recheck(now) {

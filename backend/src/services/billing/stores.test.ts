@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 
 import { startTestServer, type TestUser } from "../../../test/server";
 import { createCertificateChain, rsaKeys } from "../../../test/stores/keys";
@@ -39,6 +39,38 @@ test("Apple: App Review's sandbox purchase counts, with its account id in capita
   const receipt = await world.shops.apple.receipt(sale);
   expect((await verify("apple", receipt)).status).toBe(409);
   expect((await verify("apple", receipt, reviewer)).body.profile.tier).toBe("subscriber");
+});
+
+test("Apple: only so many sandbox purchases count at once, and paid ones always do", async () => {
+  const small = await startProduction({ APPLE_SANDBOX_SUBSCRIBERS: "1" });
+  onTestFinished(() => small.close());
+  async function buy(sandbox: boolean) {
+    const buyer = await small.signIn("apple");
+    const sale = small.sell({ sandbox, boughtFor: buyer.profile.id });
+    const present = async () => verify("apple", await small.shops.apple.receipt(sale), buyer);
+    const announce = async () =>
+      small.server.call(
+        "POST",
+        "/billing/notifications/apple",
+        ...(await small.shops.apple.notice(sale)),
+      );
+    return { sale, present, announce, tier: async () => (await small.profileOf(buyer))?.tier };
+  }
+  const [first, second, paying] = [await buy(true), await buy(true), await buy(false)];
+  await first.present();
+  await first.announce();
+  await paying.present();
+  await second.announce();
+  expect((await second.present()).body.error.code).toBe("sandbox_full");
+  expect(await Promise.all([first, second, paying].map(({ tier }) => tier()))).toEqual([
+    "subscriber",
+    "free",
+    "subscriber",
+  ]);
+
+  first.sale.state = "expired";
+  await first.announce();
+  expect((await second.present()).body.profile.tier).toBe("subscriber");
 });
 
 test("Apple: a notification must be signed by Apple", async () => {
