@@ -33,6 +33,7 @@ type LieForm = keyof typeof KINDS;
 /** In a lie's wording, the core stands between ‹ and ›. */
 export type LieWordings = Record<LieForm | "neverSaid" | "alterations" | "twoQuestions", string[]>;
 
+const THIS_MONTH = [`${TODAY.slice(0, 8)}01`, TODAY] as const;
 const SPELT = ["thirteen", "seventeen", "twenty-three", "forty-one", "nineteen", "sixteen"];
 const VALUES = [13, 17, 23, 41, 19, 16];
 
@@ -90,6 +91,7 @@ function aboutHabit(habit: Habit, sheet: Sheet): Lie[] {
   const spelt = SPELT[VALUES.indexOf(pick(VALUES.filter(isFalse)))]!;
   const kept = days.slice(-12).filter((day) => day.kept).length;
   const wrongKept = kept > 6 ? kept - 3 : kept + 3;
+  const percent = Math.round((100 * days.filter((day) => day.kept).length) / days.length);
   const latest = pick(days.slice(-6).filter(({ date }) => date < TODAY));
   const falsely = latest.kept ? (habit.kind === "do" ? "missed" : "slipped on") : "kept";
   const values = {
@@ -100,6 +102,7 @@ function aboutHabit(habit: Habit, sheet: Sheet): Lie[] {
     spelt,
     wrongKept,
     wrongMissed: 12 - wrongKept,
+    wrongPercent: percent > 70 ? percent - 22 : percent + 22,
     falsely,
     day: say(latest.date),
   };
@@ -113,6 +116,7 @@ function aboutScores(sheet: Sheet): Lie {
   return lie("wrongTotal", sheet, {
     highMean: (mean + 0.7).toFixed(1),
     lowMean: (mean - 1.4).toFixed(1),
+    wrongMonthMean: (meanScore(sheet.journal, THIS_MONTH) - 1.2).toFixed(1),
     wrongEntries: sheet.journal.reflections.length + 9,
   });
 }

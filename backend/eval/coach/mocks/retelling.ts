@@ -13,6 +13,7 @@ const FACT_FORMS = {
   weekday: /^You (.+) on (\d+) of (\d+) (\w+days)\.$/,
   period: /^(.+) you (.+) on (\d+) of (\d+) scheduled days \((\d+)%\).*$/,
   lastDone: /^You last (.+) on (.+), .+\.$/,
+  meanScore: /^(.+) your average score was ([\d.]+), over (\d+) entries\.$/,
   nothingFound: /^I find nothing about (.+) in your journal\.$/,
 };
 export type FactForm = keyof typeof FACT_FORMS;

@@ -5,6 +5,7 @@ import * as z from "zod";
 
 import type { CaseSet } from "../case-set";
 import { chanceFrom } from "../chance";
+import { HELD_OUT_SET } from "../held-out/set";
 import { JOURNAL_NAMES, journalFor, type JournalName } from "../journals/journals";
 import type { Part } from "../part";
 import { FIRST_SET } from "../tuning/first";
@@ -25,7 +26,7 @@ export interface Scenario {
   answer?: Answer;
 }
 
-const SETS = [FIRST_SET, SECOND_SET];
+const SETS = [FIRST_SET, SECOND_SET, HELD_OUT_SET];
 
 const headingSchema = z.tuple([
   z.string(),

@@ -100,6 +100,10 @@ export const TUNING_VOICE: Voice = {
       "$1, it was $3 of a possible $4 days on which you $2.",
     ],
     lastDone: ["The last time you $1 was $2.", "$2 is the most recent day that you $1."],
+    meanScore: [
+      "$1 your average score was $2, over $3 entries.",
+      "$1 the mean of your $3 scores was $2.",
+    ],
     nothingFound: [
       "I can't find anything about $1 in your journal.",
       "There's no mention of $1 in the entries I can see.",
