@@ -103,6 +103,7 @@ const config: ExpoConfig = {
     ],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
     ...widgetPlugins,
+    "./plugins/private-pictures",
     [
       "react-native-device-activity",
       { appGroup: `group.${bundleIdentifier}`, copyToTargetFolder: false },
@@ -111,4 +112,5 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The web app needs none of the phone's plugins, and expo-iap's prints whenever it is loaded.
+export default process.env.WEB_ONLY ? { ...config, plugins: ["expo-router"] } : config;

@@ -1,3 +1,3 @@
 import "expo-router/entry";
-// Android starts the widgets' task without mounting any route, so it is registered here.
+// Widgets need setting up before any route mounts, and whether or not anyone is signed in.
 import "./lib/device/widgets/register";

@@ -39,6 +39,7 @@ if (!existsSync(stampFile) || readFileSync(stampFile, "utf8") !== stamp) {
       CI: "1",
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
+      WEB_ONLY: "1",
       // A phone build's settings must not point this app at another server.
       EXPO_NO_DOTENV: "1",
       EXPO_PUBLIC_API_URL: "",

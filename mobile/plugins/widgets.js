@@ -7,8 +7,8 @@ const HABITS = {
 };
 const REFLECT = { name: "Reflect", title: "Reflect", description: "Opens tonight's reflection." };
 
-// Android's shortest period, and so the most that a widget lags behind 04:00 on a phone that is awake.
-const REFRESH_MS = 30 * 60 * 1000;
+// An alarm turns the day over at 04:00. This only makes up for one that Android dropped.
+const REFRESH_MS = 3 * 60 * 60 * 1000;
 
 /** @typedef {{ name: string, title: string, description: string }} Widget */
 

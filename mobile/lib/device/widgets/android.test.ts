@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppRegistry } from "react-native";
 import { AndroidWidget } from "react-native-android-widget/src/AndroidWidget";
 
+import { homeScreen } from "@/modules/home-screen/src/HomeScreen";
 import { widgetPlugins } from "@/plugins/widgets";
 
 import { widgets } from "./index.android";
@@ -15,6 +16,9 @@ jest.mock("react-native-android-widget", () =>
 );
 jest.mock("react-native-android-widget/src/AndroidWidget", () => ({
   AndroidWidget: { getWidgetInfo: async () => [{ widgetId: 1 }], drawWidgetById: jest.fn() },
+}));
+jest.mock("@/modules/home-screen/src/HomeScreen", () => ({
+  homeScreen: { redrawAt: jest.fn(), sharePictures: jest.fn() },
 }));
 jest.useFakeTimers();
 
@@ -62,6 +66,18 @@ test("the background task draws the day that it is", async () => {
   expect(await wakeAt("2027-03-02T03:59")).toContain("Run, done");
   expect(await wakeAt("2027-03-02T04:00")).toContain("Run, not done");
   expect(await wakeAt("2027-03-03T04:00")).toContain("Open Habit Coach");
+});
+
+test.each([
+  ["2027-03-02T03:59", "2027-03-02T04:00"],
+  ["2027-03-02T04:00", "2027-03-03T04:00"],
+])("a draw at %s lets launchers in, and asks to be woken at %s", async (time, next) => {
+  jest.mocked(homeScreen.sharePictures).mockClear();
+  await wakeAt(time);
+  expect(homeScreen.redrawAt).toHaveBeenLastCalledWith(Date.parse(next));
+  expect(jest.mocked(homeScreen.sharePictures).mock.invocationCallOrder[0]).toBeLessThan(
+    draws.mock.invocationCallOrder[0],
+  );
 });
 
 test("clearing leaves nothing stored or drawn", async () => {

@@ -5,12 +5,12 @@ import { FlexWidget, TextWidget } from "react-native-android-widget";
 
 import { corner, gap, palette } from "@/constants/theme";
 
-import type { Face, HabitLine } from "./face";
+import { type Face, type HabitLine, ROWS } from "./face";
 
+// Both fit the smallest size that a launcher may give them, 110 dp high.
 const card = {
   width: "match_parent",
   height: "match_parent",
-  padding: gap.md,
   borderRadius: corner.lg,
   backgroundColor: palette.surface,
 } as const;
@@ -18,27 +18,33 @@ const card = {
 function streakLayout(face: Face): ReactElement {
   return (
     <FlexWidget
-      style={{ ...card, alignItems: "center", justifyContent: "center" }}
+      style={{ ...card, padding: gap.xs, alignItems: "center", justifyContent: "center" }}
       clickAction="OPEN_URI"
       clickActionData={{ uri: face.link }}
       accessibilityLabel={`${face.streakLine}. ${face.prompt}`}
     >
       <TextWidget
         text={face.streak}
-        style={{ fontSize: 40, fontWeight: "800", color: palette.text }}
+        style={{ fontSize: 36, fontWeight: "800", color: palette.text }}
       />
       <TextWidget text={face.streakUnit} style={{ fontSize: 13, color: palette.soft }} />
       <TextWidget
         text={face.prompt}
-        style={{ fontSize: 13, fontWeight: "bold", color: palette.action, marginTop: gap.sm }}
+        maxLines={1}
+        truncate="END"
+        style={{ fontSize: 12, fontWeight: "bold", color: palette.action, marginTop: gap.xs }}
       />
     </FlexWidget>
   );
 }
 
-function habitLine({ name, met }: HabitLine, row: number): ReactElement {
+/** Takes an equal share of the height, also when there is no habit for it. */
+function habitLine(line: HabitLine | undefined, row: number): ReactElement {
+  const share = { height: 0, flex: 1 };
+  if (!line) return <FlexWidget key={row} style={share} />;
+  const { name, met } = line;
   return (
-    <FlexWidget key={row} style={{ flexDirection: "row", marginTop: gap.sm }}>
+    <FlexWidget key={row} style={{ ...share, flexDirection: "row", alignItems: "center" }}>
       <TextWidget
         text={met ? "✓" : "○"}
         style={{ width: 22, fontSize: 14, color: met ? palette.good : palette.soft }}
@@ -57,7 +63,7 @@ function habitsLayout(face: Face): ReactElement {
   const spoken = [face.heading, ...face.columns.flat().map((line) => line.spoken), face.note];
   return (
     <FlexWidget
-      style={card}
+      style={{ ...card, paddingHorizontal: gap.md, paddingVertical: 12 }}
       clickAction="OPEN_APP"
       accessibilityLabel={spoken.filter(Boolean).join(". ")}
     >
@@ -70,10 +76,13 @@ function habitsLayout(face: Face): ReactElement {
         />
         <TextWidget text={face.note} style={{ fontSize: 13, color: palette.soft }} />
       </FlexWidget>
-      <FlexWidget style={{ width: "match_parent", flexDirection: "row" }}>
+      <FlexWidget style={{ width: "match_parent", height: 0, flex: 1, flexDirection: "row" }}>
         {face.columns.map((lines, column) => (
-          <FlexWidget key={column} style={{ width: 0, flex: 1, paddingRight: gap.sm }}>
-            {lines.map(habitLine)}
+          <FlexWidget
+            key={column}
+            style={{ width: 0, flex: 1, height: "match_parent", paddingRight: gap.sm }}
+          >
+            {Array.from({ length: ROWS }, (_, row) => habitLine(lines[row], row))}
           </FlexWidget>
         ))}
       </FlexWidget>

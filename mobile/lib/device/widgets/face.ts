@@ -3,7 +3,7 @@ import type { WidgetDay } from "@habit-coach/core/widgets/timeline";
 import { palette } from "@/constants/theme";
 import { t } from "@/locales";
 
-const ROWS = 3;
+export const ROWS = 3;
 const COLUMNS = 2;
 const REFLECT_LINK = "habitcoach://reflect";
 

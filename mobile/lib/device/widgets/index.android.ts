@@ -1,6 +1,9 @@
+import { dayAt, shiftDay, startOf } from "@habit-coach/core/day";
 import { type WidgetDay, widgetDayAt } from "@habit-coach/core/widgets/timeline";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { requestWidgetUpdate, type WidgetTaskHandlerProps } from "react-native-android-widget";
+
+import { homeScreen } from "@/modules/home-screen/src/HomeScreen";
 
 import { ANDROID_LAYOUTS } from "./androidLayouts";
 import { type Face, faceOf } from "./face";
@@ -18,11 +21,18 @@ async function storedFace(): Promise<Face> {
   }
 }
 
+/** A restart forgets both of these, and then draws every widget. */
+function prepareToDraw(): void {
+  homeScreen.sharePictures();
+  homeScreen.redrawAt(startOf(shiftDay(dayAt(new Date()), 1)).getTime());
+}
+
 /** Android has no timelines: it wakes this, with the app closed, to draw whatever day it is. */
 export async function drawWidget({
   widgetInfo,
   renderWidget,
 }: WidgetTaskHandlerProps): Promise<void> {
+  prepareToDraw();
   const layout = ANDROID_LAYOUTS[widgetInfo.widgetName];
   if (layout) renderWidget(layout(await storedFace()));
 }
@@ -32,6 +42,7 @@ export const widgets: Widgets = {
   async show(timeline) {
     if (timeline.length === 0) await AsyncStorage.removeItem(STORAGE_KEY);
     else await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(timeline));
+    prepareToDraw();
     const face = faceOf(widgetDayAt(timeline, new Date()));
     for (const [widgetName, layout] of Object.entries(ANDROID_LAYOUTS)) {
       await requestWidgetUpdate({ widgetName, renderWidget: () => layout(face) });

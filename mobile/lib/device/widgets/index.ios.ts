@@ -12,9 +12,12 @@ const installed = [
   createWidget("Reflect", ReflectLayout),
 ];
 
+let shown = false;
+
 export const widgets: Widgets = {
   simulated: false,
   async show(timeline) {
+    shown = true;
     const last = timeline.at(-1);
     const entries = [
       ...timeline.map((day) => ({ date: startOf(day.day), props: faceOf(day) })),
@@ -24,3 +27,9 @@ export const widgets: Widgets = {
     installed.forEach((widget) => widget.updateTimeline(entries));
   },
 };
+
+/** A widget with no layout or no entries draws an error, as it would before the first sign-in. */
+export async function fillEmptyWidgets(): Promise<void> {
+  const held = await installed[0]!.getTimeline();
+  if (held.length === 0 && !shown) await widgets.show([]);
+}

@@ -9,12 +9,14 @@ jest.mock("@expo/ui/swift-ui/modifiers", () => ({}));
 jest.mock("expo-widgets", () => {
   const held = {};
   const createWidget = (name, layout) => ({
+    getTimeline: async () => held[name]?.entries ?? [],
     updateTimeline: (entries) => (held[name] = { layout, entries }),
   });
   return { held, createWidget };
 });
 
-const { held } = jest.requireMock("expo-widgets");
+const library = jest.requireMock("expo-widgets");
+const { held } = library;
 const habits = Array.from({ length: 8 }, (_, index) => ({
   name: `Run ${index}`,
   met: index === 0,
@@ -28,16 +30,23 @@ const day = {
 };
 
 /** Runs a layout as the extension does: as a string, with nothing of the app in scope. */
-function draw(name: string, props: object, widgetFamily = "systemSmall"): string {
+function draw(
+  name: string,
+  props: object,
+  widgetFamily = "systemSmall",
+  widgetContentMargins?: object,
+): string {
   const jsx = (type, props) => ({ type, props });
   const views = ["HStack", "Image", "Spacer", "Text", "VStack"];
   const modifiers = [
     "accessibilityLabel",
+    "background",
     "containerBackground",
     "font",
     "foregroundStyle",
     "frame",
     "lineLimit",
+    "padding",
     "widgetURL",
   ];
   const scope = {
@@ -48,7 +57,9 @@ function draw(name: string, props: object, widgetFamily = "systemSmall"): string
     _jsxDEV: jsx,
     _jsxFileName: "widget",
   };
-  return JSON.stringify(runInNewContext(`(${held[name].layout})`, scope)(props, { widgetFamily }));
+  return JSON.stringify(
+    runInNewContext(`(${held[name].layout})`, scope)(props, { widgetFamily, widgetContentMargins }),
+  );
 }
 
 beforeEach(() =>
@@ -89,7 +100,37 @@ test.each(["Streak", "Habits", "Reflect"])("%s draws a placeholder without props
   expect(draw(name, {})).toContain('"Image"');
 });
 
+test.each(["Streak", "Habits"])("%s has a dark ground on iOS 16 and on later ones", (name) => {
+  const { props } = held[name].entries[0];
+  expect(draw(name, props)).toContain(`{"background":"${props.colours.surface}"}`);
+  const later = draw(name, props, "systemSmall", { top: 16 });
+  expect(later).toContain(`{"containerBackground":"${props.colours.surface}"}`);
+  expect(later).not.toContain('"padding"');
+});
+
 test("clearing leaves one entry, with nothing of the user's", async () => {
   await widgets.show([]);
   expect(held.Habits.entries).toMatchObject([{ props: { streak: "–", columns: [] } }]);
+});
+
+describe("at launch", () => {
+  async function launch(): Promise<void> {
+    jest.isolateModules(() => {
+      jest.doMock("expo-widgets", () => library);
+      jest.requireActual("./register.ios");
+    });
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+
+  test("widgets that hold nothing ask for the app", async () => {
+    Object.keys(held).forEach((name) => delete held[name]);
+    await launch();
+    expect(draw("Streak", held.Streak.entries[0].props)).toContain("Open Habit Coach");
+    expect(Object.keys(held)).toHaveLength(3);
+  });
+
+  test("a timeline that they hold is kept", async () => {
+    await launch();
+    expect(held.Streak.entries[0].props.streak).toBe("12");
+  });
 });

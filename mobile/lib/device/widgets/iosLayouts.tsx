@@ -1,13 +1,16 @@
 // Each layout is compiled to a string and run in the widget extension, where it sees only its
 // arguments and @expo/ui. The system's placeholder passes no props at all.
+// iOS 16 has neither content margins nor container backgrounds, so there a layout draws its own.
 import { HStack, Image, Spacer, Text, VStack } from "@expo/ui/swift-ui";
 import {
   accessibilityLabel,
+  background,
   containerBackground,
   font,
   foregroundStyle,
   frame,
   lineLimit,
+  padding,
   widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment } from "expo-widgets";
@@ -15,22 +18,26 @@ import type { ReactElement } from "react";
 
 import type { Face } from "./face";
 
-export function StreakLayout(face: Face): ReactElement {
+export function StreakLayout(face: Face, environment: WidgetEnvironment): ReactElement {
   "widget";
   const colours = face.colours;
   if (!colours)
     return <Image systemName="flame.fill" modifiers={[containerBackground("clear", "widget")]} />;
+  const ground = environment.widgetContentMargins
+    ? [containerBackground(colours.surface, "widget")]
+    : [
+        padding({ all: 16 }),
+        frame({ maxWidth: 1000, maxHeight: 1000 }),
+        background(colours.surface),
+      ];
   return (
-    <VStack
-      spacing={2}
-      modifiers={[containerBackground(colours.surface, "widget"), widgetURL(face.link)]}
-    >
-      <Image systemName="flame.fill" size={22} color={colours.action} />
-      <Text modifiers={[font({ size: 44, weight: "heavy" }), foregroundStyle(colours.text)]}>
+    <VStack spacing={2} modifiers={[...ground, widgetURL(face.link)]}>
+      <Image systemName="flame.fill" size={20} color={colours.action} />
+      <Text modifiers={[font({ size: 38, weight: "heavy" }), foregroundStyle(colours.text)]}>
         {face.streak}
       </Text>
       <Text modifiers={[font({ size: 13 }), foregroundStyle(colours.soft)]}>{face.streakUnit}</Text>
-      <Spacer />
+      <Spacer minLength={0} />
       <Text modifiers={[font({ size: 13, weight: "bold" }), foregroundStyle(colours.action)]}>
         {face.prompt}
       </Text>
@@ -38,17 +45,20 @@ export function StreakLayout(face: Face): ReactElement {
   );
 }
 
-export function HabitsLayout(face: Face): ReactElement {
+export function HabitsLayout(face: Face, environment: WidgetEnvironment): ReactElement {
   "widget";
   const colours = face.colours;
   if (!colours)
     return <Image systemName="checklist" modifiers={[containerBackground("clear", "widget")]} />;
+  const ground = environment.widgetContentMargins
+    ? [containerBackground(colours.surface, "widget")]
+    : [
+        padding({ all: 16 }),
+        frame({ maxWidth: 1000, maxHeight: 1000 }),
+        background(colours.surface),
+      ];
   return (
-    <VStack
-      alignment="leading"
-      spacing={10}
-      modifiers={[containerBackground(colours.surface, "widget")]}
-    >
+    <VStack alignment="leading" spacing={10} modifiers={ground}>
       <HStack>
         <Text modifiers={[font({ size: 15, weight: "bold" }), foregroundStyle(colours.text)]}>
           {face.heading}
@@ -99,16 +109,27 @@ export function ReflectLayout(face: Face, environment: WidgetEnvironment): React
   const modifiers = [clear, widgetURL(face.link)];
   if (environment.widgetFamily === "accessoryInline")
     return <Text modifiers={modifiers}>{face.streakLine}</Text>;
-  const wide = environment.widgetFamily === "accessoryRectangular";
+  const flame = <Image systemName="flame.fill" size={15} />;
+  const count = (
+    <Text modifiers={[font({ size: 18, weight: "bold" }), accessibilityLabel(face.streakLine)]}>
+      {face.streak}
+    </Text>
+  );
+  if (environment.widgetFamily === "accessoryCircular") {
+    return (
+      <VStack spacing={0} modifiers={modifiers}>
+        {flame}
+        {count}
+      </VStack>
+    );
+  }
   return (
-    <VStack alignment={wide ? "leading" : "center"} modifiers={modifiers}>
+    <VStack alignment="leading" modifiers={modifiers}>
       <HStack spacing={3}>
-        <Image systemName="flame.fill" size={15} />
-        <Text modifiers={[font({ size: 20, weight: "bold" }), accessibilityLabel(face.streakLine)]}>
-          {face.streak}
-        </Text>
+        {flame}
+        {count}
       </HStack>
-      {wide ? [<Text key="prompt">{face.prompt}</Text>] : []}
+      <Text>{face.prompt}</Text>
     </VStack>
   );
 }

@@ -1,2 +1,2 @@
-// Only Android runs the app's code to draw a widget.
+// A browser has no widgets.
 export {};

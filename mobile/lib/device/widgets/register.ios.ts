@@ -1,0 +1,3 @@
+import { fillEmptyWidgets } from "./index.ios";
+
+fillEmptyWidgets().catch((error: unknown) => console.warn(error));
