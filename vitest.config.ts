@@ -9,7 +9,7 @@ export default defineConfig({
       "core/**/*.test.ts",
       "backend/**/*.test.ts",
       "e2e/simulation/**/*.test.ts",
-      "scripts/native-syntax.test.ts",
+      "scripts/*.test.ts",
     ],
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -3,7 +3,7 @@ import { join } from "node:path";
 
 import { loadProjectEnv } from "@expo/env";
 
-import { releaseProblems } from "../mobile/plugins/release.js";
+import { refuseUnready } from "../mobile/plugins/release.js";
 import { ROOT } from "./run.js";
 
 const platform = process.argv[2];
@@ -15,9 +15,10 @@ if (platform && platform !== "ios" && platform !== "android") {
 // Expo's own loader, so that the check sees the same .env files as the build.
 loadProjectEnv(join(ROOT, "mobile"), { mode: "production", silent: true });
 
-const problems = releaseProblems(process.env, platform);
-if (problems.length > 0) {
-  console.error(["Not ready for release (see docs/phone.md):", ...problems].join("\n  "));
+try {
+  refuseUnready(process.env, platform);
+  console.log("The settings are ready for release.");
+} catch (error) {
+  console.error(error.message);
   process.exit(1);
 }
-console.log("The settings are ready for release.");

@@ -52,4 +52,11 @@ function releaseProblems(env, platform) {
   return problems;
 }
 
-module.exports = { releaseProblems };
+/** @type {(env: import("./settings").Env, platform?: Platform) => void} */
+function refuseUnready(env, platform) {
+  const problems = releaseProblems(env, platform);
+  if (problems.length === 0) return;
+  throw new Error(["Not ready for release (see docs/phone.md):", ...problems].join("\n  "));
+}
+
+module.exports = { refuseUnready, releaseProblems };

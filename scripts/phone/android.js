@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import { join } from "node:path";
 
 import configPlugins from "expo/config-plugins.js";
+
+import { MOBILE } from "./expo.js";
 
 const PERMISSIONS = [
   "health.READ_SLEEP",
@@ -44,9 +48,26 @@ export async function checkAndroid(folder, appId) {
   const receivers = application.receiver.map(nameOf).join(" ");
   assert.match(receivers, /widget\.Streak\b/);
   assert.match(receivers, /widget\.Habits\b/);
+  const pictures = application.provider.find((one) => nameOf(one).endsWith("WidgetImageProvider"));
+  assert.equal(pictures.$["android:exported"], "false", "Any app could read the widgets.");
 
   const read = (file) => readFileSync(join(folder, "android", file), "utf8");
   assert(read("app/build.gradle").includes(`applicationId '${appId}'`), "Wrong package name.");
   assert.match(read("gradle.properties"), /^android\.minSdkVersion=26$/m);
   assert.match(read("gradle.properties"), /^AsyncStorage_db_size_in_MB=\d{3,}$/m);
+}
+
+/** Asks Expo which native modules Gradle would build. @type {() => void} */
+export function checkAndroidModules() {
+  const linker = createRequire(import.meta.url).resolve("expo/bin/autolinking");
+  const answer = execFileSync(process.execPath, [linker, "resolve", "-p", "android", "--json"], {
+    cwd: MOBILE,
+    encoding: "utf8",
+  });
+  const linked = JSON.parse(answer).modules.map(({ packageName }) => packageName);
+  for (const name of ["app-blocker", "home-screen"]) {
+    assert(linked.includes(name), `Android does not link modules/${name}.`);
+  }
+  // Its WorkManager and react-native-android-widget's hold the same classes, which fails the build.
+  assert(!linked.includes("expo-widgets"), "expo-widgets must be left out on Android.");
 }

@@ -2,11 +2,9 @@
 import { cpSync, rmSync } from "node:fs";
 import { join } from "node:path";
 
-import { checkAndroid } from "./android.js";
-import { MOBILE, runExpo, SCRATCH } from "./expo.js";
+import { checkAndroid, checkAndroidModules } from "./android.js";
+import { APP_ID, MOBILE, runExpo, SCRATCH } from "./expo.js";
 import { checkIos } from "./ios.js";
-
-const APP_ID = "com.example.checked";
 
 // In a copy, since prebuild rewrites package.json and would replace a developer's own projects.
 const copy = join(SCRATCH, "projects");
@@ -16,8 +14,9 @@ for (const name of ["package.json", "app.config.ts", "assets", "modules", "plugi
 }
 
 console.log("Generating the iOS and Android projects…");
-runExpo(copy, ["prebuild", "--no-install"], { APPLE_BUNDLE_ID: APP_ID, PLAY_PACKAGE_NAME: APP_ID });
+runExpo(copy, ["prebuild", "--no-install"]);
 
 checkIos(copy, APP_ID);
 await checkAndroid(copy, APP_ID);
+checkAndroidModules();
 console.log("The entitlements, extensions and permissions are in place.");

@@ -6,11 +6,26 @@ import { ROOT, runTool } from "../run.js";
 export const MOBILE = join(ROOT, "mobile");
 export const SCRATCH = join(ROOT, ".cache/phone");
 
+export const APP_ID = "app.habitcoach.checked";
+
+/** Settings that pass the release check. Nothing connects to these addresses. */
+export const SETTINGS = {
+  APPLE_BUNDLE_ID: APP_ID,
+  APPLE_TEAM_ID: "A1B2C3D4E5",
+  PLAY_PACKAGE_NAME: APP_ID,
+  BUILD_NUMBER: "42",
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: "1-ios.apps.googleusercontent.com",
+  EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: "1-web.apps.googleusercontent.com",
+  EXPO_PUBLIC_API_URL: "https://192.0.2.1",
+  EXPO_PUBLIC_TERMS_URL: "https://192.0.2.1/terms",
+  EXPO_PUBLIC_PRIVACY_URL: "https://192.0.2.1/privacy",
+};
+
 /**
  * Runs Expo offline as for a store build, whatever the developer's own settings are.
- * @type {(folder: string, args: string[], settings?: Record<string, string>) => void}
+ * @type {(folder: string, args: string[]) => void}
  */
-export function runExpo(folder, args, settings = {}) {
+export function runExpo(folder, args) {
   // Metro caches inlined settings, so this build must not share a cache with a local one.
   const temporary = join(SCRATCH, "tmp");
   mkdirSync(temporary, { recursive: true });
@@ -28,7 +43,7 @@ export function runExpo(folder, args, settings = {}) {
       EXPO_NO_DOTENV: "1",
       EXPO_NO_GIT_STATUS: "1",
       TMPDIR: temporary,
-      ...settings,
+      ...SETTINGS,
     },
   });
 }

@@ -36,6 +36,7 @@ function targetsOf(folder) {
     return {
       id: setting("PRODUCT_BUNDLE_IDENTIFIER"),
       oldestIos: setting("IPHONEOS_DEPLOYMENT_TARGET"),
+      build: setting("CURRENT_PROJECT_VERSION"),
       shieldGroup: setting("REACT_NATIVE_DEVICE_ACTIVITY_APP_GROUP"),
       info: read("INFOPLIST_FILE"),
       entitlements: read("CODE_SIGN_ENTITLEMENTS"),
@@ -74,13 +75,15 @@ export function checkIos(folder, appId) {
   assert.equal(app.dependencies, EXTENSIONS.length, "The app does not build every extension.");
   assert(parseFloat(app.oldestIos) < 18, `The app needs iOS ${app.oldestIos}.`);
   for (const extension of extensions) {
-    const { id, oldestIos, entitlements, files, shieldGroup } = extension;
+    const { id, oldestIos, entitlements, files, shieldGroup, build, info } = extension;
     assert(id.startsWith(`${appId}.`), `${id} is not under the app's id.`);
     assert.equal(oldestIos, app.oldestIos, `${id} needs iOS ${oldestIos}.`);
     assert.deepEqual(entitlements[GROUPS], [group], `${id} is not in the app's group.`);
+    assert.equal(build, app.info.CFBundleVersion, `${id} has another build number than the app.`);
     if (kindOf(extension) === WIDGETS) continue;
     assert.equal(entitlements[SCREEN_TIME], true, `${id} may not use Screen Time.`);
     assert.equal(shieldGroup, group, `${id} does not read the app's group.`);
+    assert(info.REACT_NATIVE_DEVICE_ACTIVITY_APP_GROUP, `${id} is not told the group's name.`);
     assert(files.includes("Shared.swift"), `${id} lacks its sources.`);
   }
 }
