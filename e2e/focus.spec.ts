@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 
 import { type Account, signIn } from "./support/account";
+import { openCoach, replies, say, SHARING } from "./support/coach";
 import { readDevice, setDevice } from "./support/device";
 import { button, expect, expectAccessible, setClock, test } from "./support/fixtures";
 
@@ -118,9 +119,37 @@ test("the export lists blocks without their app selections", async ({ page, newA
   const text = await readFile(await (await download).path(), "utf8");
   expect(JSON.parse(text)).toMatchObject({
     blockSchedules: [{ name: "Deep work" }],
-    blockSessions: [{ state: "active" }],
+    blockSessions: [
+      { source: "manual", state: "active" },
+      { source: "schedule", state: "active", endsAt: "2026-03-06T17:00:00.000Z" },
+    ],
   });
   expect(text).not.toMatch(/News|Video/);
+});
+
+test("a coach's plan starts a block, or opens a schedule", async ({ page, newAccount }) => {
+  await openCoach(page, await newAccount(SHARING));
+  await button(page, "If-then plan").click();
+  await expect(replies(page)).toHaveCount(1);
+  await say(page, "I will read for 20 minutes after dinner");
+  async function makeBlock(choice: string) {
+    await button(page, "Make it a focus block").click();
+    await expectAccessible(page);
+    await button(page, choice).click();
+  }
+
+  await makeBlock("Block now for 20 minutes");
+  await expect(button(page, "Block for 20 minutes")).toBeVisible();
+  await choose(page, "Video");
+  await shielded(page).toEqual([]);
+  await page.goBack();
+  await makeBlock("Block now for 20 minutes");
+  await expect(page.getByText("20 min left")).toBeVisible();
+  await shielded(page).toEqual(["Video"]);
+
+  await page.goBack();
+  await makeBlock("Put it on a schedule");
+  await expect(page.getByLabel("Name", { exact: true })).toHaveValue("Read for 20 minutes");
 });
 
 test("a plan's name and time fill the editor", async ({ page, newAccount }) => {

@@ -1,4 +1,4 @@
-export const BLOCK_MINUTES = { min: 15, max: 240 } as const;
+export const BLOCK_MINUTES = { min: 15, usual: 30, max: 240 } as const;
 export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 24 * 60;
 export const WEEK_MINUTES = 7 * DAY_MINUTES;
@@ -21,6 +21,10 @@ export interface BlockPlan {
 }
 
 export const EMPTY_PLAN: BlockPlan = { schedules: [], now: null, lapsesAt: null };
+
+export function clampMinutes(minutes: number): number {
+  return Math.min(BLOCK_MINUTES.max, Math.max(BLOCK_MINUTES.min, Math.round(minutes)));
+}
 
 export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

@@ -1,4 +1,4 @@
-import { BLOCK_MINUTES, type BlockPlan, MINUTE_MS } from "@habit-coach/core/blocking/plan";
+import { type BlockPlan, clampMinutes, MINUTE_MS } from "@habit-coach/core/blocking/plan";
 import {
   type BlockSchedule,
   type BlockSession,
@@ -12,6 +12,8 @@ import { getAccess } from "@/features/access/useAccess";
 import { localValue } from "@/lib/store/local";
 import { getProfile } from "@/lib/store/records";
 
+import { scheduledSessions } from "./history";
+
 type Session = BlockSession & { token: string };
 
 export const schedules = localValue<BlockSchedule[]>("block-schedules", []);
@@ -21,12 +23,9 @@ export const chosenApps = localValue<string | null>("block-apps", null);
 
 export const isOpen = ({ state }: BlockSession): boolean => state === "active";
 
+// An iOS selection runs to kilobytes, which years of sessions must not each keep.
 const closed = (all: Session[], state: Session["state"]): Session[] =>
-  all.map((session) => (isOpen(session) ? { ...session, state } : session));
-
-export function clampMinutes(minutes: number): number {
-  return Math.min(BLOCK_MINUTES.max, Math.max(BLOCK_MINUTES.min, Math.round(minutes)));
-}
+  all.map((session) => ({ ...session, token: "", ...(isOpen(session) && { state }) }));
 
 export function startBlock(token: string, minutes: number): Promise<void> {
   const now = Date.now();
@@ -39,6 +38,12 @@ export function startBlock(token: string, minutes: number): Promise<void> {
     state: "active",
   };
   return sessions.update((all) => [...closed(all, "cancelled"), session]);
+}
+
+/** Does nothing until apps have been chosen, and never cuts a running block short. */
+export async function startOnChosenApps(minutes: number): Promise<void> {
+  const token = chosenApps.get();
+  if (token && !sessions.get().some(isOpen)) await startBlock(token, minutes);
 }
 
 export function endBlockEarly(): Promise<void> {
@@ -98,6 +103,6 @@ export function exportableBlocks(): Pick<Journal, "blockSchedules" | "blockSessi
       .omit({ appSelectionToken: true })
       .array()
       .parse(schedules.get()),
-    blockSessions: blockSessionSchema.array().parse(sessions.get()),
+    blockSessions: blockSessionSchema.array().parse([...sessions.get(), ...scheduledSessions()]),
   };
 }

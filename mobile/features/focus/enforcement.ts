@@ -8,6 +8,7 @@ import type { BlockPermission, BlockProblem } from "@/lib/device/blocking/types"
 import { getSession } from "@/lib/session/session";
 
 import { currentPlan, settleBlocks } from "./blocks";
+import { recordEnforced } from "./history";
 
 interface Enforcement {
   permission?: BlockPermission;
@@ -18,16 +19,21 @@ interface Enforcement {
 
 export const useEnforcement = create<Enforcement>(() => ({ problem: null, enforced: EMPTY_PLAN }));
 
+const warn = (error: unknown): void => console.warn(error);
+
 let following = false;
 
 /** Hands the system the present plan: an empty one after a lapse or once signed out. */
 export const applyPlan = inTurn(async () => {
   const signedIn = (): boolean => following && getSession().status === "ready";
   // A full disk must not keep a shield up.
-  if (signedIn()) await settleBlocks().catch((error: unknown) => console.warn(error));
+  if (signedIn()) await settleBlocks().catch(warn);
   const plan = signedIn() && getAccess().subscriber ? currentPlan() : EMPTY_PLAN;
   const problem = await blocker.apply(plan).catch((): BlockProblem => "failed");
-  useEnforcement.setState({ problem, enforced: problem ? EMPTY_PLAN : plan });
+  const enforced = problem ? EMPTY_PLAN : plan;
+  useEnforcement.setState({ problem, enforced });
+  // Also while signing out, when the account's store is still open.
+  if (getSession().status === "ready") await recordEnforced(enforced).catch(warn);
   if (signedIn()) useEnforcement.setState({ permission: await blocker.permission() });
 });
 

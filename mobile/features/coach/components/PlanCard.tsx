@@ -4,7 +4,7 @@ import type { CoachMessage, Plan, PlanOffer } from "@habit-coach/core/schemas/re
 import { router } from "expo-router";
 import Repeat from "lucide-react-native/icons/repeat";
 import Shield from "lucide-react-native/icons/shield";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -21,8 +21,9 @@ import { longDate } from "@/lib/text/dates";
 import { t } from "@/locales";
 
 import { commitToPlan, planIdOf, plansSetAside } from "../actions";
-import { nameFromPlan, timeInPlan } from "../planParts";
+import { nameFromPlan } from "../planParts";
 import type { Send } from "../send";
+import { FocusSheet } from "./FocusSheet";
 
 interface PlanCardProps {
   message: CoachMessage;
@@ -35,7 +36,7 @@ interface PlanCardProps {
 
 function MakeItLast({ plan }: { plan: PlanOffer }): ReactElement {
   const name = nameFromPlan(plan);
-  const start = timeInPlan(plan);
+  const [focusing, setFocusing] = useState(false);
   return (
     <Row wrap apart style={styles.more}>
       <Button
@@ -48,10 +49,9 @@ function MakeItLast({ plan }: { plan: PlanOffer }): ReactElement {
         kind="link"
         icon={Shield}
         label={t("coach.plan.focus")}
-        onPress={() =>
-          router.push({ pathname: "/focus/schedule", params: { name, ...(start && { start }) } })
-        }
+        onPress={() => setFocusing(true)}
       />
+      {focusing && <FocusSheet plan={plan} onClose={() => setFocusing(false)} />}
     </Row>
   );
 }

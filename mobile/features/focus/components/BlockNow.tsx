@@ -1,4 +1,4 @@
-import { BLOCK_MINUTES } from "@habit-coach/core/blocking/plan";
+import { BLOCK_MINUTES, clampMinutes } from "@habit-coach/core/blocking/plan";
 import { useLocalSearchParams } from "expo-router";
 import Shield from "lucide-react-native/icons/shield";
 import { type ReactElement, useState } from "react";
@@ -14,15 +14,18 @@ import { Stepper } from "@/components/ui/Stepper";
 import { Words } from "@/components/ui/Words";
 import { t } from "@/locales";
 
-import { chosenApps, clampMinutes, startBlock } from "../blocks";
+import { chosenApps, startBlock } from "../blocks";
 import { AppsRow } from "./AppsRow";
 
 const PRESETS = [15, 30, 60, 120];
 
 export function BlockNow(): ReactElement {
   const params = useLocalSearchParams<{ minutes?: string }>();
-  const [minutes, setMinutes] = useState(clampMinutes(Number(params.minutes) || 30));
-  const [tried, setTried] = useState(false);
+  const [minutes, setMinutes] = useState(
+    clampMinutes(Number(params.minutes) || BLOCK_MINUTES.usual),
+  );
+  // A coach's plan that could not start its block arrives with its length.
+  const [tried, setTried] = useState(!!params.minutes);
   const token = chosenApps.use();
 
   function start(): void {
@@ -51,7 +54,8 @@ export function BlockNow(): ReactElement {
         <ControlRow label={t("focus.minutes")}>
           <Stepper
             label={t("focus.minutes")}
-            {...BLOCK_MINUTES}
+            min={BLOCK_MINUTES.min}
+            max={BLOCK_MINUTES.max}
             step={5}
             value={minutes}
             onChange={setMinutes}

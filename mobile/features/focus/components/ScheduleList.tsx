@@ -14,9 +14,9 @@ import { t } from "@/locales";
 import { saveSchedule, schedules } from "../blocks";
 import { useRunning } from "../useRunning";
 
-function describe({ days, start, end }: BlockSchedule): string {
+function daysOf({ days }: BlockSchedule): string {
   const names = WEEK_FROM_MONDAY.filter((day) => days.includes(day)).map(shortWeekdayName);
-  return `${start}–${end} · ${names.length === 7 ? t("focus.everyDay") : names.join(", ")}`;
+  return names.length === 7 ? t("focus.everyDay") : names.join(", ");
 }
 
 export function ScheduleList(): ReactElement {
@@ -45,9 +45,8 @@ export function ScheduleList(): ReactElement {
             onChange={(enabled) => noticeFailure(saveSchedule({ ...schedule, enabled }))}
           />
           <LinkRow
-            label={t("common.edit")}
-            tone="soft"
-            detail={describe(schedule)}
+            label={`${schedule.start}–${schedule.end}`}
+            detail={daysOf(schedule)}
             onPress={() =>
               router.push({ pathname: "/focus/schedule", params: { id: schedule.id } })
             }
