@@ -18,10 +18,12 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view below content that scrolls. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -50,6 +52,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </View>
       </KeyboardRoom>
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.ground,
   },
   header: { padding: gap.md },
+  footer: { padding: gap.md, paddingTop: gap.sm },
   title: { flex: 1 },
   content: { padding: gap.md, paddingTop: 0, gap: gap.md },
 });

@@ -17,29 +17,23 @@ async function listApps(): Promise<InstalledApp[]> {
   return [...apps].sort((a, b) => a.name.localeCompare(b.name));
 }
 
-/** Android has no system picker, so this lists the installed apps. */
+/** Android has no system picker, so this lists the installed apps. Each switch takes effect at once. */
 export function AppPicker({ token, onPick, onClose }: AppPickerProps): ReactElement {
   const [apps, setApps] = useState<InstalledApp[] | "loading" | "failed">("loading");
   useEffect(() => {
     if (apps === "loading") listApps().then(setApps, () => setApps("failed"));
   }, [apps]);
 
+  const done = (
+    <Button label={t("appPicker.done", { count: packagesOf(token).length })} onPress={onClose} />
+  );
   return (
-    <Sheet title={t("appPicker.title")} onClose={onClose}>
+    <Sheet title={t("appPicker.title")} onClose={onClose} footer={done}>
       {apps === "loading" && <Words tone="soft">{t("common.loading")}</Words>}
       {apps === "failed" && (
         <ErrorCard title={t("appPicker.failed")} onRetry={() => setApps("loading")} />
       )}
-      {Array.isArray(apps) && (
-        <AppList
-          apps={apps}
-          token={token}
-          onPick={(picked) => {
-            onPick(picked);
-            onClose();
-          }}
-        />
-      )}
+      {Array.isArray(apps) && <AppList apps={apps} token={token} onPick={onPick} />}
     </Sheet>
   );
 }
@@ -49,9 +43,7 @@ type AppListProps = Omit<AppPickerProps, "onClose"> & { apps: InstalledApp[] };
 function AppList({ apps, token, onPick }: AppListProps): ReactElement {
   const [query, setQuery] = useState("");
   // An uninstalled app has no row to switch off, so it leaves the selection.
-  const [chosen, setChosen] = useState(() =>
-    packagesOf(token).filter((id) => apps.some((app) => app.id === id)),
-  );
+  const chosen = packagesOf(token).filter((id) => apps.some((app) => app.id === id));
   const shown = apps.filter((app) => app.name.toLowerCase().includes(query.trim().toLowerCase()));
 
   return (
@@ -61,10 +53,6 @@ function AppList({ apps, token, onPick }: AppListProps): ReactElement {
         value={query}
         onChangeText={setQuery}
         autoCorrect={false}
-      />
-      <Button
-        label={t("appPicker.choose", { count: chosen.length })}
-        onPress={() => onPick(tokenOf(chosen))}
       />
       {shown.length === 0 ? (
         <Words tone="soft">{t("appPicker.none")}</Words>
@@ -76,7 +64,7 @@ function AppList({ apps, token, onPick }: AppListProps): ReactElement {
               label={name}
               value={chosen.includes(id)}
               onChange={(on) =>
-                setChosen(on ? [...chosen, id] : chosen.filter((other) => other !== id))
+                onPick(tokenOf(on ? [...chosen, id] : chosen.filter((other) => other !== id)))
               }
             />
           ))}

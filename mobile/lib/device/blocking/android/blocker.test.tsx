@@ -87,6 +87,5 @@ test("the picker retries, searches, keeps earlier choices and drops uninstalled 
   fireEvent.changeText(await screen.findByLabelText("Search apps", {}, { timeout: 20_000 }), "ch");
   expect(screen.queryByText("Video")).toBeNull();
   fireEvent.press(screen.getByText("Chat"));
-  fireEvent.press(screen.getByText("Choose 2 apps"));
   expect(onPick).toHaveBeenCalledWith('["com.example.chat","com.example.video"]');
 });
