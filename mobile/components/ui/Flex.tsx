@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
-import { View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { gap as gaps } from "@/constants/theme";
+
+import { sheetOf } from "./sheetOf";
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof gaps | "none";
@@ -10,8 +12,7 @@ interface ColumnProps extends ViewProps {
 }
 
 export function Column({ gap = "sm", grow, style, ...rest }: ColumnProps): ReactElement {
-  const spacing = { gap: gap === "none" ? 0 : gaps[gap] };
-  return <View {...rest} style={[spacing, grow && { flex: 1, minWidth: 0 }, style]} />;
+  return <View {...rest} style={[spacing[gap], grow && styles.grow, style]} />;
 }
 
 interface RowProps extends ColumnProps {
@@ -22,14 +23,14 @@ interface RowProps extends ColumnProps {
 
 export function Row({ wrap, apart, style, ...rest }: RowProps): ReactElement {
   return (
-    <Column
-      {...rest}
-      style={[
-        { flexDirection: "row", alignItems: "center" },
-        wrap && { flexWrap: "wrap" },
-        apart && { justifyContent: "space-between" },
-        style,
-      ]}
-    />
+    <Column {...rest} style={[styles.row, wrap && styles.wrap, apart && styles.apart, style]} />
   );
 }
+
+const spacing = sheetOf({ ...gaps, none: 0 }, (gap) => ({ gap }));
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
+  apart: { justifyContent: "space-between" },
+});

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,10 +20,10 @@ export interface PageProps {
 /** The frame of every screen: safe areas, keyboard, scrolling. */
 export function Page({ header, footer, scroll = true, tab, children }: PageProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const focused = useIsFocused();
   return (
     <View
-      role={focused ? "main" : undefined}
+      // Never conditional: in a browser the role picks the tag, and a new tag remounts the screen.
+      role="main"
       style={[styles.page, { paddingTop: insets.top, paddingBottom: tab ? 0 : insets.bottom }]}
     >
       <KeyboardRoom>

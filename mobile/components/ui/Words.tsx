@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { textStyles } from "@/constants/textStyles";
 import { palette } from "@/constants/theme";
+
+import { sheetOf } from "./sheetOf";
 
 export const toneColours = {
   text: palette.text,
@@ -38,12 +40,11 @@ export function Words({
     <Text
       {...(level && { role: "heading", "aria-level": level })}
       {...rest}
-      style={[
-        textStyles[kind],
-        { color: toneColours[tone] },
-        centred && { textAlign: "center" },
-        style,
-      ]}
+      style={[kinds[kind], tones[tone], centred && styles.centred, style]}
     />
   );
 }
+
+const kinds = StyleSheet.create(textStyles);
+const tones = sheetOf(toneColours, (color) => ({ color }));
+const styles = StyleSheet.create({ centred: { textAlign: "center" } });
