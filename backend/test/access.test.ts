@@ -9,6 +9,7 @@ const PUBLIC = [
   "GET /config",
   "GET /health",
   "POST /auth/session",
+  "POST /auth/sign-out",
   "POST /billing/notifications/:store",
 ];
 

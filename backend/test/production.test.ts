@@ -42,7 +42,7 @@ test.each(["local", "sample"])(
 
 test("production has no pretend purchases", async () => {
   const { db } = local.context;
-  const profile = await findOrInsertProfile(db, newProfile("apple:1"));
+  const profile = await findOrInsertProfile(db, newProfile("id", "apple:1"));
   const call = caller(url, await createSession(db, profile.id));
   expect((await call("POST", "/billing/verify", { store: "local", planId: "annual" })).status).toBe(
     400,

@@ -1,3 +1,5 @@
+import { swapWithCopy } from "@habit-coach/core/reflections/copies";
+import { REMOVED_REPLY } from "@habit-coach/core/sync/redaction";
 import { describe, expect, test } from "vitest";
 
 import { habit } from "../support/records";
@@ -68,6 +70,41 @@ test("two offline devices write one night: the later stands, and holds the other
   expect(entryOn(phone).conflictCopies).toBeUndefined();
 });
 
+test("using the other version instead keeps the first as a copy, on every device", async () => {
+  const { phone, tablet } = await newHousehold();
+  tablet.clockOffset = -5000;
+  await reflect(phone, "later");
+  await reflect(tablet, "earlier");
+  await syncInTurn(tablet, phone);
+  await reflect(phone, "later, and edited");
+  await phone.store.update("Reflection", NIGHT, (entry) =>
+    swapWithCopy(entry, entry.conflictCopies[0]),
+  );
+  await syncInTurn(phone, tablet);
+  expect(entryOn(tablet)).toMatchObject({
+    win: "earlier",
+    conflictCopies: [{ win: "later, and edited" }],
+  });
+});
+
+test("two devices write one day's note: the other text stays until it is dismissed", async () => {
+  const { phone, tablet } = await newHousehold();
+  const note = (device, text, fields = {}) =>
+    device.store.save("PassageNote", { date: NIGHT, passageId: 1, text, ...fields });
+  tablet.clockOffset = -5000;
+  await note(phone, "later");
+  await note(tablet, "earlier");
+  await syncInTurn(phone, tablet, phone);
+  await note(phone, "edited");
+  await syncInTurn(phone, tablet);
+  expect(listOn(tablet, "PassageNote")).toMatchObject([
+    { text: "edited", conflictCopies: [{ text: "earlier" }] },
+  ]);
+  await note(tablet, "edited", { conflictCopies: [] });
+  await syncInTurn(tablet, phone);
+  expect(phone.disk.text).not.toContain("earlier");
+});
+
 test("writing mindful minutes moves no stamp, makes no conflict and never reverts", async () => {
   const { phone, tablet } = await newHousehold();
   const { completedAt } = await reflect(phone, "first");
@@ -108,8 +145,9 @@ describe("deleting", () => {
     const made = { id: "made", status: "ready", text: "secret", focus: "secret", actions: [] };
     await serverWrites("Brief", { ...made, date: NEXT_DAY });
     await serverWrites("WeeklyRecap", { ...made, weekStart: NIGHT });
-    const text = 'You wrote "secret win".';
-    await serverWrites("CoachMessage", { id: "reply", role: "coach", text, citations, createdAt });
+    const plan = { cue: "it is noon", action: "I tell my secret", checkOn: NEXT_DAY };
+    const reply = { id: "reply", role: "coach", text: "So you have a secret.", plan };
+    await serverWrites("CoachMessage", { ...reply, citations, createdAt });
     await syncInTurn(phone, tablet);
 
     await phone.store.remove("Reflection", [NIGHT]);
@@ -120,7 +158,7 @@ describe("deleting", () => {
     );
     expect(listOn(tablet, "Reflection")).toEqual([{ ...next, goalOutcome: null }]);
     expect(listOn(tablet, "CoachMessage")).toMatchObject([
-      { text: "You wrote [deleted entry].", citations: [] },
+      { text: REMOVED_REPLY, citations: [], plan: null },
     ]);
   });
 

@@ -44,6 +44,7 @@ export class Network {
   inFlight: InFlight[] = [];
   /** Requests that nobody waits for, which can reach the server at any later time. */
   strays: Packet[] = [];
+  onDelivery = (_packet: Packet) => {};
 
   constructor(private readonly server: () => FastifyInstance) {}
 
@@ -60,7 +61,7 @@ export class Network {
     }
     if (fate === "dropped" || fate === "delivered after the sender gave up") return fail();
 
-    const response = await deliver(this.server(), packet);
+    const response = await this.deliver(packet);
     if (fate === "answer lost") fail();
     else if (fate === "500 after the commit") packet.resolve(answer(500, ""));
     else if (fate === "answer delayed") this.inFlight.push({ ...packet, response });
@@ -68,6 +69,11 @@ export class Network {
   }
 
   async deliverStray(index: number) {
-    await deliver(this.server(), this.strays.splice(index, 1)[0]);
+    await this.deliver(this.strays.splice(index, 1)[0]);
+  }
+
+  private deliver(packet: Packet) {
+    this.onDelivery(packet);
+    return deliver(this.server(), packet);
   }
 }

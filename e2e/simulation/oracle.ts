@@ -27,6 +27,8 @@ export class Oracle {
   readonly mindful = new Set<string>();
   /** Each time that the chat was cleared in this round. */
   clears: Moment[] = [];
+  /** Versions that a user moved in this round, which outweighs their being replaced elsewhere. */
+  readonly reaffirmed = new Set<string>();
   private slots = new Map<string, Slot>();
 
   private slot(name: string) {
@@ -54,13 +56,19 @@ export class Oracle {
     if (outcome !== "failed") this.slot(name).deletes.push(moment);
   }
 
-  /** Checks the state that everyone has agreed on, which then starts the next round. */
-  settle(present: Map<string, string[]>) {
+  /**
+   * Checks the state that everyone has agreed on, which then starts the next round.
+   * `replayed` is given for a round with a restore.
+   */
+  settle(present: Map<string, string[]>, replayed?: Set<string>) {
     for (const name of new Set([...this.slots.keys(), ...present.keys()])) {
       const { saved, unsure, gone, deletes } = this.slot(name);
       if (name.startsWith("CoachMessage")) deletes.push(...this.clears);
       const tokens = present.get(name) ?? [];
-      for (const token of tokens) {
+      for (const [place, token] of tokens.entries()) {
+        // A restored server cannot always tell that a version was replaced, and keeps it as a copy.
+        const inDoubt = replayed && (place > 0 || replayed.has(token)) && gone.has(token);
+        if (inDoubt || this.reaffirmed.has(token)) continue;
         expect(gone.has(token), `${name}: ${token} came back`).toBe(false);
         expect(saved.has(token) || unsure.has(token), `${name}: ${token} is unknown`).toBe(true);
       }
@@ -68,7 +76,7 @@ export class Oracle {
       const mayTake = (deleted: Moment, written: Moment) =>
         deleted.step > written.step || !deleted.rightClock || !written.rightClock;
       const owed = [...saved].filter(([, at]) => !deletes.some((d) => mayTake(d, at)));
-      if (name.startsWith("Reflection")) {
+      if (/^(Reflection|PassageNote)/.test(name)) {
         for (const [token] of owed) expect(tokens, `${name}: ${token} vanished`).toContain(token);
       } else if (owed.length > 0 && !(name.startsWith("Habit") && deletes.length > 0)) {
         // A habit's delete is final. Otherwise one of the versions must stand.
@@ -83,5 +91,6 @@ export class Oracle {
       });
     }
     this.clears = [];
+    this.reaffirmed.clear();
   }
 }

@@ -8,6 +8,7 @@ import { Disk, forever } from "./disk";
 export class Phone {
   disk = new Disk();
   credentials: Credentials | null = null;
+  signOuts: string[] = [];
   clockOffset = 0;
   /** The delay that sync last asked for. No timer runs: tests call `syncNow`. */
   nextDelay: number | undefined;
@@ -55,6 +56,11 @@ export class Phone {
         write: async (credentials) => {
           if (!isAlive()) return forever();
           this.credentials = credentials;
+        },
+        readSignOuts: async () => this.signOuts,
+        writeSignOuts: async (keys) => {
+          if (!isAlive()) return forever();
+          this.signOuts = keys;
         },
       },
       storageFor: (profileId) => createManifestStorage(this.disk.mount(isAlive), profileId),

@@ -142,6 +142,28 @@ describe("the session", () => {
     expect(phone.store.locals.get("draft", "")).toBe("half a thought");
   });
 
+  test.each(["its key", "no key, as from the first release"])(
+    "is revoked once the network is back, after an offline sign-out with %s",
+    async (kind) => {
+      const { phone, tablet, online } = await newHousehold();
+      const { token, profileId } = phone.credentials;
+      if (kind !== "its key") phone.credentials = { token, profileId };
+      await phone.launch();
+      const statusOf = async (bearer) =>
+        (await online("/sync", { method: "GET", headers: { authorization: `Bearer ${bearer}` } }))
+          .status;
+      phone.fetch = offline;
+      await phone.device.signOut();
+      expect([await statusOf(token), phone.credentials]).toEqual([200, null]);
+      if (kind === "its key") expect(await statusOf(phone.signOuts[0])).toBe(401);
+
+      phone.fetch = online;
+      await phone.launch();
+      await expect.poll(() => phone.signOuts).toEqual([]);
+      expect([await statusOf(token), await statusOf(tablet.credentials.token)]).toEqual([401, 200]);
+    },
+  );
+
   test("deletes nothing until the server confirms, then wipes each device", async () => {
     const { phone, tablet, name, online, losingAnswers, api } = await newHousehold();
     await reflect(phone, "mine");

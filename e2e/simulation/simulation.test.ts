@@ -44,6 +44,12 @@ test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
 
 test.runIf(SEEDS >= 12)("the seeds met conflicts and every kind of fault", () => {
   const faults = ["answer lost", "dropped", "503", "401", "app killed", "sign-out", "late request"];
-  const outcomes = ["conflict copy", "write stored", "write failed", "write cut off"];
+  const outcomes = [
+    "backup restored",
+    "conflict copy",
+    "write stored",
+    "write failed",
+    "write cut off",
+  ];
   expect([...tally.keys()]).toEqual(expect.arrayContaining([...faults, ...outcomes]));
 });

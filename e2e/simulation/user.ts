@@ -1,3 +1,4 @@
+import { swapWithCopy } from "@habit-coach/core/reflections/copies";
 import { logKey } from "@habit-coach/core/sync/keys";
 
 import type { Moment, Oracle, Outcome } from "./oracle";
@@ -10,7 +11,7 @@ const DELETABLE_NIGHTS = NIGHTS.slice(0, 2);
 /** The tokens in a record. */
 export const TOKENS: Record<string, (record: any) => string[]> = {
   Reflection: (entry) => [entry, ...(entry.conflictCopies ?? [])].map(({ win }) => win),
-  PassageNote: ({ text }) => [text],
+  PassageNote: (note) => [note, ...(note.conflictCopies ?? [])].map(({ text }) => text),
   Habit: ({ name }) => [name],
   HabitLog: ({ count }) => [String(count)],
   CoachMessage: ({ role, text }) => (role === "user" ? [text] : []),
@@ -56,6 +57,14 @@ function reflect(turn: Turn) {
   return save(turn, "Reflection", date, { ...fields, goalOutcome, conflictCopies }, keepsCopies);
 }
 
+async function swapVersions(turn: Turn) {
+  const entry = read(turn, "Reflection", turn.pick(NIGHTS.slice(2)));
+  if (!entry?.conflictCopies?.length) return;
+  for (const { win } of [entry, entry.conflictCopies[0]]) turn.oracle.reaffirmed.add(win);
+  const swapped = swapWithCopy(entry, entry.conflictCopies[0]);
+  await turn.outcomeOf(turn.phone.store.save("Reflection", swapped));
+}
+
 function saveHabit(turn: Turn) {
   const id = turn.pick([...keys(turn, "Habit"), `habit ${turn.moment.step}`]);
   const terms = { kind: "do", scheduleDays: [1], targetCount: 1, archived: false };
@@ -77,7 +86,9 @@ function deleteHabit(turn: Turn) {
 
 function writeNote(turn: Turn) {
   const date = turn.pick(DELETABLE_NIGHTS);
-  return save(turn, "PassageNote", date, { date, passageId: 1, text: tokenOf(turn) });
+  const conflictCopies = turn.pick([undefined, undefined, []]);
+  const fields = { date, passageId: 1, text: tokenOf(turn), conflictCopies };
+  return save(turn, "PassageNote", date, fields, !conflictCopies);
 }
 
 function sendMessage(turn: Turn) {
@@ -120,6 +131,7 @@ export const USER_ACTIONS: [number, (turn: Turn) => Promise<unknown>][] = [
   [10, reflect],
   [3, (turn) => remove(turn, "Reflection", turn.pick(DELETABLE_NIGHTS))],
   [2, writeMindfulMinutes],
+  [2, swapVersions],
   [3, saveHabit],
   [4, logHabit],
   [1, deleteHabit],

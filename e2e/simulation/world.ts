@@ -11,15 +11,18 @@ import { pullPage } from "../../backend/src/services/sync/pull";
 import { saveServerRecord } from "../../backend/src/services/sync/server-records";
 import type { TestServer } from "../../backend/test/server";
 import { seededRandom } from "../../bench/journal";
+import { backUp } from "./backup";
 import { FATES, Network } from "./network";
 import { Oracle, type Outcome } from "./oracle";
 import { Phone } from "./phone";
+import { Replays } from "./replays";
 import { TOKENS, USER_ACTIONS } from "./user";
 
 const MINUTE = 60_000;
 const YEAR = 365 * 24 * 60 * MINUTE;
 const CLOCK_OFFSETS = [0, 0, 0, 0, 30_000, 120 * MINUTE, -120 * MINUTE, YEAR, -YEAR];
-const ROUNDS = 3;
+const ROUNDS = 4;
+const ROUND_WITH_A_RESTORE = 2;
 const STEPS_PER_ROUND = 150;
 
 export interface Host {
@@ -37,6 +40,8 @@ export class World {
   private readonly phones = ["a", "b", "c"].map((name) => new Phone(name, this.network.fetch));
   private profileId = "";
   private step = 0;
+  /** Set from the backup until the phones have converged after its restore. */
+  private replays: Replays | undefined;
 
   constructor(
     private readonly seed: number,
@@ -111,7 +116,7 @@ export class World {
       [3, ["app killed", () => phone.kill()]],
       [3, ["power cut", () => (phone.disk.fault = { kind: "power-cut", after })]],
       [4, ["storage error", () => (phone.disk.fault = { kind: "error", after })]],
-      [1, ["sign-out", () => void (phone.alive && phone.device.signOut().catch(() => undefined))]],
+      [1, ["sign-out", () => this.signOut(phone)]],
       [1, ["401", () => this.revoke(phone)]],
       [1, ["server failure in a transaction", () => (host.failNextTransaction = true)]],
       [0.1, ["server restart", () => host.restart()]],
@@ -120,6 +125,11 @@ export class World {
     const [name, strike] = this.weighted(mishaps);
     this.count(name);
     await strike();
+  }
+
+  private signOut(phone: Phone) {
+    // A phone that signs out forgets what it has synced, which a restore would then lose for good.
+    if (phone.alive && !this.replays) phone.device.signOut().catch(() => undefined);
   }
 
   private revoke({ credentials }: Phone) {
@@ -183,7 +193,38 @@ export class World {
           TOKENS[entity]?.(record) ?? [],
         ]),
       ),
+      this.replays?.tokens,
     );
+  }
+
+  private async live(steps: number) {
+    for (const end = this.step + steps; this.step < end; this.step++) {
+      vi.setSystemTime(Date.now() + 2 * MINUTE);
+      const phone = this.pick(this.phones);
+      await this.weighted<() => unknown>([
+        [38, () => this.use(phone)],
+        [14, () => void (phone.alive && phone.sync())],
+        [36, () => this.moveNetwork()],
+        [10, () => this.mishap(phone)],
+        [2, () => this.coachQuotesAnEntry()],
+      ])();
+      await nextTurn();
+    }
+  }
+
+  private async liveThroughARestore() {
+    const replays = (this.replays = new Replays());
+    this.network.onDelivery = (packet) => replays.hear(packet);
+    await this.live(this.pick([0, 30]));
+    const restore = await backUp(this.host.server.context.db, this.profileId);
+    await this.live(this.pick([20, 60, 120]));
+    await restore(this.host.server.context.db);
+    replays.restored = true;
+    this.count("backup restored");
+    vi.setSystemTime(Date.now() + MINUTE);
+    await this.live(this.pick([0, 40, 80]));
+    await this.calm();
+    while (this.network.strays.length > 0) await this.network.deliverStray(0);
   }
 
   async run() {
@@ -193,20 +234,11 @@ export class World {
     this.profileId = this.phones[0].store.profileId;
 
     for (let round = 0; round < ROUNDS; round++) {
-      for (let step = 0; step < STEPS_PER_ROUND; step++, this.step++) {
-        vi.setSystemTime(Date.now() + 2 * MINUTE);
-        const phone = this.pick(this.phones);
-        await this.weighted<() => unknown>([
-          [38, () => this.use(phone)],
-          [14, () => void (phone.alive && phone.sync())],
-          [36, () => this.moveNetwork()],
-          [10, () => this.mishap(phone)],
-          [2, () => this.coachQuotesAnEntry()],
-        ])();
-        await nextTurn();
-      }
+      if (round === ROUND_WITH_A_RESTORE) await this.liveThroughARestore();
+      else await this.live(STEPS_PER_ROUND);
       await this.calm();
       await this.check();
+      this.replays = undefined;
     }
     // The requests that are still on their way arrive last of all, and must change nothing.
     while (this.network.strays.length > 0) await this.network.deliverStray(0);

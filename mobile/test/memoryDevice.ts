@@ -33,7 +33,12 @@ export const device = createDevice({
         : server(path, init?.body && JSON.parse(init.body as string));
     return new Response(JSON.stringify(body), { status });
   },
-  keychain: { read: async () => null, write: async () => {} },
+  keychain: {
+    read: async () => null,
+    write: async () => {},
+    readSignOuts: async () => [],
+    writeSignOuts: async () => {},
+  },
   storageFor() {
     const rows = new Map<string, string>();
     return {

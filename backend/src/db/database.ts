@@ -1,58 +1,17 @@
-import { closeSync, mkdirSync, openSync } from "node:fs";
-import { join } from "node:path";
-
-import {
-  type Dialect,
-  Kysely,
-  PostgresDialect,
-  type SqliteDatabase,
-  SqliteDialect,
-  type SqliteStatement,
-} from "kysely";
+import { type Dialect, Kysely, PostgresDialect } from "kysely";
 
 import type { Log } from "../context";
 import { UsageError } from "../errors";
 import type { Settings } from "../settings";
 import { migrate } from "./migrate";
+import { openSqlite, type SharingDriver } from "./sqlite";
 import type { Tables } from "./tables";
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
-export const SQLITE_FILE = "habit-coach.db";
-
-const MOST_STATEMENTS = 200;
-// Longer ones are batches, each of its own size and large once compiled.
-const LONGEST_REUSED_QUERY = 1000;
-
-/** Kysely prepares every query afresh; this spares the compiling. */
-function reusingStatements(database: SqliteDatabase): SqliteDatabase {
-  const statements = new Map<string, SqliteStatement>();
-  return {
-    close: () => database.close(),
-    prepare(query) {
-      if (query.length > LONGEST_REUSED_QUERY) return database.prepare(query);
-      if (statements.size >= MOST_STATEMENTS) statements.clear();
-      const statement = statements.get(query) ?? database.prepare(query);
-      statements.set(query, statement);
-      return statement;
-    },
-  };
-}
-
-async function sqliteDialect(dataDir: string): Promise<Dialect> {
-  const { default: Sqlite } = await import("better-sqlite3");
-  const file = join(dataDir, SQLITE_FILE);
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  // SQLite gives its log the permissions of this file.
-  closeSync(openSync(file, "a", 0o600));
-  const database = new Sqlite(file);
-  database.pragma("journal_mode = WAL");
-  database.pragma("synchronous = FULL");
-  database.pragma("secure_delete = ON");
-  database.pragma("foreign_keys = ON");
-  return new SqliteDialect({ database: reusingStatements(database) });
-}
+/** Has no entry for PostgreSQL. */
+export const sqliteDriverOf = new WeakMap<Database, SharingDriver>();
 
 async function postgresDialect(connectionString: string, log: Log): Promise<Dialect> {
   const { default: pg } = await import("pg");
@@ -69,10 +28,12 @@ export async function openDatabase(
 ): Promise<Database> {
   let db: Database | undefined;
   try {
-    const dialect = await (databaseUrl
-      ? postgresDialect(databaseUrl, log)
-      : sqliteDialect(dataDir));
-    db = new Kysely<Tables>({ dialect });
+    if (databaseUrl) db = new Kysely<Tables>({ dialect: await postgresDialect(databaseUrl, log) });
+    else {
+      const { dialect, driver } = await openSqlite(dataDir);
+      db = new Kysely<Tables>({ dialect });
+      sqliteDriverOf.set(db, driver);
+    }
     await migrate(db);
     return db;
   } catch (cause) {

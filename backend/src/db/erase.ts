@@ -1,12 +1,18 @@
-import { sql } from "kysely";
+import { once } from "node:events";
+import { join } from "node:path";
 
-import type { Database } from "./database";
-import { isSqlite } from "./dialect";
+import { startWorkerProcess } from "../workers";
+import { type Database, sqliteDriverOf } from "./database";
+import { SQLITE_FILE } from "./sqlite";
 
-/** Leaves no trace of deleted rows in SQLite's files. PostgreSQL reclaims them by itself, later. */
-export async function eraseDeletedRows(db: Database): Promise<void> {
-  if (!isSqlite(db)) return;
-  // secure_delete misses the copies that rows leave behind when they move between pages.
-  await sql`vacuum`.execute(db);
-  await sql`pragma wal_checkpoint(truncate)`.execute(db);
+/**
+ * Leaves no trace of deleted rows in SQLite's files. That takes a rewrite, since secure_delete
+ * misses the copies that rows leave behind when they move between pages. PostgreSQL reclaims its
+ * rows by itself, later.
+ */
+export async function eraseDeletedRows(db: Database, dataDir: string): Promise<void> {
+  await sqliteDriverOf.get(db)?.standAsideFor(async () => {
+    const [code] = await once(startWorkerProcess("vacuum", [join(dataDir, SQLITE_FILE)]), "exit");
+    if (code !== 0) throw new Error("The database file could not be rewritten.");
+  });
 }

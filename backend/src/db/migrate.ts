@@ -6,6 +6,7 @@ import { records } from "./migrations/002-records";
 import { vectors } from "./migrations/003-vectors";
 import { reports } from "./migrations/004-reports";
 import { stores } from "./migrations/005-stores";
+import { history } from "./migrations/006-history";
 import type { Tables } from "./tables";
 
 /** Run in the order of their names. A released migration never changes: add another. */
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "003-vectors": vectors,
   "004-reports": reports,
   "005-stores": stores,
+  "006-history": history,
 };
 
 async function runMigrations(db: Kysely<Tables>): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Profile } from "@habit-coach/core/schemas/records";
 import { restamped } from "@habit-coach/core/sync/profile";
+import { sql } from "kysely";
 
 import { ApiError } from "../errors";
 import type { Database } from "./database";
@@ -18,12 +19,16 @@ export async function findProfile(db: Database, id: string): Promise<Profile | u
 
 /** Stores `fresh`, unless its `authUid` already has a profile. Returns the one that stands. */
 export async function findOrInsertProfile(db: Database, fresh: Profile): Promise<Profile> {
-  const { body } = await db
+  await db
     .insertInto("profiles")
     .values({ id: fresh.id, auth_uid: fresh.authUid, body: JSON.stringify(fresh) })
-    .onConflict((conflict) => conflict.column("auth_uid").doUpdateSet({ auth_uid: fresh.authUid }))
-    .returning("body")
-    .executeTakeFirstOrThrow();
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { body } = await db
+    .selectFrom("profiles")
+    .select("body")
+    .where("auth_uid", "=", fresh.authUid)
+    .executeTakeFirstOrThrow(accountDeleted);
   return JSON.parse(body);
 }
 
@@ -35,14 +40,17 @@ export async function lockAccount(
   transaction: Database,
   id: string,
   count: number,
-): Promise<{ profile: Profile; lastSeq: number }> {
-  const row = await transaction
+): Promise<{ profile: Profile; lastSeq: number; head: number }> {
+  const now = count > 0 ? Date.now() : 0;
+  const nextHead = sql<number>`case when head < ${now} then ${now} else head + ${Math.sign(count)} end`;
+  const { body, last_seq, head } = await transaction
     .updateTable("profiles")
-    .set((eb) => ({ last_seq: eb("last_seq", "+", count) }))
+    .set((eb) => ({ last_seq: eb("last_seq", "+", count), head: nextHead }))
     .where("id", "=", id)
-    .returning(["body", "last_seq"])
+    .returning(["body", "last_seq", "head"])
     .executeTakeFirstOrThrow(accountDeleted);
-  return { profile: JSON.parse(row.body), lastSeq: row.last_seq };
+  if (count > 0) await transaction.insertInto("commits").values({ profile_id: id, head }).execute();
+  return { profile: JSON.parse(body), lastSeq: last_seq, head };
 }
 
 export async function writeProfile(

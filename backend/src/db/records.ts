@@ -122,13 +122,13 @@ export async function deleteLogsOf(
 export async function selectHead(
   db: Database,
   profileId: string,
-): Promise<{ profile: RawChange; lastSeq: number }> {
-  const { body, seq, last_seq } = await db
+): Promise<{ profile: RawChange; lastSeq: number; head: number }> {
+  const { body, seq, last_seq, head } = await db
     .selectFrom("profiles")
-    .select(["body", "seq", "last_seq"])
+    .select(["body", "seq", "last_seq", "head"])
     .where("id", "=", profileId)
     .executeTakeFirstOrThrow(accountDeleted);
-  return { profile: { entity: "Profile", seq, body }, lastSeq: last_seq };
+  return { profile: { entity: "Profile", seq, body }, lastSeq: last_seq, head };
 }
 
 export function selectChanges(

@@ -2,7 +2,7 @@ import type { Generated } from "kysely";
 
 import type { PurchaseRow } from "./purchases";
 
-/** Every table. Columns are text, integers or bytes, which both databases return alike. */
+/** Every table. Columns are text, numbers or bytes, which both databases return alike. */
 export interface Tables {
   profiles: {
     id: string;
@@ -13,7 +13,15 @@ export interface Tables {
     seq: Generated<number>;
     /** The account's latest sequence number. */
     last_seq: Generated<number>;
+    /** When `last_seq` last rose, in milliseconds. It never repeats. */
+    head: Generated<number>;
   };
+  /** Every head that an account has had. */
+  commits: { profile_id: string; head: number };
+  /** One row, from which profile ids are derived. */
+  id_secret: { secret: string };
+  /** The hash of each deleted account's id. */
+  retired_ids: { hash: string };
   /** `profile_id` turns null when the account is deleted, so that its tokens can say so. */
   sessions: { token_hash: string; profile_id: string | null; created_at: string };
   purchases: PurchaseRow;

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { shiftDay } from "@habit-coach/core/day";
+import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
@@ -9,6 +10,8 @@ import { seededRandom } from "../../../bench/journal";
 import { reflection } from "../../../e2e/support/records";
 import { AUDIO, echoVoice, fillAccount, push, SUBSCRIBER } from "../../test/account-data";
 import { startTestServer, type TestServer, type TestUser } from "../../test/server";
+import { sqliteDriverOf } from "../db/database";
+import { SQLITE_FILE } from "../db/sqlite";
 
 let server: TestServer;
 beforeEach(async () => {
@@ -128,3 +131,24 @@ test.skipIf(process.env.TEST_DATABASE_URL)("no byte of it is left in SQLite's fi
     expect(filesHolding(trace)).toEqual([]);
   expect(filesHolding("liquorice")).not.toEqual([]);
 });
+
+test.skipIf(process.env.TEST_DATABASE_URL)(
+  "while the file is rewritten, reads are answered and writes wait their turn",
+  async () => {
+    const bob = await server.signIn("bob");
+    await push(bob, "Reflection", reflection("2025-03-01"));
+    const rewriter = new Sqlite(join(server.storage.env.DATA_DIR, SQLITE_FILE));
+    const dates = async () =>
+      (await bob.call("GET", "/sync")).body.changes.flatMap(({ record }) => record.date ?? []);
+    let writing: Promise<void>;
+
+    await sqliteDriverOf.get(server.context.db).standAsideFor(async () => {
+      rewriter.exec("begin immediate");
+      writing = push(bob, "Reflection", reflection("2025-03-02"));
+      for (let read = 0; read < 5; read++) expect(await dates()).toEqual(["2025-03-01"]);
+      rewriter.exec("commit").close();
+    });
+    await writing;
+    expect(await dates()).toEqual(["2025-03-01", "2025-03-02"]);
+  },
+);

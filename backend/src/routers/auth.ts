@@ -19,7 +19,9 @@ export function authRoutes(api: Api, context: Context): void {
       schema: {
         summary: "Sign in, making the profile if there is none",
         body: signInSchema,
-        response: { 200: z.object({ token: z.string(), profile: profileSchema }) },
+        response: {
+          200: z.object({ token: z.string(), signOutKey: z.string(), profile: profileSchema }),
+        },
       },
     },
     async ({ body }) => {
@@ -32,7 +34,23 @@ export function authRoutes(api: Api, context: Context): void {
     "/auth/session",
     { schema: { summary: "Sign out, revoking this token", response: { 204: z.undefined() } } },
     async (request, reply) => {
-      await revokeSession(context.db, request.account);
+      await revokeSession(context.db, request.account.tokenHash);
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    "/auth/sign-out",
+    {
+      config: { public: true },
+      schema: {
+        summary: "Revoke a token by its signOutKey, for a device that signed out while offline",
+        body: z.object({ key: z.string().regex(/^[\w-]{1,200}$/, "Use a session's signOutKey.") }),
+        response: { 204: z.undefined() },
+      },
+    },
+    async ({ body }, reply) => {
+      await revokeSession(context.db, body.key);
       return reply.status(204).send();
     },
   );

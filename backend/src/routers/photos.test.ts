@@ -79,6 +79,20 @@ test("a photo outlasts other edits, and another night that shared it", async () 
   expect((await user.call("GET", "/photos/a.jpg")).body.error.code).toBe("not_found");
 });
 
+test("the photo of a version that loses a conflict is kept, and goes with the entry", async () => {
+  await push(user, "Reflection", {
+    ...night,
+    ...later,
+    id: "other",
+    win: "Mine",
+    photoPath: "b.jpg",
+  });
+  await upload(user, "b.jpg", jpeg("second"));
+  expect(await names()).toEqual(["a.jpg", "b.jpg"]);
+  await push(user, "Reflection", { id: night.id, deleted: true });
+  expect(await names()).toEqual([]);
+});
+
 test("nothing is backed up until the user has agreed", async () => {
   const undecided = await server.signIn();
   await push(undecided, "Reflection", night);

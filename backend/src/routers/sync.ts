@@ -1,8 +1,11 @@
 import { LIMITS } from "@habit-coach/core/limits";
 import { instant } from "@habit-coach/core/schemas/fields";
+import { SERVER_RESTORED } from "@habit-coach/core/sync/wire";
 import * as z from "zod";
 
 import type { Context } from "../context";
+import { holdsCommit } from "../db/commits";
+import { ApiError } from "../errors";
 import type { Api } from "../http/api";
 import { changeSchema } from "../services/sync/parse-change";
 import { pageAsJson, pullPage } from "../services/sync/pull";
@@ -10,16 +13,26 @@ import { pushChanges } from "../services/sync/push";
 
 const CURSOR_HINT = "Use 0, or the cursor of the last answer.";
 
+const seenHead = z.coerce
+  .number()
+  .int()
+  .optional()
+  .describe(
+    `The highest head of any answer. A server that has lost it answers ${SERVER_RESTORED}.`,
+  );
+
 const pullQuery = z.object({
   // An empty string counts as 0.
   since: z.coerce.number(CURSOR_HINT).int(CURSOR_HINT).min(0, CURSOR_HINT).default(0),
   limit: z.coerce.number().int().min(1).optional(),
+  head: seenHead,
 });
 
 const pullAnswer = z.object({
   changes: z.array(changeSchema.omit({ origin: true })),
   cursor: z.int(),
   more: z.boolean(),
+  head: z.int(),
 });
 
 const pushBody = z.object({
@@ -27,6 +40,7 @@ const pushBody = z.object({
     .array(z.unknown())
     .describe(`Up to ${LIMITS.syncChanges} of {entity, record, origin?}, each checked on its own.`),
   sentAt: instant.optional(),
+  head: seenHead,
 });
 
 const pushAnswer = z.object({
@@ -39,9 +53,16 @@ const pushAnswer = z.object({
       error: z.object({ code: z.string(), message: z.string() }).optional(),
     }),
   ),
+  head: z.int(),
 });
 
 export function syncRoutes(api: Api, context: Context): void {
+  async function requireCommit(profileId: string, head: number | undefined): Promise<void> {
+    if (await holdsCommit(context.db, profileId, head)) return;
+    const message = "The server was restored from a backup. Pull from 0, and send what it lacks.";
+    throw new ApiError(409, SERVER_RESTORED, message);
+  }
+
   api.get(
     "/sync",
     {
@@ -52,6 +73,7 @@ export function syncRoutes(api: Api, context: Context): void {
       },
     },
     async ({ account, query }, reply) => {
+      await requireCommit(account.profileId, query.head);
       const page = await pullPage(context.db, account.profileId, query.since, query.limit);
       // Fastify sends a string as it is.
       return reply.type("application/json").send(pageAsJson(page) as never);
@@ -67,6 +89,9 @@ export function syncRoutes(api: Api, context: Context): void {
         response: { 200: pushAnswer },
       },
     },
-    async ({ account, body }) => ({ results: await pushChanges(context, account.profileId, body) }),
+    async ({ account, body }) => {
+      await requireCommit(account.profileId, body.head);
+      return pushChanges(context, account.profileId, body);
+    },
   );
 }

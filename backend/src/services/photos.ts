@@ -1,3 +1,5 @@
+import { photosOf } from "@habit-coach/core/reflections/copies";
+
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { lockAccount } from "../db/profiles";
@@ -10,7 +12,7 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 async function nightsWith(db: Database, profileId: string, name: string): Promise<string[]> {
   const reflections = await listRecords(db, profileId, "Reflection");
-  return reflections.filter(({ photoPath }) => photoPath === name).map(({ date }) => date);
+  return reflections.filter((entry) => photosOf(entry).includes(name)).map(({ date }) => date);
 }
 
 export async function savePhoto(
@@ -74,11 +76,12 @@ export async function deletePhoto(db: Database, profileId: string, name: string)
 /** A photo is kept only while a reflection has it and backup is on. */
 export function dropUnwantedPhotos({ db, hooks }: Context): void {
   hooks.reflectionChanging.add(async ({ transaction, profileId, before, after }) => {
-    const name = before.photoPath;
-    if (!name || name === after?.photoPath || !PHOTO_NAME.test(name)) return;
-    const nights = await nightsWith(transaction, profileId, name);
-    if (nights.every((date) => date === before.date))
-      await deletePhoto(transaction, profileId, name);
+    for (const name of photosOf(before)) {
+      if (photosOf(after).includes(name) || !PHOTO_NAME.test(name)) continue;
+      const nights = await nightsWith(transaction, profileId, name);
+      if (nights.every((date) => date === before.date))
+        await deletePhoto(transaction, profileId, name);
+    }
   });
 
   hooks.recordsChanged.add(async ({ profileId, entities }) => {

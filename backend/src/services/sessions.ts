@@ -47,6 +47,10 @@ export async function accountOfToken({ db, settings }: Context, token: string): 
   return { profileId: profile.id, profile, tokenHash };
 }
 
-export async function revokeSession(db: Database, { tokenHash }: Account): Promise<void> {
-  await db.deleteFrom("sessions").where("token_hash", "=", tokenHash).execute();
+/** `key` is the token, or its hash, which a signed-out device can keep without risk. */
+export async function revokeSession(db: Database, key: string): Promise<void> {
+  await db
+    .deleteFrom("sessions")
+    .where("token_hash", "in", [key, sha256(key)])
+    .execute();
 }

@@ -1,17 +1,16 @@
-import { randomUUID } from "node:crypto";
-
 import type { Profile } from "@habit-coach/core/schemas/records";
 
 import type { Context } from "../context";
+import { profileIdFor } from "../db/profile-ids";
 import { findOrInsertProfile } from "../db/profiles";
 import { ApiError } from "../errors";
 import type { IdentityProviders, SignIn } from "./identity/provider";
 import { spendAllowance } from "./rate-limits";
-import { createSession } from "./sessions";
+import { createSession, sha256 } from "./sessions";
 
-export function newProfile(authUid: string, timezone = "UTC"): Profile {
+export function newProfile(id: string, authUid: string, timezone = "UTC"): Profile {
   return {
-    id: randomUUID(),
+    id,
     authUid,
     createdAt: new Date().toISOString(),
     reminderTime: "21:00",
@@ -29,7 +28,7 @@ export async function signIn(
   context: Context,
   providers: IdentityProviders,
   request: SignIn,
-): Promise<{ token: string; profile: Profile }> {
+): Promise<{ token: string; signOutKey: string; profile: Profile }> {
   const provider = providers.get(request.provider);
   if (!provider) {
     const offered = [...providers.keys()].join(", ");
@@ -38,7 +37,9 @@ export async function signIn(
   const identity = await provider.verify(request);
   const authUid = `${request.provider}:${identity.subject}`;
   await spendAllowance(context, "signIn", authUid);
-  const stored = await findOrInsertProfile(context.db, newProfile(authUid, request.timezone));
+  const fresh = newProfile(await profileIdFor(context.db, authUid), authUid, request.timezone);
+  const stored = await findOrInsertProfile(context.db, fresh);
   const profile = (await identity.prepare?.(stored)) ?? stored;
-  return { token: await createSession(context.db, profile.id), profile };
+  const token = await createSession(context.db, profile.id);
+  return { token, signOutKey: sha256(token), profile };
 }

@@ -18,13 +18,21 @@ export function swapWithCopy(entry: Reflection, copy: Copy): Reflection {
   return { ...entry, score, win, lesson, goal, photoPath, conflictCopies };
 }
 
+export function joinedText(own: string, other: string): string {
+  if (other.includes(own)) return other;
+  return own.includes(other) ? own : `${own}\n\n${other}`;
+}
+
+/** The photos of an entry and of its copies. */
+export function photosOf(entry: Reflection | null | undefined): string[] {
+  return [entry, ...(entry?.conflictCopies ?? [])].flatMap((version) => version?.photoPath ?? []);
+}
+
 /** Adds the copy's words under the entry's own. The entry keeps its score. */
 export function joinWithCopy(entry: Reflection, copy: Copy): Reflection {
   const joined = { ...withoutCopy(entry, copy), photoPath: entry.photoPath ?? copy.photoPath };
   for (const question of QUESTIONS) {
-    const [own, other] = [entry[question], copy[question]];
-    if (other.includes(own)) joined[question] = other;
-    else if (!own.includes(other)) joined[question] = `${own}\n\n${other}`;
+    joined[question] = joinedText(entry[question], copy[question]);
   }
   return joined;
 }

@@ -122,6 +122,8 @@ export const passageNoteSchema = z.object({
   passageId: z.int(),
   date: day,
   text: text(),
+  /** Versions that lost a conflict between two devices. */
+  conflictCopies: z.array(z.object({ text: text() })).optional(),
 });
 
 /** "If `cue`, then `action`", to be asked about on `checkOn`. */
@@ -158,6 +160,8 @@ export const coachMessageSchema = z.object({
       level: z.enum(["care", "crisis"]),
       topic: z.string().max(40).nullable(),
       raisedOn: day,
+      /** Set once the user has said that they are safe: when each entry then flagged was saved. */
+      eased: z.array(instant).max(31).optional(),
     })
     .nullish(),
 });

@@ -1,7 +1,8 @@
 import type { Entity, Reflection } from "../schemas/records";
-import { mergeReflections, withoutCopies } from "./conflicts";
+import { isWriting, keepingCopies, mergeWritings, writingIn } from "./conflicts";
 import { hashOf } from "./hash";
 import { hasNaturalKey, isMarker, type Stored } from "./keys";
+import { isResent, judgeAfterRestore, trailOf, wonSince } from "./resent";
 import { stampAfter, stampOf, withStamp } from "./stamps";
 import type { Origin } from "./wire";
 
@@ -17,6 +18,22 @@ export interface Lineage {
   claimed?: number;
   /** The stamp at which it won a tie, before it was stamped after the version that it replaced. */
   tiedAt?: number;
+  /** The server's time when the standing version won, unless it was resent after a restore. */
+  wonAt?: number;
+  /** The server's time at the latest conflict. */
+  contestedAt?: number;
+  /** Fingerprints of the last versions that stood. */
+  ancestors?: number[];
+  /** The latest stamp that a device has brought from a history that the server lost. */
+  resentUpTo?: number;
+}
+
+export interface Verdict {
+  wins: boolean;
+  /** Neither version was written with sight of the other. */
+  concurrent: boolean;
+  /** The version whose conflict copies the other has already taken into account. */
+  staleCopies?: "held" | "arrived";
 }
 
 export interface Version {
@@ -53,12 +70,14 @@ const writerOf = ({ record, origin }: Arrival): string =>
 
 function isRepeat(entity: Entity, { lineage }: Version, arrival: Arrival): boolean {
   const { record, origin } = arrival;
-  if (origin) return origin.write <= (lineage.writes?.[writerOf(arrival)] ?? 0);
+  if (origin)
+    return !isResent(arrival) && origin.write <= (lineage.writes?.[writerOf(arrival)] ?? 0);
   return stampOf(entity, record) !== null && !!lineage.recent?.includes(fingerprintOf(record));
 }
 
 function noted(lineage: Lineage, arrival: Arrival): Lineage {
   const { record, origin } = arrival;
+  if (isResent(arrival)) return lineage;
   if (origin)
     return { ...lineage, writes: { ...lineage.writes, [writerOf(arrival)]: origin.write } };
   const recent = [...(lineage.recent ?? []), fingerprintOf(record)].slice(-FINGERPRINTS_KEPT);
@@ -110,21 +129,21 @@ function overruling(entity: Entity, held: Version, arrival: Arrival): boolean | 
   if (!hasNaturalKey(entity)) return isMarker(record);
   // Two entries that share only their date: deleting one must not take the other.
   const unrelated = origin.base === null && !held.lineage.writes?.[writerOf(arrival)];
-  const isWriting = entity === "Reflection" || entity === "PassageNote";
-  return unrelated && isWriting ? !isMarker(record) : undefined;
+  return unrelated && isWriting(entity) ? !isMarker(record) : undefined;
 }
 
-function judge(
-  entity: Entity,
-  held: Version,
-  arrival: Arrival,
-  clock: Clock,
-): { wins: boolean; concurrent: boolean } {
+function judge(entity: Entity, held: Version, arrival: Arrival, clock: Clock): Verdict {
   const { record, origin } = arrival;
   // A deleted habit's logs are gone, so it cannot come back.
   if (entity === "Habit" && isMarker(held.record)) return { wins: false, concurrent: true };
-  const sameWriter = held.lineage.writer === writerOf(arrival);
-  if (origin && (sameWriter || origin.base === stampOf(entity, held.record))) {
+  const afterRestore = judgeAfterRestore(entity, held, arrival);
+  if (afterRestore) return afterRestore;
+  const sameWriter = held.lineage.writer === writerOf(arrival) && !isResent(arrival);
+  // The stamp of a lost version may since have been given to another.
+  const sawIt =
+    origin?.base === stampOf(entity, held.record) &&
+    !wonSince(held.lineage, origin.lostHead ?? Infinity);
+  if (origin && (sameWriter || sawIt)) {
     return { wins: true, concurrent: false };
   }
   const wins = overruling(entity, held, arrival) ?? isLater(entity, held, arrival, clock);
@@ -134,6 +153,24 @@ function judge(
 
 const isLiveReflection = (entity: Entity, record: Stored | undefined): record is Reflection =>
   entity === "Reflection" && record !== undefined && !isMarker(record);
+
+function combined(
+  entity: Entity,
+  held: Stored,
+  { record, origin }: Arrival,
+  verdict: Verdict,
+): Stored {
+  const [standing, arrived] = [writingIn(entity, held), writingIn(entity, record)];
+  if (!standing) return verdict.wins ? record : held;
+  const kept = keepingCopies(
+    standing,
+    (copy) => verdict.staleCopies !== "held" && !origin?.discarded?.includes(copy),
+  );
+  if (!arrived) return verdict.wins ? record : kept;
+  // A client with no origin sends a record back whole, with copies that may since have gone.
+  const brought = keepingCopies(arrived, () => !!origin && verdict.staleCopies !== "arrived");
+  return mergeWritings(kept, brought, verdict);
+}
 
 /** The server's one rule for a change. `record` keeps its identity if nothing in it changed. */
 export function merge(
@@ -153,24 +190,20 @@ export function merge(
 
   const claimed = stampOf(entity, ours) ?? clock.now;
   const capped = capStamp(claimed, clock);
-  const { wins, concurrent } = held
-    ? judge(entity, held, arrival, clock)
-    : { wins: true, concurrent: false };
+  const verdict = held ? judge(entity, held, arrival, clock) : { wins: true, concurrent: false };
+  const { wins, concurrent } = verdict;
   const stamp = wins ? stampAfter(stampOf(entity, theirs), capped) : capped;
   const stamped = stamp === stampOf(entity, ours) ? ours : withStamp(entity, ours, stamp);
   // Replies and briefs cite a record by id, so it keeps the one that it has.
   const named = theirs && !isMarker(theirs) ? { ...stamped, id: theirs.id } : stamped;
 
-  const standing = isLiveReflection(entity, theirs)
-    ? withoutCopies(theirs, arrival.origin?.discarded)
-    : theirs;
-  let record = wins || !standing ? named : standing;
-  if (isLiveReflection(entity, named) && isLiveReflection(entity, standing)) {
-    record = mergeReflections(standing, named, { wins, concurrent });
-  }
-  const lineage = noted(held?.lineage ?? {}, arrival);
+  const record = theirs ? combined(entity, theirs, { ...arrival, record: named }, verdict) : named;
+  const lineage = {
+    ...noted(held?.lineage ?? {}, arrival),
+    ...trailOf(entity, held, arrival, verdict, clock.now),
+  };
   if (wins) {
-    lineage.writer = writerOf(arrival);
+    lineage.writer = isResent(arrival) ? undefined : writerOf(arrival);
     const wonATie = held && concurrent && stamp !== capped && capped >= rankOf(entity, held);
     lineage.tiedAt = wonATie ? capped : undefined;
     lineage.claimed = capped === claimed ? undefined : claimed;

@@ -26,8 +26,10 @@ export const originSchema = z.object({
   write: z.int().min(0),
   /** The stamp, in milliseconds, of the server's version that was edited. Null if there was none. */
   base: z.int().nullable(),
-  /** Fingerprints of the versions of a reflection that this change knowingly replaces. */
+  /** Fingerprints of the versions of an entry or note that this change knowingly replaces. */
   discarded: z.array(z.int()).optional(),
+  /** The head that a restored backup lacks, if `base` was seen before that restore. */
+  lostHead: z.int().optional(),
 });
 
 export type Origin = z.infer<typeof originSchema>;
@@ -51,13 +53,19 @@ export type ChangeResult =
 
 export interface PushResponse {
   results: ChangeResult[];
+  head: number;
 }
 
 export interface PullResponse {
   changes: Change[];
   cursor: number;
   more: boolean;
+  /** Names the account's latest commit. Sent back, it shows whether the server still has it. */
+  head: number;
 }
+
+/** The error code for a head that the server lacks, having been restored from a backup. */
+export const SERVER_RESTORED = "server_restored";
 
 /** A CoachMessage marker with this id clears every message written before it. */
 export const WHOLE_CHAT = "*";

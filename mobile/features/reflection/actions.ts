@@ -1,4 +1,5 @@
 import type { Day } from "@habit-coach/core/day";
+import { photosOf } from "@habit-coach/core/reflections/copies";
 import { finished, type Form, formOf, sameContent } from "@habit-coach/core/reflections/form";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 import type { Copy } from "@habit-coach/core/sync/conflicts";
@@ -31,8 +32,7 @@ export async function deleteReflection(date: Day): Promise<void> {
   await deleteRecord("Reflection", date);
   await discardDraft(date);
   // Not left to the photo follower, which may not have started yet.
-  const names = [entry, ...(entry?.conflictCopies ?? [])].flatMap((one) => one?.photoPath ?? []);
-  await Promise.all(names.filter(isPhotoName).map(ownPhotos().remove));
+  await Promise.all(photosOf(entry).filter(isPhotoName).map(ownPhotos().remove));
 }
 
 /** Recovers or discards a conflict copy. A second tap finds it gone, and changes nothing. */

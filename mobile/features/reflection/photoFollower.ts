@@ -1,8 +1,8 @@
 import { photoFilesOf } from "@/lib/device/photos/files";
 import { backUpPhotos } from "@/lib/photos/backup";
+import { entryPhotoNames } from "@/lib/photos/restore";
 import { addedAt, ownPhotos } from "@/lib/photos/store";
 import { getSession, onSessionEnd } from "@/lib/session/session";
-import { getRecords } from "@/lib/store/records";
 import { onRecordsChanged } from "@/lib/store/write";
 import { isOnline, onOnline, syncNow } from "@/lib/sync/status";
 
@@ -13,11 +13,7 @@ const RETRY_MS = 60_000;
 const STRAY_AFTER_MS = 3_600_000;
 
 function photosInUse(): Set<string> {
-  const versions = [...getRecords("Reflection").values()].flatMap((entry) => [
-    entry,
-    ...(entry.conflictCopies ?? []),
-  ]);
-  return new Set([...versions.flatMap(({ photoPath }) => photoPath ?? []), ...draftPhotos()]);
+  return new Set([...entryPhotoNames(), ...draftPhotos()]);
 }
 
 // Not in `start`: an account deleted elsewhere ends the session before any follower has started.

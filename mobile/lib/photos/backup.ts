@@ -1,12 +1,12 @@
 import { api, ApiError, apiResponse } from "@/lib/api/client";
-import { getProfile, getRecords } from "@/lib/store/records";
+import { getProfile } from "@/lib/store/records";
 
-import { TRANSFER_TIMEOUT_MS } from "./restore";
+import { entryPhotoNames, TRANSFER_TIMEOUT_MS } from "./restore";
 import { ownPhotos, readPhoto } from "./store";
 
 /** The photos that this device holds for saved entries. */
 async function heldPhotos(): Promise<string[]> {
-  const named = new Set(Array.from(getRecords("Reflection").values(), (entry) => entry.photoPath));
+  const named = new Set(entryPhotoNames());
   return (await ownPhotos().list()).filter((name) => named.has(name));
 }
 

@@ -1,3 +1,5 @@
+import { photosOf } from "@habit-coach/core/reflections/copies";
+
 import { ApiError, apiResponse } from "@/lib/api/client";
 import type { PhotoAddress } from "@/lib/device/photos/types";
 import { getProfile, getRecords } from "@/lib/store/records";
@@ -33,7 +35,7 @@ export async function findPhoto(name: string): Promise<PhotoAddress | null> {
 }
 
 export function entryPhotoNames(): string[] {
-  return [...getRecords("Reflection").values()].flatMap(({ photoPath }) => photoPath ?? []);
+  return [...new Set([...getRecords("Reflection").values()].flatMap(photosOf))];
 }
 
 /** Brings every backed-up photo to this device. Rejects when the backup cannot be reached. */

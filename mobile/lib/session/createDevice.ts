@@ -16,6 +16,7 @@ import {
   type Timing,
 } from "../sync/engine";
 import type { Credentials, Keychain } from "./credentials";
+import { createSignOuts } from "./signOuts";
 
 export interface Session {
   status: "loading" | "unreadable" | "signed-out" | "restoring" | "ready";
@@ -59,7 +60,7 @@ export function createDevice(ports: Ports): Device {
   const commits = createListeners<Commit | null>();
   const endings = createListeners<SessionEnd>();
   const paywalls = createListeners();
-  let active: { token: string; store: Store; sync: SyncEngine; leaving?: boolean } | undefined;
+  let active: (Credentials & { store: Store; sync: SyncEngine; leaving?: boolean }) | undefined;
   let transitions: Promise<unknown> = Promise.resolve();
 
   /** Signing in, signing out and a 401 can coincide, and each must finish before the next. */
@@ -81,6 +82,8 @@ export function createDevice(ports: Ports): Device {
     },
   });
 
+  const signOuts = createSignOuts(ports, client);
+
   async function close(next: Session): Promise<void> {
     active?.sync.stop();
     const closing = active?.store.close();
@@ -90,13 +93,15 @@ export function createDevice(ports: Ports): Device {
     await closing;
   }
 
-  async function open({ token, profileId }: Credentials, signedIn?: Profile): Promise<void> {
+  async function open(credentials: Credentials, signedIn?: Profile): Promise<void> {
+    const { profileId } = credentials;
     const store = await openStore(ports.storageFor(profileId), { ...ports, profileId });
     if (signedIn) {
-      await store.accept("Profile", signedIn);
-      await ports.keychain.write({ token, profileId });
+      // A restored server's profile must not replace preferences that only this device has left.
+      if (!store.ledger().head) await store.accept("Profile", signedIn);
+      await ports.keychain.write(credentials);
     }
-    active = { token, store, sync: startSync(store, client, status, ports) };
+    active = { ...credentials, store, sync: startSync(store, client, status, ports) };
     const announce = (commit: Commit | null): void => {
       // Followers must not take a store that is being emptied for entries that the user deleted.
       if (active?.store !== store || store.ledger().signedOut) return;
@@ -117,6 +122,7 @@ export function createDevice(ports: Ports): Device {
       await endings.emitInTurn({ profileId: store.profileId, wiped });
       if (wiped && store.ledger().device) await store.transact("server", (on) => on.wipe());
       else if (leaving) await store.transact("server", forgetSyncedRecords);
+      if (leaving && !wiped) await signOuts.add(active).catch(console.error);
       await ports.keychain.write(null).finally(() => close({ status: "signed-out", notice }));
     });
   }
@@ -125,6 +131,7 @@ export function createDevice(ports: Ports): Device {
     inTurn(async () => {
       try {
         const credentials = await ports.keychain.read();
+        void signOuts.send();
         if (credentials && credentials.token === active?.token) return;
         await close({ status: credentials ? "loading" : "signed-out" });
         if (credentials) await open(credentials);
@@ -141,17 +148,22 @@ export function createDevice(ports: Ports): Device {
     status,
     store: () => active?.store,
     restoreSession,
-    syncNow: async () => active?.sync.syncNow(),
+    async syncNow() {
+      void signOuts.send();
+      await active?.sync.syncNow();
+    },
     onCommit: commits.add,
     onSessionEnd: endings.add,
     onSubscriptionRequired: paywalls.add,
 
     async signIn(body) {
-      type Answer = { token: string; profile: Profile };
-      const { token, profile } = await client.api<Answer>("POST", "/auth/session", { body });
+      type Answer = { token: string; signOutKey: string; profile: Profile };
+      const { token, signOutKey, profile } = await client.api<Answer>("POST", "/auth/session", {
+        body,
+      });
       await inTurn(async () => {
         if (active) await close({ status: "signed-out" });
-        await open({ token, profileId: profile.id }, profile);
+        await open({ token, signOutKey, profileId: profile.id }, profile);
       });
     },
 
@@ -161,9 +173,7 @@ export function createDevice(ports: Ports): Device {
       active.leaving = true;
       if (status.getState().unsent > 0) await sync.syncNow();
       await end(token);
-      // Offline, the token cannot be revoked; it has left the device all the same.
-      const headers = { authorization: `Bearer ${token}` };
-      client.api("DELETE", "/auth/session", { headers }).catch(() => undefined);
+      void signOuts.send();
     },
 
     async deleteAccount() {

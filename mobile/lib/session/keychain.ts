@@ -4,6 +4,7 @@ import * as SecureStore from "expo-secure-store";
 import type { Keychain } from "./credentials";
 
 const KEY = "session";
+const SIGN_OUTS = "signOuts";
 // The iOS keychain outlives an uninstall and AsyncStorage does not, so this marks our own install.
 const INSTALLED = "installed";
 // Widgets and reminders start the app while the phone is locked.
@@ -21,4 +22,7 @@ export const keychain: Keychain = {
     credentials
       ? SecureStore.setItemAsync(KEY, JSON.stringify(credentials), OPTIONS)
       : SecureStore.deleteItemAsync(KEY, OPTIONS),
+  readSignOuts: async () =>
+    JSON.parse((await SecureStore.getItemAsync(SIGN_OUTS, OPTIONS)) ?? "[]"),
+  writeSignOuts: (keys) => SecureStore.setItemAsync(SIGN_OUTS, JSON.stringify(keys), OPTIONS),
 };

@@ -6,7 +6,7 @@ import {
   type RecordOf,
   type Reflection,
 } from "@habit-coach/core/schemas/records";
-import { discardedBy } from "@habit-coach/core/sync/conflicts";
+import { copiedBy, discardedBy, writingIn } from "@habit-coach/core/sync/conflicts";
 import {
   derivedId,
   hasNaturalKey,
@@ -46,9 +46,9 @@ export function putAndQueue(
 ): void {
   const previous = transaction.get(entity, key);
   const mark = transaction.mark(entity, key);
-  const entry = (version?: Stored): Reflection | undefined =>
-    entity === "Reflection" ? (liveOnly(version) as Reflection | undefined) : undefined;
-  const discarded = [...(mark?.discarded ?? []), ...discardedBy(entry(record), entry(previous))];
+  const [after, before] = [writingIn(entity, record), writingIn(entity, previous)];
+  const discarded = [...(mark?.discarded ?? []), ...discardedBy(after, before)];
+  const copied = [...(mark?.copied ?? []), ...copiedBy(after, before)];
   const unsentDelete = mark && isMarker(previous) ? { marker: previous, write: mark.write } : null;
   transaction.put(entity, key, record);
   transaction.setMark({
@@ -57,6 +57,8 @@ export function putAndQueue(
     write: transaction.nextNumber(),
     base: mark ? mark.base : stampOf(entity, previous),
     discarded: discarded.length > 0 ? discarded : undefined,
+    copied: copied.length > 0 ? copied : undefined,
+    lostHead: mark?.lostHead,
     deletion: isMarker(record) ? undefined : (unsentDelete ?? mark?.deletion),
   });
 }
@@ -68,7 +70,6 @@ function carriedOver(edit: Reflection, previous: Reflection | undefined): Reflec
     ...edit,
     firstCompletedAt: first.firstCompletedAt ?? first.completedAt,
     healthWritten: Boolean(previous?.healthWritten || edit.healthWritten),
-    conflictCopies: edit.conflictCopies ?? previous?.conflictCopies,
   };
 }
 
@@ -96,7 +97,12 @@ export function save<E extends ListedEntity>(
     ? (liveOnly(previous)?.id ?? derivedId(entity, profileId, key))
     : key;
   const stamp = stampAfter(stampOf(entity, previous), now());
-  let draft: object = withStamp(entity, { ...fields, id, profileId }, stamp);
+  // An edit keeps the conflict copies, unless it lists those to keep.
+  const conflictCopies =
+    "conflictCopies" in fields && fields.conflictCopies
+      ? fields.conflictCopies
+      : writingIn(entity, previous)?.conflictCopies;
+  let draft: object = withStamp(entity, { ...fields, id, profileId, conflictCopies }, stamp);
   if (entity === "Reflection") {
     draft = carriedOver(draft as Reflection, liveOnly(transaction.get("Reflection", key)));
   }
@@ -133,7 +139,8 @@ export function setPreferences(
     Object.assign(profile, { [key]: value });
     profile.fieldStamps[key] = new Date(stampAfter(previous, now())).toISOString();
     const base = mark ? mark.base : previous;
-    transaction.setMark({ entity: "Profile", key, write: transaction.nextNumber(), base });
+    const write = transaction.nextNumber();
+    transaction.setMark({ entity: "Profile", key, write, base, lostHead: mark?.lostHead });
   }
   transaction.put("Profile", profileId, profile);
 }

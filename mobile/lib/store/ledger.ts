@@ -13,6 +13,8 @@ export interface QueueMark extends Omit<Origin, "device"> {
   revision: number;
   /** The delete that this record was written after, which the server must see first. */
   deletion?: { marker: Marker; write: number };
+  /** Fingerprints of the conflict copies that were made here, which the server lacks. */
+  copied?: number[];
   /** Why the server would not take it. */
   refusal?: string;
 }
@@ -24,6 +26,8 @@ export interface Ledger {
   /** The source of write numbers and revisions. */
   counter: number;
   cursor: number;
+  /** The latest commit that the server has told of. It outlives a sign-out, as the queue does. */
+  head?: number;
   /** Whether the first pull has reached the end. */
   restored: boolean;
   /** Set at sign-out, so that no answer still on its way, in any tab, stores synced text again. */

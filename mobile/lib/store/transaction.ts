@@ -28,10 +28,14 @@ export class Transaction {
     return this.shard(shardNameOf(entity, key)).get(key) as Stored<E> | undefined;
   }
 
+  /** Delete markers included. */
+  all<E extends Entity>(entity: E): Stored<E>[] {
+    const shards = this.shardNames(`${entity}/`).map((name) => this.shard(name));
+    return shards.flatMap((shard) => [...shard.values()]) as Stored<E>[];
+  }
+
   live<E extends Entity>(entity: E): RecordOf<E>[] {
-    return this.shardNames(`${entity}/`)
-      .flatMap((name) => [...this.shard(name).values()])
-      .filter((record) => !isMarker(record)) as RecordOf<E>[];
+    return this.all(entity).filter((record) => !isMarker(record)) as RecordOf<E>[];
   }
 
   /** With null, forgets the record without leaving a marker. */

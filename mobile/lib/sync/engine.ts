@@ -3,7 +3,7 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { ApiClient } from "../api/createClient";
 import type { Store } from "../store/openStore";
-import { pullAll, pushAll } from "./exchange";
+import { exchange } from "./exchange";
 import { requeueRefused } from "./outgoing";
 
 export interface SyncStatus {
@@ -77,8 +77,7 @@ export function startSync(
     report({ syncing: true });
     try {
       await store.transact("server", requeueRefused);
-      await pushAll(store, api, now);
-      await pullAll(store, api);
+      await exchange(store, api, now);
       failures = 0;
       report({ syncing: false, error: null, lastSyncedAt: new Date(now()).toISOString() });
       const { unsent, refused } = status.getState();

@@ -43,12 +43,17 @@ function receive(transaction: Transaction, entity: Entity, record: Stored): void
   }
 }
 
+export function receiveHead({ ledger }: Transaction, head: number): void {
+  ledger.head = Math.max(ledger.head ?? 0, head);
+}
+
 export function receivePage(transaction: Transaction, since: number, page: PullResponse): void {
   const { ledger } = transaction;
   // Another tab has pulled, or signed out, since this page was asked for.
   if (ledger.cursor !== since) return;
   for (const { entity, record } of page.changes) receive(transaction, entity, record);
   ledger.cursor = page.cursor;
+  receiveHead(transaction, page.head);
   ledger.restored ||= !page.more;
 }
 

@@ -1,5 +1,6 @@
 import { LIMITS } from "@habit-coach/core/limits";
 import type { Preferences, Profile } from "@habit-coach/core/schemas/records";
+import { keepingCopies, writingIn } from "@habit-coach/core/sync/conflicts";
 import { isMarker, type Stored } from "@habit-coach/core/sync/keys";
 import type { PushedChange } from "@habit-coach/core/sync/wire";
 
@@ -17,16 +18,19 @@ export interface Parcel {
 const BATCH_BYTES = LIMITS.syncBytes / 8;
 
 function changesOf(transaction: Transaction, profileId: string, mark: QueueMark): PushedChange[] {
-  const { entity, key, write, base, discarded, deletion } = mark;
-  const origin = { device: transaction.ledger.device, write, base, discarded };
+  const { entity, key, write, base, discarded, copied, lostHead, deletion } = mark;
+  const origin = { device: transaction.ledger.device, write, base, discarded, lostHead };
   if (entity === "Profile") {
     const profile = transaction.get(entity, profileId) as Profile;
     const field = key as keyof Preferences;
     const fieldStamps = { [field]: profile.fieldStamps?.[field] };
     return [{ entity, origin, record: { [field]: profile[field], fieldStamps } }];
   }
-  // The server keeps the conflict copies; the device only says which were discarded.
-  const record = { ...transaction.get(entity, key), conflictCopies: undefined } as Stored;
+  const stored = transaction.get(entity, key) as Stored;
+  const writing = writingIn(entity, stored);
+  // Copies that the server has are left out, or one that was discarded elsewhere would return.
+  const isUnsent = (copy: number): boolean => lostHead !== undefined || !!copied?.includes(copy);
+  const record = writing ? keepingCopies(writing, isUnsent) : stored;
   const change = { entity, origin, record };
   if (!deletion) return [change];
   return [

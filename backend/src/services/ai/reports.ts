@@ -1,4 +1,4 @@
-import { withoutQuotes } from "@habit-coach/core/sync/cascade";
+import { withoutEntry } from "@habit-coach/core/sync/redaction";
 
 import type { Context } from "../../context";
 import { findRecord } from "../../db/records";
@@ -20,7 +20,7 @@ export function redactReportsOnDelete({ hooks }: Context): void {
   hooks.reflectionChanging.add(async ({ transaction, profileId, before, after }) => {
     if (after) return;
     for (const report of await listReports(transaction, profileId)) {
-      const reply = withoutQuotes(report.reply, before, () => undefined);
+      const reply = withoutEntry(report.reply, before, () => undefined);
       if (reply !== report.reply) await saveReport(transaction, { ...report, reply });
     }
   });

@@ -12,7 +12,11 @@ const story = readSampleStory();
 test("on any day it is half a year that ends yesterday, with its weekdays kept", () => {
   fc.assert(
     fc.property(fc.integer({ min: 20_000, max: 25_000 }).map(dayFromNumber), (today) => {
-      const { reflections, habits, habitLogs } = sampleJournal(story, newProfile("sample"), today);
+      const { reflections, habits, habitLogs } = sampleJournal(
+        story,
+        newProfile("id", "sample"),
+        today,
+      );
       const first = reflections[0].date;
       expect(weekdayOf(first)).toBe(1);
       expect(daysBetween(first, today)).toBeGreaterThan(175);

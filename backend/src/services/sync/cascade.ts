@@ -1,10 +1,14 @@
 import { shiftDay } from "@habit-coach/core/day";
 import type { CoachMessage, RecordOf, Reflection } from "@habit-coach/core/schemas/records";
-import { consequencesOfDeleting, type Reader, withoutQuotes } from "@habit-coach/core/sync/cascade";
+import { consequencesOfDeleting, type Reader } from "@habit-coach/core/sync/cascade";
 import { isMarker, type ListedEntity, markerOf, type Stored } from "@habit-coach/core/sync/keys";
+import { withoutEntry } from "@habit-coach/core/sync/redaction";
+import { isResent, wonSince } from "@habit-coach/core/sync/resent";
 import { stampAfter, stampOf, withStamp } from "@habit-coach/core/sync/stamps";
+import { WHOLE_CHAT } from "@habit-coach/core/sync/wire";
 
 import type { LockedAccount } from "./locked-account";
+import type { ListedChange } from "./parse-change";
 
 // Far more than a reply cites, and fewer than either database takes as parameters.
 const MOST_SOURCES = 10_000;
@@ -67,6 +71,17 @@ export async function afterChatCleared(
   }
 }
 
+/** Whether this is a message that a restore lost, and the chat was cleared before it came back. */
+export async function wasClearedMeanwhile(
+  account: LockedAccount,
+  change: ListedChange,
+): Promise<boolean> {
+  const { entity, record, origin } = change;
+  if (entity !== "CoachMessage" || isMarker(record) || !isResent(change)) return false;
+  const clearing = await account.get(entity, WHOLE_CHAT);
+  return clearing !== undefined && wonSince(clearing.lineage, origin?.lostHead ?? Infinity);
+}
+
 async function isDeleted(
   account: LockedAccount,
   entity: ListedEntity,
@@ -99,10 +114,7 @@ export async function withoutDeletedSources(
     ...("reflectionId" in record && record.reflectionId ? [record.reflectionId] : []),
   ];
   const sources = await account.withIds("Reflection", cited.slice(0, MOST_SOURCES));
-  const deleted = sources.map((row) => row.record).filter(isMarker);
-  if (deleted.length === 0) return record;
-  if (!("role" in record)) return null;
-  const find = (id: string): Reflection | undefined =>
-    sources.find((row) => row.record.id === id && !isMarker(row.record))?.record as Reflection;
-  return deleted.reduce((reply, marker) => withoutQuotes(reply, marker, find), record);
+  const deleted = sources.map((row) => row.record).find(isMarker);
+  if (!deleted) return record;
+  return "role" in record ? withoutEntry(record, deleted, () => undefined) : null;
 }

@@ -7,6 +7,7 @@ import type { Entity } from "@habit-coach/core/schemas/records";
 import { isMarker, keyOf, splitLogKey, type Stored } from "@habit-coach/core/sync/keys";
 
 import type { Context } from "../../context";
+import { holdsCommit } from "../../db/commits";
 import type { RawChange } from "../../db/records";
 import { pullPage } from "./pull";
 
@@ -15,6 +16,7 @@ type Held = Map<string, { record: Stored; size: number }>;
 
 interface Cached {
   cursor: number;
+  head: number;
   size: number;
   records: Map<Entity, Held>;
   journal: Partial<Record<keyof Journal, unknown>>;
@@ -28,6 +30,14 @@ const CACHE_CHARACTERS = 48_000_000;
 const IDLE_MS = 10 * 60_000;
 
 const cachesOf = new WeakMap<Context, Map<string, Cached>>();
+
+const nothingRead = (): Omit<Cached, "latest"> => ({
+  cursor: 0,
+  head: 0,
+  size: 0,
+  records: new Map(),
+  journal: {},
+});
 
 function heldOf(cached: Cached, entity: Entity): Held {
   const held: Held = cached.records.get(entity) ?? new Map();
@@ -68,10 +78,13 @@ async function bringUpToDate(
   profileId: string,
   cached: Cached,
 ): Promise<Journal> {
+  // The database may have been restored under a running server.
+  if (!(await holdsCommit(context.db, profileId, cached.head)))
+    Object.assign(cached, nothingRead());
   for (let more = true; more;) {
     const page = await pullPage(context.db, profileId, cached.cursor, RECORDS_PER_TURN);
     for (const change of page.changes) take(cached, change);
-    ({ cursor: cached.cursor, more } = page);
+    ({ cursor: cached.cursor, head: cached.head, more } = page);
     // A first load is long, and sync must not wait for all of it.
     if (more) await new Promise(setImmediate);
   }
@@ -105,8 +118,7 @@ function evict(cache: Map<string, Cached>, profileId: string): void {
  */
 export async function loadJournal(context: Context, profileId: string): Promise<Journal> {
   const cache = cacheOf(context);
-  const empty = { cursor: 0, size: 0, records: new Map(), journal: {}, latest: Promise.resolve() };
-  const cached: Cached = cache.get(profileId) ?? empty;
+  const cached: Cached = cache.get(profileId) ?? { ...nothingRead(), latest: Promise.resolve() };
   evict(cache, profileId);
   cache.set(profileId, cached);
   cached.expiry = setTimeout(evict, IDLE_MS, cache, profileId).unref();

@@ -20,14 +20,16 @@ export class LockedAccount {
   private constructor(
     readonly transaction: Database,
     public profile: Profile,
+    /** Final only after `flush`. */
+    public head: number,
     private seq: number,
     private readonly reservedUpTo: number,
   ) {}
 
   /** Taking the lock reserves sequence numbers too; `flush` takes more if these run out. */
   static async lock(transaction: Database, id: string, expected: number): Promise<LockedAccount> {
-    const { profile, lastSeq } = await lockAccount(transaction, id, expected);
-    return new LockedAccount(transaction, profile, lastSeq - expected, lastSeq);
+    const { profile, lastSeq, head } = await lockAccount(transaction, id, expected);
+    return new LockedAccount(transaction, profile, head, lastSeq - expected, lastSeq);
   }
 
   /** Fetches in one query what `get` would fetch one by one. */
@@ -98,7 +100,7 @@ export class LockedAccount {
     await upsertRows(transaction, profile.id, rows);
     if (this.changedEntities.has("Profile")) await writeProfile(transaction, profile, ++this.seq);
     if (this.seq > this.reservedUpTo) {
-      await lockAccount(transaction, profile.id, this.seq - this.reservedUpTo);
+      this.head = (await lockAccount(transaction, profile.id, this.seq - this.reservedUpTo)).head;
     }
   }
 

@@ -5,6 +5,7 @@ export interface Page {
   changes: RawChange[];
   cursor: number;
   more: boolean;
+  head: number;
 }
 
 // Small enough to arrive within the app's timeout on a slow connection.
@@ -21,7 +22,7 @@ export async function pullPage(
   since: number,
   limit: number = Infinity,
 ): Promise<Page> {
-  const { profile, lastSeq } = await selectHead(db, profileId);
+  const { profile, lastSeq, head } = await selectHead(db, profileId);
   // A cursor from beyond the end was given out before the database was restored from a backup.
   const start = since > lastSeq ? 0 : since;
   const changes: RawChange[] = [];
@@ -44,11 +45,11 @@ export async function pullPage(
     if (taken === rows.length && taken < wanted) cursor = lastSeq;
   }
   if (profile.seq > start && profile.seq <= cursor) changes.unshift(profile);
-  return { changes, cursor, more: cursor < lastSeq };
+  return { changes, cursor, more: cursor < lastSeq, head };
 }
 
 /** Records are stored as JSON, so they are sent without being parsed. */
-export function pageAsJson({ changes, cursor, more }: Page): string {
+export function pageAsJson({ changes, cursor, more, head }: Page): string {
   const list = changes.map(({ entity, body }) => `{"entity":"${entity}","record":${body}}`);
-  return `{"changes":[${list.join(",")}],"cursor":${cursor},"more":${more}}`;
+  return `{"changes":[${list.join(",")}],"cursor":${cursor},"more":${more},"head":${head}}`;
 }

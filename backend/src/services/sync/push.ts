@@ -4,7 +4,7 @@ import { isMarker, markerOf, splitLogKey, type Stored } from "@habit-coach/core/
 import { capStamp, type Clock, merge } from "@habit-coach/core/sync/merge";
 import { fieldsIn, mergeField } from "@habit-coach/core/sync/profile";
 import { stampOf } from "@habit-coach/core/sync/stamps";
-import { type ChangeResult, WHOLE_CHAT } from "@habit-coach/core/sync/wire";
+import { type ChangeResult, type PushResponse, WHOLE_CHAT } from "@habit-coach/core/sync/wire";
 
 import type { Context } from "../../context";
 import { ApiError } from "../../errors";
@@ -12,6 +12,7 @@ import {
   afterChatCleared,
   afterHabitDeleted,
   afterReflectionDeleted,
+  wasClearedMeanwhile,
   withoutDeletedSources,
 } from "./cascade";
 import { changeAccount, type Needs } from "./group-commit";
@@ -72,7 +73,9 @@ async function applyToList(push: Push, change: ListedChange): Promise<ChangeResu
   const record = isMarker(sent)
     ? { ...sent, key }
     : await withoutDeletedSources(account, entity, sent);
-  if (!record) return answer(entity, held?.record ?? markerOf(sent.id, key, clock.now), false);
+  if (!record || (await wasClearedMeanwhile(account, change))) {
+    return answer(entity, held?.record ?? markerOf(sent.id, key, clock.now), false);
+  }
   const addsHabit = entity === "Habit" && !held && !isMarker(record);
   if (addsHabit && (await account.live("Habit")).length >= LIMITS.habits) {
     return refusal(change, "too_large", `An account can keep ${LIMITS.habits} habits.`);
@@ -104,7 +107,7 @@ export async function pushChanges(
   context: Context,
   profileId: string,
   { changes, sentAt }: { changes: readonly unknown[]; sentAt?: string },
-): Promise<ChangeResult[]> {
+): Promise<PushResponse> {
   if (changes.length > LIMITS.syncChanges) {
     throw new ApiError(413, "too_large", `Send at most ${LIMITS.syncChanges} changes a call.`);
   }
@@ -112,7 +115,7 @@ export async function pushChanges(
   const parsed = changes.map((change) => parseChange(change, profileId));
   const needs = parsed.flatMap((change) => ("status" in change ? [] : needsOf(change)));
 
-  return changeAccount(context, profileId, needs, async (account) => {
+  const done = await changeAccount(context, profileId, needs, async (account) => {
     const push = { context, account, clock };
     const results: ChangeResult[] = [];
     for (const change of parsed) {
@@ -120,6 +123,7 @@ export async function pushChanges(
       else if (change.entity === "Profile") results.push(await applyToProfile(push, change));
       else results.push(await applyToList(push, change));
     }
-    return results;
+    return { results, account };
   });
+  return { results: done.results, head: done.account.head };
 }

@@ -57,9 +57,11 @@ export const WrittenRow = memo(function WrittenRow({
   const entry = isNote(written) ? null : written;
   const { before, match, after } = preview(written, terms);
   const when = relativeDate(date, today);
-  const tag = entry
-    ? !!entry.conflictCopies?.length && t("journal.twoVersions")
-    : t("journal.note");
+  const tags = [
+    !entry && t("journal.note"),
+    written.conflictCopies?.length && t("journal.twoVersions"),
+  ];
+  const tag = tags.filter(Boolean).join(" · ") || undefined;
   const spoken = [
     when,
     entry && spokenScore(entry.score),

@@ -14,6 +14,7 @@ import { VoiceField } from "@/features/reflection/components/VoiceField";
 import { t } from "@/locales";
 
 import { usePassageNote } from "../hooks/usePassageNote";
+import { OtherNote } from "./OtherNote";
 
 interface NoteBoxProps {
   date: Day;
@@ -72,6 +73,9 @@ export function NoteBox({ date, passageId, question, onDeleted }: NoteBoxProps):
           />
         )}
       </Row>
+      {note.copies.map((text) => (
+        <OtherNote key={text} note={note} text={text} />
+      ))}
     </Column>
   );
 }
