@@ -19,6 +19,7 @@ test.each([
   [[6, 6, 6, 6, 6, null, 6, 7], { kind: "highest", count: 7 }],
   [[8, 6, 6, 6, 6, 6, null, 6, 8], { kind: "highestSince", since: "2027-03-02" }],
   [[3, 6, 4, 7, 2, 2, 5, 3], { kind: "recovers", better: 3, count: 4 }],
+  [[5, 6, 6, 7], { kind: "bestOfWeek" }],
   [[5, 6, 7, 6], { kind: "average", mean: 6, count: 3 }],
   [[8, 8, 8, 3], { kind: "count", count: 4 }],
 ])("scores %j give %j", (scores, observation) => {
@@ -50,6 +51,18 @@ test("counts goals kept on consecutive days", () => {
   expect(kinds).toContainEqual({ kind: "keptGoals", count: 2 });
 });
 
+test("notices a goal that is kept after being set again and again", () => {
+  const tries = [-3, -2, -1].map((by) =>
+    night(shiftDay(TODAY, by), { goal: "Start the report", goalOutcome: "missed" }),
+  );
+  const kindOf = (goalOutcome) => {
+    const tonight = night(TODAY, { goalOutcome });
+    return observe(tonight, byDate([...tries, tonight]), []);
+  };
+  expect(kindOf("kept")).toEqual({ kind: "keptAtLast", count: 3 });
+  expect(kindOf("partly").kind).not.toBe("keptAtLast");
+});
+
 const score = fc.integer({ min: 1, max: 10 });
 const history = fc.array(fc.option(score, { freq: 8 }), { maxLength: 70, size: "max" });
 const mean = (values: number[]) => values.reduce((a, b) => a + b) / values.length;
@@ -75,6 +88,9 @@ test("whatever it says is true of the scores, and later entries do not change it
           break;
         case "highestSince":
           expect(back.findIndex((value) => value >= own) + 1).toBe(daysBetween(said.since, TODAY));
+          break;
+        case "bestOfWeek":
+          expect(Math.max(...back.slice(0, 6).filter(Boolean))).toBeLessThan(own);
           break;
         case "rebound":
           expect(back[0] + said.points).toBe(own);

@@ -1,3 +1,4 @@
+import { commitmentsOf, unkeptGoals } from "../commitments";
 import { type Day, dayNumber, daysBetween, daysEndingOn, shiftDay, weekdayOf } from "../day";
 import { currentStreak } from "../habits/stats";
 import { statusOn, type Track } from "../habits/track";
@@ -14,6 +15,8 @@ export type Observation =
   | { kind: "highestSince"; since: Day }
   | { kind: "rebound"; points: number }
   | { kind: "keptGoals"; count: number }
+  | { kind: "keptAtLast"; count: number }
+  | { kind: "bestOfWeek" }
   | { kind: "habitStreak"; habit: string; avoided: boolean; count: number }
   | { kind: "weekday"; weekday: number; mean: number; count: number }
   | { kind: "average"; mean: number; count: number };
@@ -34,6 +37,9 @@ const FEWEST_FOR_A_RECORD = 7;
 const REBOUND_POINTS = 3;
 const WEEKS_COMPARED = 8;
 const DAYS_AVERAGED = 30;
+
+const nightsBefore = (date: Day, nights: Nights, days: number): Reflection[] =>
+  daysEndingOn(shiftDay(date, -1), days).flatMap((day) => nights.get(day) ?? []);
 
 const recovers: Finder = ({ earlier, nights }) => {
   const followed = earlier.flatMap(({ date, score }) => {
@@ -69,6 +75,21 @@ const keptGoals: Finder = ({ entry, nights }) => {
   return count >= 2 ? { kind: "keptGoals", count } : null;
 };
 
+const keptAtLast: Finder = ({ entry, nights }) => {
+  if (entry.goalOutcome !== "kept") return null;
+  const lastNight = shiftDay(entry.date, -1);
+  const tries = unkeptGoals(commitmentsOf(nightsBefore(entry.date, nights, DAYS_AVERAGED))).find(
+    (goals) => goals.at(-1)!.setOn === lastNight,
+  );
+  return tries ? { kind: "keptAtLast", count: tries.length } : null;
+};
+
+const bestOfWeek: Finder = ({ entry, nights }) => {
+  const others = nightsBefore(entry.date, nights, 6);
+  const best = others.length >= FEWEST_CASES && others.every(({ score }) => score < entry.score);
+  return best ? { kind: "bestOfWeek" } : null;
+};
+
 const habitStreak: Finder = ({ entry: { date }, tracks }) => {
   const done = tracks.filter((track) => statusOn(track, date, date) === "complete");
   const track = done[dayNumber(date) % done.length];
@@ -88,8 +109,7 @@ const weekday: Finder = ({ entry: { date }, earlier }) => {
 };
 
 const average: Finder = ({ entry, nights }) => {
-  const days = daysEndingOn(shiftDay(entry.date, -1), DAYS_AVERAGED);
-  const recent = days.flatMap((day) => nights.get(day) ?? []);
+  const recent = nightsBefore(entry.date, nights, DAYS_AVERAGED);
   if (recent.length < FEWEST_CASES) return null;
   return { kind: "average", mean: meanScore(recent)!, count: recent.length };
 };
@@ -104,7 +124,10 @@ export function observe(entry: Reflection, nights: Nights, tracks: readonly Trac
     finders.flatMap((finder) => finder(evidence) ?? []);
   // A hard day is never measured against better ones.
   const hard = entry.score <= LOW_SCORE;
-  const [rare] = find(hard ? [recovers, milestone] : [milestone, highest, rebound]);
+  const [rare] = find([
+    keptAtLast,
+    ...(hard ? [recovers, milestone] : [milestone, highest, rebound, bestOfWeek]),
+  ]);
   if (rare) return rare;
 
   // These hold on most nights, so they take turns.
