@@ -21,6 +21,7 @@ test("a plan is kept only on a tap, and is asked about the next day", async ({
   expect(await account.pull("Plan")).toEqual([]);
   await button(page, "Commit").click();
   await expect(page.getByText("I'll ask how it went tomorrow.")).toBeVisible();
+  await expect(button(page, /^Leave/)).toBeHidden();
 
   await page.clock.fastForward("12:00:00");
   await expect(page.getByText("How did it go?")).toBeInViewport();

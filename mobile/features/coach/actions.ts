@@ -52,9 +52,10 @@ export function planIdOf(message: CoachMessage): string {
   return `${message.id}:plan`;
 }
 
-export function commitToPlan(message: CoachMessage, offer: PlanOffer): Promise<Plan> {
+/** Committing also ends the method that led to the plan. */
+export async function commitToPlan(message: CoachMessage, offer: PlanOffer): Promise<void> {
   const today = getToday();
-  return saveRecord("Plan", {
+  await saveRecord("Plan", {
     ...offer,
     id: planIdOf(message),
     messageId: message.id,
@@ -62,6 +63,8 @@ export function commitToPlan(message: CoachMessage, offer: PlanOffer): Promise<P
     // A plan taken up late still gets a day to be tried.
     checkOn: offer.checkOn > today ? offer.checkOn : shiftDay(today, 1),
   });
+  const latest = exchangesOf(getRecords("CoachMessage")).at(-1);
+  if (latest?.reply?.id === message.id) await playbookLeftAt.set(latest.id);
 }
 
 export function answerPlan(plan: Plan, outcome: Outcome | null): Promise<Plan> {
