@@ -69,24 +69,48 @@ const playbookSchema = z.object({
 const obstacleSchema = z.object({
   examples: lines.min(1),
   themes,
+  /** A line that shows it has been heard. */
+  hears: z.string(),
   advice: lines.min(1),
   cue: z.string(),
   action: z.string(),
   /** Its remedy is a smaller version of whatever the user meant to do. */
   shrinks: z.boolean().default(false),
+  /** It is a good reason to miss a habit, so the habit's record is not held up against it. */
+  excuses: z.boolean().default(false),
+  /** It names a field of life, and not yet what goes wrong there. */
+  isATopic: z.boolean().default(false),
 });
 
-const request = z.enum([
-  "progress",
-  "patterns",
-  "commitments",
-  "lessons",
-  "advice",
-  "passage",
-  "success",
+/** Requests that the built-in writer answers in set words. */
+const setRequest = z.enum([
   "about",
+  "app",
+  "stoicism",
+  "attribution",
   "off-topic",
+  "leave",
+  "vent",
 ]);
+
+const request = z.enum([
+  ...setRequest.options,
+  ...(["progress", "patterns", "commitments", "lessons", "advice", "passage"] as const),
+  ...([
+    "success",
+    "praise",
+    "motivate",
+    "kept",
+    "partly",
+    "missed",
+    "dispute",
+    "complaint",
+  ] as const),
+  ...(["greeting", "thanks", "accept", "decline", "unsure", "explain", "smaller"] as const),
+]);
+
+/** `other` holds questions that resemble these and ask for no figure. */
+const questionKind = z.enum(["streak", "first", "last", "count", "best", "worst", "mean", "other"]);
 
 const PROMPTS = [
   "coach",
@@ -95,6 +119,7 @@ const PROMPTS = [
   "closing",
   "diagnosis",
   "smaller",
+  "reply",
   "care",
   "crisis",
   "brief",
@@ -115,6 +140,8 @@ export interface Library {
   playbooks: Record<PlaybookId, Playbook>;
   obstacles: Obstacle[];
   requests: Record<Request, string[]>;
+  replies: Record<z.infer<typeof setRequest>, string[]>;
+  questions: Record<z.infer<typeof questionKind>, string[]>;
   prompts: Record<(typeof PROMPTS)[number], string>;
 }
 
@@ -138,6 +165,8 @@ export function loadLibrary(): Library {
     playbooks: Object.fromEntries(playbooks),
     obstacles: readData("obstacles.json", z.array(obstacleSchema)),
     requests: readData("requests.json", z.record(request, lines.min(1))),
+    replies: readData("replies.json", z.record(setRequest, lines.min(1))),
+    questions: readData("questions.json", z.record(questionKind, lines.min(1))),
     prompts: Object.fromEntries(
       PROMPTS.map((name) => [name, read(`prompts/${name}.md`)]),
     ) as Library["prompts"],

@@ -148,7 +148,8 @@ export function fitPrompt(briefing: Briefing, budget: number): FittedPrompt {
     ...lastTurns,
     ...fitting(turns.slice(lastTurns.length), ({ content }) => content, turn, turn.tokens / 2),
   ];
-  const found = [...nearest, ...fitting(unseen.slice(nearest.length), asLine, turn)];
+  // The further ones are mostly beside the point, so they never just fill the room.
+  const found = [...nearest, ...fitting(unseen.slice(nearest.length), asLine, turn, share(0.04))];
 
   const opening = [
     `<record>\nToday is ${WEEKDAYS[weekdayOf(today)]} ${sayDay(today, today)} ${today.slice(0, 4)}.\n`,
@@ -164,8 +165,9 @@ export function fitPrompt(briefing: Briefing, budget: number): FittedPrompt {
   const closing = [
     forThisTurn && `<record>\n${forThisTurn}</record>`,
     section("Passages on offer", passages.map(passageLine)).trim(),
-    guidance,
     message && `Their message, at ${history.now.slice(11, 16)}:\n${message}`,
+    // Last, because a model follows best what it has read last.
+    guidance,
   ];
   const messages = alternating([
     { role: "user", content: opening },
