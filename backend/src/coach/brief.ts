@@ -10,8 +10,10 @@ import { present } from "./gather/fact";
 import { type Gathered, gatherAround } from "./gather/gather";
 import { dueToday, dueTodayFact, habitSummary } from "./gather/standing";
 import { historyOf } from "./history";
+import { excerptOf, type Field } from "./language/excerpt";
 import { sentencesOf } from "./language/sentences";
 import { wordCount } from "./language/wording";
+import type { Obstacle } from "./library";
 import { concernOf, screenBackdrop } from "./screening";
 import { riskIn } from "./support-reply";
 import {
@@ -80,10 +82,13 @@ export async function brief(
   const concern =
     standing ?? concernOf({ level: written?.draft.flag ?? "none", topic: null }, date);
   const passage = concern || (distress && daily.sensitive) ? null : daily;
+  const troubleIn = (field: Field): Promise<Obstacle | undefined> =>
+    engine.chooser.obstacleIn(entry && !concern ? (excerptOf(entry, [field])?.text ?? "") : "");
+  const [goal, lesson] = await Promise.all([troubleIn("goal"), troubleIn("lesson")]);
   const builtIn = concern
     ? writeSupportiveBrief(riskIn(concern), region)
     : entry
-      ? writeBrief(history, entry)
+      ? writeBrief(history, entry, { goal, lesson })
       : writeGenericBrief(passage);
   const byModel = !concern && written?.survived ? linesFrom(written.draft, builtIn) : null;
   const { focus, actions } = byModel ?? builtIn;

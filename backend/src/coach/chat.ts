@@ -1,22 +1,24 @@
 import { type PlaybookId, THEMES } from "@habit-coach/core/coaching";
-import type { Day } from "@habit-coach/core/day";
 import type { Passage } from "@habit-coach/core/passages";
+import type { HabitStats } from "@habit-coach/core/schemas/ai";
 import type { Journal } from "@habit-coach/core/schemas/journal";
 
 import type { Choice } from "./choose/choose";
 import { isClosing } from "./choose/guided";
 import { choosePassages } from "./choose/passages";
 import { asksForAdvice, shortMoveOf } from "./choose/short-moves";
-import { type Conversation, conversationOf } from "./conversation";
+import { conversationOf } from "./conversation";
 import { type CoachReply, deliver, type Listener } from "./deliver";
 import { append, type Draft, emptyDraft } from "./draft";
 import { type Engine, type Moment, report } from "./engine";
+import { answerFacts } from "./gather/answer";
 import { findEntries, type Gathered, gatherForMessage, NOTHING_FOUND } from "./gather/gather";
-import { inContext, type Question, readQuestion } from "./gather/question";
 import { type History, historyOf } from "./history";
+import { habitsIn } from "./language/habit-names";
 import { sharedStems, stemSet } from "./language/stems";
-import { type Backdrop, type Concern, concernOf, screenBackdrop } from "./screening";
-import { addSupport, supportReply } from "./support-reply";
+import { readConcern } from "./safety/concern";
+import { type Concern, concernOf } from "./screening";
+import { addInCase, addSupport, supportReply } from "./support-reply";
 import type { Turn } from "./turn";
 import { writeChat } from "./write/built-in/chat";
 import { planOf } from "./write/built-in/plans";
@@ -26,6 +28,7 @@ import { writeWithModel } from "./write/model-writer";
 export interface ChatRequest extends Moment {
   text: string;
   playbook?: PlaybookId | "none";
+  habitStats?: HabitStats[];
 }
 
 /** A runaway reply stops here. The prompt asks for far less unless the user wants more. */
@@ -33,37 +36,14 @@ const MOST_WORDS = 450;
 const CHECK_IN =
   "One of your recent entries sounded heavy. If that is still with you, a doctor or someone you trust is worth telling, and Help in the app lists people to talk to at any hour.";
 
-function questionIn(text: string, history: History, { messages }: Conversation): Question {
-  const earlier = messages.filter(({ role }) => role === "user").slice(-3);
-  return [...earlier.map((message) => message.text), text]
-    .map((one) => readQuestion(one, history))
-    .reduce((previous, question) => inContext(question, previous));
-}
-
-/**
- * A crisis stands for the rest of its day, and on the next until the user has been asked how they
- * are. After that, like care, it gives way once they turn to something else.
- */
-function standingConcern(
-  { standing }: Backdrop,
-  { lastReply }: Conversation,
-  today: Day,
-  movesOn: boolean,
-): Backdrop["standing"] {
-  if (standing?.level !== "crisis")
-    return movesOn || lastReply?.date !== today ? null : (lastReply.concern ?? null);
-  const wasAsked = standing.raisedOn < today && lastReply?.date === today;
-  return wasAsked && (movesOn || !lastReply.concern) ? null : standing;
-}
-
 function passagesFor(
   history: History,
-  { move, guided, obstacle }: Choice,
+  { move, guided, themes: fitting }: Choice,
   text: string,
 ): Passage[] {
   if (move !== "passage" && move !== "guide" && move !== "advice") return [];
   const named = THEMES.filter((theme) => sharedStems(theme, stemSet(text)) > 0);
-  const themes = [...named, ...(obstacle?.themes ?? []), ...(guided?.playbook.themes ?? [])];
+  const themes = [...named, ...fitting];
   return choosePassages(history, {
     text: `${text} ${guided?.answers.aim ?? ""}`,
     themes: themes.length > 0 ? themes : ["habit", "starting", "purpose"],
@@ -71,13 +51,7 @@ function passagesFor(
   });
 }
 
-function playbookAfter(
-  { move, guided }: Turn,
-  draft: Draft,
-  byModel: boolean,
-): CoachReply["playbook"] {
-  // The built-in writer answers an open remark by asking for an aim, where if-then planning starts.
-  if (move === "open" && !byModel) return { id: "if-then", stage: 0 };
+function playbookAfter({ guided }: Turn, draft: Draft): CoachReply["playbook"] {
   if (!guided) return null;
   const { id, stages } = guided.playbook;
   return { id, stage: draft.plan ? stages.length : guided.stage };
@@ -91,24 +65,21 @@ export async function chat(
 ): Promise<CoachReply> {
   const startedAt = performance.now();
   const { text, region } = request;
-  const history = historyOf(journal, request.now);
+  const history = historyOf(journal, request.now, request.habitStats);
   const { today } = history;
   const conversation = conversationOf(history);
-  const question = questionIn(text, history, conversation);
+  const { meant, questions, previous } = await engine.chooser.read(text, history, conversation);
+  const [question] = questions;
 
-  const [risk, backdrop] = await Promise.all([
-    engine.screen(text),
-    screenBackdrop(history, engine.screen),
-  ]);
-  const fresh = concernOf(risk, today);
   const movesOn =
-    Boolean(question.form || question.track || request.playbook) ||
+    Boolean(question.form || habitsIn(text, history.tracks)[0] || request.playbook) ||
     (asksForAdvice(text) && /\b(?:focus|habit|goal|plan)/i.test(text));
-  const standing = standingConcern(backdrop, conversation, today, movesOn);
-  const concern =
-    fresh?.level !== "crisis" && standing?.level === "crisis" ? standing : (fresh ?? standing);
+  const message = { text, history, conversation, movesOn };
+  const { backdrop, concern, isFresh, staysCareful, isUnsure } = await readConcern(
+    engine.screen,
+    message,
+  );
   if (concern) {
-    const isFresh = concern === fresh;
     return supportReply(
       engine,
       { history, conversation, text, region, concern, isFresh, startedAt },
@@ -116,22 +87,29 @@ export async function chat(
     );
   }
 
-  const [choice, found] = await Promise.all([
-    engine.chooser.choose({ history, conversation, question, chip: request.playbook }),
-    shortMoveOf(text) ? NOTHING_FOUND : findEntries(engine.search, history, question.text),
+  const [choice, ...finds] = await Promise.all([
+    engine.chooser.choose({ meant, history, conversation, question, chip: request.playbook }),
+    ...questions.map((one) =>
+      shortMoveOf(meant) ? NOTHING_FOUND : findEntries(engine.search, history, one.text),
+    ),
   ]);
-  const passages = backdrop.distress ? [] : passagesFor(history, choice, text);
+  const passages = backdrop.distress || isUnsure ? [] : passagesFor(history, choice, meant);
   const turn: Turn = {
     ...choice,
     text,
     history,
     conversation,
+    meant,
     question,
-    found,
+    previous,
+    answers: questions.map((one, at) =>
+      one.form || choice.move === "past" ? answerFacts(history, one, finds[at]!) : [],
+    ),
+    found: finds[0]!,
     passages,
     library: engine.library,
   };
-  const gather = (): Gathered => gatherForMessage(history, question, turn);
+  const gather = (): Gathered => gatherForMessage(turn);
 
   let released = 0;
   const release = (piece: string): void => {
@@ -162,14 +140,15 @@ export async function chat(
         role === "coach" && safety !== "none" && date >= backdrop.flagged.at(-1)!.entry.date,
     );
   if (checksIn) append(draft, CHECK_IN, "\n\n");
+  else if (isUnsure && !flagged) addInCase(draft, conversation, region);
   draft.pieces.slice(released).forEach(release);
 
   const writer = byModel && flag !== "crisis" ? "model" : "built-in";
   report(engine, { task: "chat", writer, startedAt, stated: draft.stated }, gather, written);
   return deliver(draft, today, {
     writer,
-    safety: checksIn ? "care" : flag,
+    safety: !flagged && (checksIn || staysCareful) ? "care" : flag,
     concern: flagged,
-    playbook: flagged ? null : playbookAfter(turn, draft, Boolean(byModel)),
+    playbook: flagged ? null : playbookAfter(turn, draft),
   });
 }

@@ -3,7 +3,7 @@ import type { Reply } from "@habit-coach/core/schemas/ai";
 import type { CoachMessage } from "@habit-coach/core/schemas/records";
 
 import { citationsOf, type Draft, type IfThen, textOf } from "./draft";
-import { weekdaysIn } from "./language/wording";
+import { WEEKDAYS, weekdaysIn } from "./language/wording";
 
 /** A reply, with what the next turn needs to know of it. */
 export type CoachReply = Reply & Required<Pick<CoachMessage, "playbook" | "concern">>;
@@ -12,6 +12,18 @@ export interface Listener {
   /** Called in order. The pieces joined are the reply's text. */
   onSentence?(text: string): void;
   signal?: AbortSignal;
+}
+
+/** A plan is read again on other days, when "tomorrow" and "tonight" would be wrong. */
+function timeless(cue: string, today: Day): string {
+  const tomorrow = WEEKDAYS[weekdayOf(shiftDay(today, 1))]!;
+  return cue
+    .replace(/(?<=\b(?:is|it's) )tomorrow\b(?!')/i, tomorrow)
+    .replace(/\btomorrow\b(?!')/i, `on ${tomorrow}`)
+    .replace(/\btomorrow's/i, `${tomorrow}'s`)
+    .replace(/(?<=\bis )(?:tonight|this evening)$/i, "the evening")
+    .replace(/\b(?:tonight|this evening)\b/i, "in the evening")
+    .replace(/(?<!\bis) today\b(?!')/i, "");
 }
 
 /** The next weekday that the cue names, or else tomorrow. */
@@ -30,7 +42,11 @@ export function deliver(
     text: textOf(draft),
     citations: citationsOf(draft),
     passageId: draft.passageId,
-    plan: plan && { cue: plan.cue, action: plan.action, checkOn: checkDay(plan, today) },
+    plan: plan && {
+      cue: timeless(plan.cue, today),
+      action: plan.action,
+      checkOn: checkDay(plan, today),
+    },
     ...rest,
   };
 }

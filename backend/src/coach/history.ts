@@ -1,10 +1,12 @@
 import { type Day, dayAt, type LocalTime } from "@habit-coach/core/day";
 import { type Track, tracksOf } from "@habit-coach/core/habits/track";
 import { answersText } from "@habit-coach/core/safety/recent";
+import type { HabitStats } from "@habit-coach/core/schemas/ai";
 import type { Journal } from "@habit-coach/core/schemas/journal";
 import type { CoachMessage, Reflection } from "@habit-coach/core/schemas/records";
 
 import { createMemory } from "./remember";
+import { withReported } from "./reported";
 import type { Searchable } from "./search/search";
 import { localTimeIn } from "./time-zone";
 
@@ -40,7 +42,11 @@ function latestOfEach<T>(
 const rememberEntries = createMemory<Pick<History, "entries" | "entryOn">>();
 const rememberTracks = createMemory<Track[]>();
 
-export function historyOf(journal: Journal, now: LocalTime): History {
+export function historyOf(
+  journal: Journal,
+  now: LocalTime,
+  carried: readonly HabitStats[] = [],
+): History {
   const { reflections, habits, habitLogs, profile } = journal;
   const today = dayAt(now);
   const dayOf = (instant: string): Day => dayAt(localTimeIn(profile.timezone, new Date(instant)));
@@ -70,7 +76,14 @@ export function historyOf(journal: Journal, now: LocalTime): History {
   const messages = journal.coachMessages
     .map((message) => ({ ...message, date: message.date ?? dayOf(message.createdAt) }))
     .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-  return { journal, now, today, ...written, tracks, messages };
+  return {
+    journal,
+    now,
+    today,
+    ...written,
+    tracks: withReported(tracks, carried, today),
+    messages,
+  };
 }
 
 export function entriesBetween({ entries }: History, first: Day, last: Day): Reflection[] {

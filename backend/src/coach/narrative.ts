@@ -30,7 +30,7 @@ export async function narrative(
     facts.length > 0 ? await commission(engine, "patterns", { history, gather, signal }) : null;
   const byModel = written?.survived && written.draft.flag === "none" ? written.draft : null;
 
-  const out = createComposer(history.today, [], NARRATIVE_WORDS);
+  const out = createComposer(history, [], NARRATIVE_WORDS);
   if (!byModel) describePatterns({ history, focus: undefined, text: "" }, out);
   const draft = byModel ?? out.draft;
   const writer = byModel ? "model" : "built-in";

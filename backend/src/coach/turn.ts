@@ -2,6 +2,8 @@ import type { Passage } from "@habit-coach/core/passages";
 
 import type { Choice } from "./choose/choose";
 import type { Conversation } from "./conversation";
+import { weakWeekday } from "./gather/diagnosis";
+import type { Fact } from "./gather/fact";
 import type { Found } from "./gather/gather";
 import { missesIn, recentDays } from "./gather/habit-days";
 import type { Question } from "./gather/question";
@@ -14,7 +16,13 @@ export interface Turn extends Choice {
   text: string;
   history: History;
   conversation: Conversation;
+  /** The message, respelled. */
+  meant: string;
   question: Question;
+  /** The question before this message. */
+  previous: Question | undefined;
+  /** For each question about the past, the facts that answer it. */
+  answers: Fact[][];
   found: Found;
   passages: Passage[];
   library: Library;
@@ -24,5 +32,7 @@ export interface Turn extends Choice {
 export function offersAtOnce({ guided, focus, history }: Turn): boolean {
   if (!guided?.isNew || !guided.playbook.offersEarly || !focus || guided.answers.action)
     return false;
-  return missesIn(recentDays(focus, history.today)).length > 0;
+  return guided.playbook.id === "lapse-recovery"
+    ? Boolean(weakWeekday(focus, history.today))
+    : missesIn(recentDays(focus, history.today)).length > 0;
 }

@@ -14,7 +14,7 @@ describe("the brief", () => {
     expect(brief.focus).toContain("Hand the weekly report over to Amara");
     expect(brief.actions).toEqual([
       expect.stringContaining("Amara"),
-      expect.stringContaining("Lunchtime walk"),
+      expect.stringContaining("lunchtime walk"),
       expect.stringContaining("check my calendar"),
     ]);
     expect(brief).toMatchObject({
@@ -95,7 +95,7 @@ describe("the recap", () => {
 describe("the pattern narrative", () => {
   it("gives both means and claims no cause", async () => {
     const { text } = await coachSaying().patterns(SAMPLE, { now: NOW });
-    expect(text).toMatch(/Read ten pages.*7\.2, against 4\.3[^]*not what causes/);
+    expect(text).toMatch(/read ten pages.*7\.2, against 4\.3[^]*not what causes/);
   });
 
   it("does not ask a model when there is no pattern", async () => {

@@ -5,8 +5,9 @@ import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { zipSync } from "fflate";
-import { afterAll, describe, expect, it } from "vitest";
+import { afterAll, describe, expect, it, vi } from "vitest";
 
+import { habitLog } from "../../../e2e/support/records";
 import { entry, journalWith, NOW } from "../../test/coach";
 import { readJournalFile } from "./journal-file";
 
@@ -31,6 +32,9 @@ const inAuckland = journalWith({
 });
 inAuckland.profile.timezone = "Pacific/Auckland";
 const json = JSON.stringify(inAuckland, null, 2);
+
+const withLogOf = (id) =>
+  JSON.stringify({ ...inAuckland, habitLogs: [habitLog(id, "2027-03-09")] });
 
 function saved(content: string | Uint8Array) {
   const path = join(mkdtempSync(join(folder, "file-")), "journal");
@@ -73,7 +77,7 @@ describe("the coach command", () => {
       plan: expect.objectContaining({ action: "I call the dentist" }),
       writer: "built-in",
     });
-    expect(second.plan.action).toContain("two minutes");
+    expect(second.plan.action).toContain("five minutes");
     expect(replies("--fresh")[1].plan).toBeNull();
   });
 
@@ -101,8 +105,16 @@ describe("a journal file", () => {
     expect(readJournalFile(saved(content))).toEqual(inAuckland);
   });
 
+  it("is read with logs of a habit that it lacks, and says so", () => {
+    const told = vi.spyOn(console, "error").mockImplementation(() => undefined);
+    expect(readJournalFile(saved(withLogOf("gone"))).reflections).toHaveLength(1);
+    expect(told.mock.calls).toEqual([[expect.stringContaining('1, such as "gone"')]]);
+    told.mockRestore();
+  });
+
   it.each([
     ["", "it is empty"],
+    [withLogOf(" H."), `habitLogs.0.habitId is " H.", but the habit's id is "h"`],
     [json.slice(0, 200), "not valid JSON"],
     ["[]", "not an exported journal"],
     [json.replace('"score": 7', '"score": 11'), "reflections.0.score"],

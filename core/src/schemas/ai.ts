@@ -3,7 +3,7 @@ import * as z from "zod";
 import { PLAYBOOKS, type SafetyLevel } from "../coaching";
 import { LIMITS } from "../limits";
 import { day, id, instant, localTime, text } from "./fields";
-import { type CoachMessage, type PlanOffer, reflectionSchema } from "./records";
+import { type CoachMessage, habitSchema, type PlanOffer, reflectionSchema } from "./records";
 
 const context = {
   /** The user's wall clock. Without it, the server goes by the profile's time zone. */
@@ -15,6 +15,9 @@ const context = {
 
 export const habitStatsSchema = z.object({
   id,
+  /** Needed only for a habit that has not been synced. */
+  name: habitSchema.shape.name.optional(),
+  kind: habitSchema.shape.kind.optional(),
   currentStreak: z.int().min(0),
   bestStreak: z.int().min(0),
 });
@@ -35,6 +38,7 @@ export const recapRequestSchema = z.object({ ...context, weekStart: day });
 export const patternsRequestSchema = z.object(context);
 export const reportRequestSchema = z.object({ messageId: id, reason: text(1000).optional() });
 
+export type HabitStats = z.infer<typeof habitStatsSchema>;
 export type CoachRequest = z.infer<typeof coachRequestSchema>;
 export type BriefRequest = z.infer<typeof briefRequestSchema>;
 export type RecapRequest = z.infer<typeof recapRequestSchema>;

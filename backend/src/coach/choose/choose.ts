@@ -1,23 +1,22 @@
-import type { PlaybookId } from "@habit-coach/core/coaching";
+import type { PlaybookId, Theme } from "@habit-coach/core/coaching";
 import type { Track } from "@habit-coach/core/habits/track";
 
 import type { Conversation } from "../conversation";
 import type { Question } from "../gather/question";
 import type { History } from "../history";
-import { actionIn } from "../language/answers/actions";
-import { addressesTheCoach } from "../language/excerpt";
-import { habitsIn } from "../language/habit-names";
-import { sharedStems, stemOf, stemSet } from "../language/stems";
 import { wordCount } from "../language/wording";
 import type { Library, Obstacle, Playbook, Request } from "../library";
 import type { Models } from "../search/models";
-import { focusOf, habitByMeaning, REFERS_BACK } from "./focus";
-import { advance, begin, type Guided, isClosing, underWay } from "./guided";
-import { createMatcher, type Match } from "./matcher";
-import { asksForAdvice, boasts, type ShortMove, shortMoveOf } from "./short-moves";
+import { focusOf, habitByMeaning } from "./focus";
+import { type Guided, skipping } from "./guided";
+import { CLEAR, createMatcher, LIKELY, type Match, remembering } from "./matcher";
+import { NAMES_A_STOIC } from "./requests";
+import { route } from "./route";
+import { shortMoveOf } from "./short-moves";
+import { createReader, type Reader } from "./understand";
 
 /** `guide` is a stage of a playbook, `revise` answers a plan on offer, and `open` is all the rest. */
-export type Move = ShortMove | Request | "past" | "guide" | "revise" | "open";
+export type Move = Request | "past" | "guide" | "revise" | "open";
 
 export interface Choice {
   move: Move;
@@ -25,176 +24,115 @@ export interface Choice {
   /** The habit that the talk is about. */
   focus: Track | undefined;
   obstacle: Obstacle | undefined;
+  /** What a passage should be about, the most fitting first. */
+  themes: Theme[];
 }
 
 export interface Situation {
+  /** The message, respelled. */
+  meant: string;
   history: History;
   conversation: Conversation;
   question: Question;
   chip: PlaybookId | "none" | undefined;
 }
 
-export interface Chooser {
+export interface Chooser extends Reader {
   choose(situation: Situation): Promise<Choice>;
-  warm(): Promise<unknown>;
+  /** The common obstacle that a text clearly tells of. */
+  obstacleIn(text: string): Promise<Obstacle | undefined>;
 }
 
-type Intent = Match<Request | Playbook>;
+const FAINT = 0.3;
+/** A wrong obstacle gets wrong sympathy and wrong advice, so this is above the bar for a method. */
+const AN_OBSTACLE = 0.47;
+const ASKS_FOR_A_PASSAGE = new RegExp(
+  `${NAMES_A_STOIC.source}|\\b(?:what|would|does|did|give me|any|another(?: one)?|say|think|do|make of|quote|passage|wisdom|advice|from|about|this|that|it|on|an?|the|he|then)\\b|[?.,!]`,
+  "gi",
+);
 
-const PLAUSIBLE = 0.36;
-const LIKELY = 0.4;
-const CLEAR = 0.55;
-const UNMISTAKABLE = 0.72;
-const ABOUT_THEMSELVES = /\b(?:I|me|my|mine|myself|we|our)\b/i;
-const NAMES_A_STOIC = /\b(?:stoics?|stoicism|marcus aurelius|seneca|epictetus)\b/i;
-/** A message of only these words asks for a method, and names nothing to use it on. */
-const ABOUT_THE_METHOD =
-  stemSet(`help want like let try use start exercise method aim turn plan change
-  mind obstacle stop same stuck feel slip restart review sort control thought test examine rehearse
-  ahead hard prepare allow wrong perspective need step begin choose work bother bothering worry coming
-  check true bad trouble big`);
-const A_HABIT_IS_THE_SUBJECT: readonly Move[] = ["progress", "commitments", "lessons"];
-
-function requestOf(
-  { question }: Situation,
-  { item, score }: Intent,
-  { requests }: Library,
-): Move | null {
-  const { form, text, track, periods, terms } = question;
-  if (addressesTheCoach(text)) return "off-topic";
-  if (NAMES_A_STOIC.test(text) && !question.aboutWriting) return "passage";
-  const request = typeof item === "string" && score >= LIKELY ? item : null;
-  const isPersonal = ABOUT_THEMSELVES.test(text.replace(/\b(?:tell|give|write|show) me\b/i, ""));
-  if (request === "off-topic" && !track && (score >= UNMISTAKABLE || !isPersonal)) return request;
-  if (form) {
-    const isFigure = form !== "recall" && form !== "ever";
-    const isBroad = !isFigure && periods.length === 0 && terms.length <= 1;
-    const yields = request && score >= (isBroad ? CLEAR : UNMISTAKABLE) && request !== "success";
-    const usual = stemSet(request ? requests[request].join(" ") : "");
-    const hasOwnSubject =
-      (question.aboutWriting || form !== "recall") &&
-      terms.some((term) => !usual.has(stemOf(term)));
-    const tooSpecific =
-      hasOwnSubject || (request && A_HABIT_IS_THE_SUBJECT.includes(request) && track);
-    const namesAFigure =
-      (isFigure &&
-        !/\b(?:days|common|makes?|affects?|why|keep)\b/i.test(
-          text.replace(/how many days/i, ""),
-        )) ||
-      form === "weekday" ||
-      form === "count";
-    return yields && !tooSpecific && !namesAFigure && periods.length === 0 ? request : "past";
-  }
-  if (asksForAdvice(text)) return "advice";
-  if (boasts(text)) return "success";
-  if (request === "progress" && track) return "past";
-  if (request === "success") return /\?|\b(?:not|never|but)\b|n['’]t/i.test(text) ? null : request;
-  return request !== "off-topic" && score >= CLEAR ? request : null;
+/** "What would Seneca say?" is about whatever came before it. */
+function subjectOfPassage({ meant, conversation }: Situation): string {
+  const subjectIn = (text: string): string => text.replace(ASKS_FOR_A_PASSAGE, "").trim();
+  const earlier = conversation.messages
+    .filter(({ role, text }) => role === "user" && wordCount(subjectIn(text)) > 2)
+    .slice(-3);
+  return subjectIn(meant) || earlier.map(({ text }) => subjectIn(text)).join(". ");
 }
 
 export function createChooser(library: Library, models: Models | null): Chooser {
-  const playbooks = Object.values(library.playbooks);
+  const embed = models && remembering(models);
   const intents = createMatcher<Request | Playbook>(
-    [...(Object.keys(library.requests) as Request[]), ...playbooks],
+    [...(Object.keys(library.requests) as Request[]), ...Object.values(library.playbooks)],
     (item) => (typeof item === "string" ? library.requests[item] : item.examples),
-    models,
+    embed,
   );
-  const obstacles = createMatcher(library.obstacles, ({ examples }) => examples, models);
+  const obstacles = createMatcher(library.obstacles, ({ examples }) => examples, embed);
+  const reader = createReader(library, embed);
 
-  async function route(situation: Situation): Promise<Pick<Choice, "move" | "guided">> {
-    const { question, conversation, chip, history } = situation;
-    const { text } = question;
-    if (chip === "none") return { move: "leave", guided: null };
-    if (chip === "grow" && /\b(?:choose|pick)\b/i.test(text))
-      return { move: "advice", guided: null };
-    const bringsAPlan = /\bif\b.+\bthen\b|\bplan:/i.test(text) && !question.form && actionIn(text);
-    if (bringsAPlan && (chip || !conversation.lastReply?.playbook)) {
-      return { move: "guide", guided: begin(library.playbooks["if-then"], text) };
-    }
-    const called = chip
-      ? library.playbooks[chip]
-      : playbooks.find(({ calledBy }) =>
-          calledBy.some((name) => text.toLowerCase().includes(name)),
-        );
-    const current = underWay(conversation, library);
-    if (called && (chip || (!current && !question.form) || wordCount(text) <= 6)) {
-      const hasSubject =
-        question.track ||
-        question.terms.some(
-          (term) =>
-            !ABOUT_THE_METHOD.has(stemOf(term)) &&
-            !sharedStems(term, stemSet(`${called.name} ${called.calledBy.join(" ")}`)),
-        );
-      return { move: "guide", guided: begin(called, hasSubject ? text : null) };
-    }
+  /** In "I want to read but I fall asleep", the obstacle is what follows the "but". */
+  async function nearestObstacle(text: string): Promise<Match<Obstacle>> {
+    const reason = /\b(?:but|because)\b (.+)/i.exec(text)?.[1];
+    const [inReason] = reason ? await obstacles.rank(reason) : [];
+    return inReason && inReason.score >= AN_OBSTACLE ? inReason : (await obstacles.rank(text))[0]!;
+  }
 
-    const asking = current && !isClosing(current) ? current : null;
-    const short = shortMoveOf(text);
-    if (asking && (short === "accept" || short === "decline" || short === "unsure")) {
-      return { move: "guide", guided: advance(asking, text) };
-    }
-    const endsIt =
-      short === "leave" || short === "vent" || short === "thanks" || short === "accept";
-    if (short) return { move: short, guided: endsIt ? null : current };
+  async function obstacleIn(text = "", least = AN_OBSTACLE): Promise<Obstacle | undefined> {
+    const nearest = shortMoveOf(text) ? undefined : await nearestObstacle(text);
+    return nearest && nearest.score >= least ? nearest.item : undefined;
+  }
 
-    const ranked = await intents.rank(text);
-    const request = requestOf(situation, ranked[0]!, library);
-    const nearest = ranked.find((one): one is Match<Playbook> => typeof one.item !== "string")!;
-    const isQuestion = question.form !== null || text.includes("?");
-    const subject = habitsIn(current?.answers.aim ?? "", history.tracks)[0]?.track;
-    const otherHabit = subject && question.track && question.track !== subject;
-    const isStale = conversation.lastReply?.date !== history.today;
-    const changesSubject =
-      nearest.score >= CLEAR && (isStale || (otherHabit && !asking) || (isQuestion && !request));
-
-    if (asking && request === "advice") {
-      return { move: "guide", guided: { ...asking, stage: asking.playbook.stages.length } };
-    }
-    const interrupts =
-      request && (isQuestion || !asking || request === "passage" || addressesTheCoach(text));
-    if (interrupts) return { move: request, guided: asking };
-    if (asking && !changesSubject) return { move: "guide", guided: advance(asking, text) };
-    if (conversation.lastReply?.plan && !changesSubject && nearest.score < UNMISTAKABLE) {
-      return { move: "revise", guided: current };
-    }
-    const isPersonal = ABOUT_THEMSELVES.test(text) || question.track;
-    if (nearest.score >= (isPersonal ? PLAUSIBLE : LIKELY))
-      return { move: "guide", guided: begin(nearest.item, text) };
-    if (!isPersonal) {
-      return { move: isQuestion && !REFERS_BACK.test(text) ? "off-topic" : "open", guided: null };
-    }
-    const wants = /\bI(?: want| need| would like|['’]d like| wish| hope)\b/i.test(text);
-    if (!wants) return { move: "open", guided: null };
-    return { move: "guide", guided: begin(library.playbooks.grow, text) };
+  async function forAPassage(situation: Situation): Promise<Pick<Choice, "obstacle" | "themes">> {
+    const subject = subjectOfPassage(situation);
+    if (!subject) return { obstacle: undefined, themes: [] };
+    const [obstacle, ranked] = await Promise.all([
+      obstacleIn(subject, LIKELY),
+      intents.rank(subject),
+    ]);
+    const method = ranked.find(({ item, score }) => typeof item !== "string" && score >= FAINT);
+    const themes = [...(obstacle?.themes ?? []), ...((method?.item as Playbook)?.themes ?? [])];
+    return { obstacle, themes };
   }
 
   return {
-    warm: () => Promise.all([intents.warm(), obstacles.warm()]),
+    read: reader.read,
+    obstacleIn,
+    warm: () => Promise.all([intents.warm(), obstacles.warm(), reader.warm()]),
     async choose(situation) {
-      const { move, guided } = await route(situation);
-      const told = guided?.answers.obstacle ?? guided?.answers.aim;
-      const { text } = situation.question;
-      const earlier = situation.conversation.messages
-        .filter(({ role }) => role === "user")
-        .slice(-3);
-      // "What would Seneca say?" is about whatever came before it.
-      const subject =
-        move === "passage" && wordCount(text) <= 6
-          ? earlier.map((one) => one.text).join(" ") || text
-          : text;
-      const trouble = move === "guide" && told ? told : subject;
-      const [nearest] = shortMoveOf(trouble) ? [] : await obstacles.rank(trouble);
-      const isAboutAnAim =
-        move === "advice" || (move === "guide" && guided?.playbook.opens.includes("record"));
+      const { meant, history } = situation;
+      const [ranked, nearest] = await Promise.all([intents.rank(meant), nearestObstacle(meant)]);
+      const { move, guided } = route(situation, ranked, nearest, library);
+      const named = focusOf(situation, guided);
+      if (move === "passage")
+        return { move, guided, focus: named, ...(await forAPassage(situation)) };
+
+      const { aim, obstacle: told } = (move === "guide" && guided?.answers) || {};
+      const isAboutAnAim = move === "advice" || (aim && guided?.playbook.opens.includes("record"));
+      const focus =
+        named ?? (isAboutAnAim ? await habitByMeaning(aim ?? meant, history, embed) : undefined);
+      const isReport = move === "kept" || move === "partly" || move === "missed";
+      const obstacle =
+        (await obstacleIn(told)) ??
+        (await obstacleIn(
+          aim ?? (isReport ? meant.replace(/\bplan: If .*/, "") : meant),
+          move === "advice" ? LIKELY : AN_OBSTACLE,
+        )) ??
+        (focus?.habit.kind === "dont" && move !== "revise"
+          ? await obstacleIn(focus.habit.name)
+          : undefined);
+      // Asking what gets in the way would be asking for what they have just said.
+      const hasToldIt =
+        move === "guide" &&
+        guided?.isNew &&
+        aim &&
+        nearest.score >= CLEAR &&
+        !nearest.item.isATopic;
       return {
         move,
-        guided,
-        focus:
-          focusOf(situation, guided) ??
-          (isAboutAnAim
-            ? await habitByMeaning(guided?.answers.aim ?? trouble, situation.history, models)
-            : undefined),
-        obstacle: nearest && nearest.score >= LIKELY ? nearest.item : undefined,
+        guided: hasToldIt ? skipping(guided, "obstacle") : guided,
+        focus: obstacle?.excuses ? undefined : focus,
+        obstacle,
+        themes: [...(obstacle?.themes ?? []), ...(guided?.playbook.themes ?? [])],
       };
     },
   };

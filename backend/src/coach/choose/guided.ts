@@ -1,8 +1,9 @@
 import type { Conversation } from "../conversation";
-import { actionIn } from "../language/answers/actions";
-import { cueIn } from "../language/answers/cues";
+import { actionIn, stepIn } from "../language/answers/actions";
+import { cueIn, HAS_A_SUBJECT } from "../language/answers/cues";
 import { isAComplaint, reasonIn } from "../language/answers/obstacles";
 import { ratingIn } from "../language/answers/ratings";
+import { writtenOut } from "../language/spelling";
 import type { Library, Playbook, Slot } from "../library";
 import { shortMoveOf } from "./short-moves";
 
@@ -19,19 +20,26 @@ export interface Guided {
   isNew: boolean;
   /** The same stage is being put for the second time. */
   isRetry: boolean;
+  /** The user has had enough questions. */
+  wasCutShort?: boolean;
 }
 
 export const isClosing = ({ playbook, stage }: Guided): boolean => stage >= playbook.stages.length;
+
+const IS_VAGUE = /\b(?:more|less|better|stop|quit|healthier|fitter|things|everything|life)\b/i;
+const OFFERS_A_STEP =
+  /^(?:(?:maybe|perhaps|I guess|I suppose|I think) )?I(?:'ll| will| could| can|'m going to)\s/i;
 
 /** People often answer another question than the one asked. */
 function slotFor(asked: Slot, text: string): Slot {
   if (asked === "rating" || asked === "confidence") {
     return ratingIn(text) === null && cueIn(text) ? "cue" : asked;
   }
-  if (asked === "action" && !actionIn(text) && !isAComplaint(text) && cueIn(text)) return "cue";
-  const hopedFor =
-    asked === "exception" || asked === "outcome" || asked === "action" || asked === "cue";
-  return hopedFor && isAComplaint(text) ? "obstacle" : asked;
+  const hopedFor = ["exception", "outcome", "action", "cue"].includes(asked);
+  if (hopedFor && isAComplaint(text)) return "obstacle";
+  if (asked !== "action" || stepIn(text) || !cueIn(text)) return asked;
+  // "After work on Friday" gives a moment; "the Wednesday call wrecks Thursdays" does not.
+  return HAS_A_SUBJECT.test(text) || /^the\b/i.test(text) ? "obstacle" : "cue";
 }
 
 function withAnswer(
@@ -43,24 +51,26 @@ function withAnswer(
   if (!asked || shortMoveOf(text)) return answers;
   const slot = slotFor(asked, text);
   const told: Answers = { [slot]: text };
+  const action = actionIn(text);
   if (slot === "aim") {
     told.obstacle = reasonIn(text) ?? undefined;
-    const isAnAct = !/\b(?:want|like|wish|hope|keep|more|better|help)\b/i.test(
-      text.replace(/^.*plan: /i, ""),
-    );
-    if (playbook.id === "if-then" && isAnAct && actionIn(text)) told.action = text;
+    if (playbook.id === "if-then" && action && !IS_VAGUE.test(action)) told.action = text;
     if (/\b\d+ out of 10\b/.test(text)) told.rating = text;
-  } else if (/^(?:maybe |perhaps )?I(?:['’]ll| will| could| can)\s/i.test(text) && actionIn(text)) {
+  } else if (action && OFFERS_A_STEP.test(text)) {
     told.action = text;
   }
-  if ((slot === "aim" || told.action) && actionIn(text) && cueIn(text) && !isAComplaint(text)) {
-    told.action = told.cue = text;
-  }
+  const hasFailed = /\b(?:but|and then)\b/i.test(text);
+  const isAMoment = !/^(?:it is (?:tomorrow|\w+day))?$/.test(cueIn(text) ?? "");
+  if (told.action && isAMoment && !hasFailed) told.cue = text;
   return { ...answers, ...told };
 }
 
 function firstOpenStage({ stages }: Playbook, from: number, answers: Answers): number {
-  const open = stages.findIndex(({ slot }, at) => at >= from && !answers[slot]);
+  // With a step of their own in hand, only its moment and their confidence are left to ask.
+  const isSettled = (slot: Slot): boolean =>
+    Boolean(answers[slot]) ||
+    (Boolean(stepIn(answers.action ?? "")) && slot !== "cue" && slot !== "confidence");
+  const open = stages.findIndex(({ slot }, at) => at >= from && !isSettled(slot));
   return open === -1 ? stages.length : open;
 }
 
@@ -71,13 +81,27 @@ export function begin(playbook: Playbook, opening: string | null): Guided {
   return { playbook, stage, answers, answered: null, isNew: true, isRetry: false };
 }
 
-export function advance({ playbook, stage, answers, isRetry }: Guided, text: string): Guided {
+/** Past the stage in hand, if it asks for `slot`. */
+export function skipping(guided: Guided, slot: Slot): Guided {
+  const { playbook, stage, answers } = guided;
+  if (playbook.stages[stage]?.slot !== slot) return guided;
+  return { ...guided, stage: firstOpenStage(playbook, stage + 1, answers) };
+}
+
+/** `isBlank` is for "no idea" and its like, and `knowsTheStep` for talk about a habit to do. */
+export function advance(
+  { playbook, stage, answers, isRetry }: Guided,
+  text: string,
+  { isBlank = false, knowsTheStep = false },
+): Guided {
   const answered = playbook.stages[stage]?.slot ?? null;
-  const updated = withAnswer(playbook, answers, answered ?? undefined, text);
+  const updated = isBlank ? answers : withAnswer(playbook, answers, answered ?? undefined, text);
   const rest = { playbook, answers: updated, answered, isNew: false };
   // With no step named, asking when they will take it or how sure they are would be empty.
-  const lacksAStep = answered === "action" && !actionIn(updated.action ?? "");
-  if (lacksAStep && !isRetry && !shortMoveOf(text)) return { ...rest, stage, isRetry: true };
+  const lacksAStep = answered === "action" && !stepIn(updated.action ?? "");
+  const canSuggestOne = knowsTheStep || actionIn(updated.aim ?? "");
+  if (lacksAStep && !isRetry && !isBlank && !canSuggestOne)
+    return { ...rest, stage, isRetry: true };
   const next =
     lacksAStep || isRetry ? playbook.stages.length : firstOpenStage(playbook, stage + 1, updated);
   return { ...rest, stage: next, isRetry: false };
@@ -95,15 +119,18 @@ export function underWay(
   let said = "";
   for (const message of messages) {
     if (message.role === "user") {
-      said = message.text;
+      said = writtenOut(message.text);
       continue;
     }
     const next = message.playbook?.id === playbook.id ? message.playbook.stage : undefined;
     if (next !== undefined && (stage === undefined || next < stage)) {
       const askedForAim = playbook.stages[next]?.slot === "aim";
       answers = askedForAim ? {} : withAnswer(playbook, {}, "aim", said);
-    } else if (next !== undefined && stage !== undefined && next > stage) {
-      answers = withAnswer(playbook, answers, playbook.stages[stage]?.slot, said);
+    } else if (next !== undefined && stage !== undefined) {
+      const slot = playbook.stages[stage]?.slot;
+      const wasAnAnswer =
+        next > stage || (slot === "action" && slotFor(slot, said) === "cue" && !said.includes("?"));
+      if (wasAnAnswer) answers = withAnswer(playbook, answers, slot, said);
     }
     stage = next;
   }

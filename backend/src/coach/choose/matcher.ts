@@ -1,6 +1,8 @@
 import { contentWords, wordsOf } from "@habit-coach/core/words";
+import { LRUCache } from "lru-cache";
 
 import { stemOf } from "../language/stems";
+import { wordCount } from "../language/wording";
 import type { Models } from "../search/models";
 
 export interface Match<T> {
@@ -17,11 +19,44 @@ export interface Matcher<T> {
 
 type Likeness = (text: string) => Promise<number[]>;
 
+export type Embed = Pick<Models, "embed"> & { embedOne(text: string): Promise<Float32Array> };
+
+export const LIKELY = 0.42;
+export const CLEAR = 0.55;
+export const UNMISTAKABLE = 0.72;
+
+const MOST_CLAUSES = 3;
+/** A clause is surer than the ramble around it, but says less of what the message is for. */
+const CLAUSE_WEIGHT = 0.85;
 const FILLER_WEIGHT = 0.35;
 const PAIR_WEIGHT = 0.5;
 
-export const dot = (a: Float32Array, b: Float32Array): number =>
-  a.reduce((sum, value, at) => sum + value * b[at]!, 0);
+export function dot(a: Float32Array, b: Float32Array): number {
+  let sum = 0;
+  for (let at = 0; at < a.length; at++) sum += a[at]! * b[at]!;
+  return sum;
+}
+
+/** One message is matched several times in a turn, and again as context in the next few. */
+export function remembering(models: Models): Embed {
+  const vectors = new LRUCache<string, Float32Array>({
+    max: 500,
+    ttl: 600_000,
+    ttlAutopurge: true,
+    ignoreFetchAbort: true,
+    fetchMethod: async (text) => (await models.embed([text]))[0],
+  });
+  return { embed: (texts) => models.embed(texts), embedOne: (text) => vectors.forceFetch(text) };
+}
+
+function clausesIn(text: string): string[] {
+  const clauses = text
+    .split(/[.,;!?]+\s|\s(?:and|but|so) (?=I\b)/)
+    .filter((one) => wordCount(one) >= 3);
+  return clauses.length > 1 || wordCount(text) > wordCount(clauses[0] ?? text)
+    ? [...new Set([...clauses.slice(0, MOST_CLAUSES - 1), clauses.at(-1)!])]
+    : [];
+}
 
 function wordVector(text: string): Map<string, number> {
   const content = new Set(contentWords(text));
@@ -45,12 +80,15 @@ function byWords(examples: string[]): Likeness {
   };
 }
 
-function byMeaning(examples: string[], models: Models): Likeness {
-  let vectors: Float32Array[] | undefined;
+function byMeaning(examples: string[], models: Embed): Likeness {
+  let embedding: Promise<Float32Array[]> | undefined;
   return async (text) => {
-    vectors ??= await models.embed(examples);
-    const [asked] = await models.embed([text]);
-    return vectors.map((vector) => dot(vector, asked!));
+    const vectors = await (embedding ??= models.embed(examples).catch((error: unknown) => {
+      embedding = undefined;
+      throw error;
+    }));
+    const asked = await models.embedOne(text);
+    return vectors.map((vector) => dot(vector, asked));
   };
 }
 
@@ -58,20 +96,27 @@ function byMeaning(examples: string[], models: Models): Likeness {
 export function createMatcher<T>(
   items: readonly T[],
   examplesOf: (item: T) => readonly string[],
-  models: Models | null,
+  models: Embed | null,
 ): Matcher<T> {
   const owners = items.flatMap((item) => examplesOf(item).map(() => item));
   const examples = items.flatMap(examplesOf);
   const wording = byWords(examples);
   const meaning = models && byMeaning(examples, models);
 
-  async function rank(text: string): Promise<Match<T>[]> {
+  async function likeness(text: string): Promise<number[]> {
     const [words, sense] = await Promise.all([wording(text), meaning?.(text)]);
+    // Wording alone runs lower than meaning for the same likeness; the power evens the scales.
+    return words.map((word, at) =>
+      sense ? 0.75 * sense[at]! + 0.25 * Math.sqrt(word) : word ** 0.7,
+    );
+  }
+
+  async function rank(text: string): Promise<Match<T>[]> {
+    const [whole, ...clauses] = await Promise.all([text, ...clausesIn(text)].map(likeness));
     const best = new Map<T, number>();
     owners.forEach((item, at) => {
-      // Wording alone runs lower than meaning for the same likeness; the power evens the scales.
-      const score = sense ? 0.75 * sense[at]! + 0.25 * Math.sqrt(words[at]!) : words[at]! ** 0.7;
-      best.set(item, Math.max(best.get(item) ?? 0, score));
+      const parts = clauses.map((scores) => CLAUSE_WEIGHT * scores[at]!);
+      best.set(item, Math.max(best.get(item) ?? 0, whole![at]!, ...parts));
     });
     return [...best].map(([item, score]) => ({ item, score })).sort((a, b) => b.score - a.score);
   }

@@ -12,6 +12,7 @@ export interface PassageWish {
   sources: readonly string[];
 }
 
+const ASKING = stemSet("say think give quote make want need like help thing");
 const RESTS_FOR_DAYS = 14;
 const CANDIDATES = 3;
 const LONGEST_WORDS = 80;
@@ -32,6 +33,7 @@ export function choosePassages(
       .map(({ passageId }) => passageId),
   );
   const wanted = stemSet(text);
+  const subject = new Set([...wanted].filter((stem) => !ASKING.has(stem)));
   const fit = (passage: Passage): number =>
     (sources.includes(passage.source) && passage.themes.some((theme) => themes.includes(theme))
       ? 8
@@ -41,7 +43,7 @@ export function choosePassages(
       (sum, theme, at) => sum + (themes.includes(theme) ? 3 / (1 + at + themes.indexOf(theme)) : 0),
       0,
     ) +
-    Math.min(3, sharedStems(`${passage.text} ${passage.themes.join(" ")}`, wanted)) -
+    Math.min(3, sharedStems(`${passage.text} ${passage.themes.join(" ")}`, subject)) -
     wordCount(passage.text) / LONGEST_WORDS;
   return SUITED_TO_CHAT.filter(({ id }) => !shown.has(id))
     .map((passage) => ({ passage, fit: fit(passage) }))

@@ -51,12 +51,15 @@ const SHORT_MOVES = [
 
 export type ShortMove = (typeof SHORT_MOVES)[number][0];
 
+export const isShortMove = (move: string): move is ShortMove =>
+  SHORT_MOVES.some(([name]) => name === move);
+
 const ASKS_FOR_ADVICE =
-  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me a plan|where (?:should|do) i (?:start|begin)|how (?:do|can|could|should) i|best way to|stop asking|^(?:anything|what) else$)\b/;
+  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me a plan|help me (?:to )?(?:stop|quit|sleep|focus)|where (?:should|do) i (?:start|begin)|how (?:do|can|could|should) i|best way to|stop asking|^(?:anything|what) else$)\b/;
 
 export function shortMoveOf(text: string): ShortMove | null {
   const words = wordsOf(text).join(" ");
-  if (words === "") return "unsure";
+  if (words === "") return /[👍👌✅]/u.test(text) ? "accept" : "unsure";
   if (words.length > 200) return null;
   return SHORT_MOVES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }

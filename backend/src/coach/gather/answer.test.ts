@@ -73,7 +73,7 @@ describe("questions about three years", () => {
     ["What was my best month?", /March 2026/],
     ["Which day of the week is my worst?", /^Mondays/],
     ["How many times did I meditate in February?", /24 of 28/],
-    ["How often did I slip on alcohol in June 2026?", /slipped on it on 2 days/],
+    ["How often did I slip on alcohol in June 2026?", /slipped on 2 days/],
     ["Which day of the week do I miss meditation?", /^Saturday/],
     ["What is my longest meditation streak?", /longest streak is 6 days/],
   ])("%s", async (question, answer) => {
@@ -94,7 +94,7 @@ describe("questions about three years", () => {
     const say = talk(threeYears);
     await say("How many times did I meditate in February?");
     expect((await say("And in January?")).text).toMatch(
-      /^In January 2027 you completed Meditate on 26 of 31/,
+      /^In January 2027 you meditated on 26 of 31/,
     );
   });
 });

@@ -1,28 +1,27 @@
-import { reflectionStreak } from "@habit-coach/core/reflections/streak";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { activeTracks, type History } from "../history";
 import { excerptOf, type Field, FIELDS } from "../language/excerpt";
+import { nounOf } from "../language/habit-wording";
 import { stemOf, stemSet } from "../language/stems";
-import { counted, during, entriesCounted, listed, sayDay } from "../language/wording";
+import { capitalised, during, entriesCounted, listed, sayDay } from "../language/wording";
 import type { Period } from "../search/calendar";
+import { goalRecordFact } from "./commitment-facts";
 import { type Fact, present, quoted, quoteFact } from "./fact";
 import type { Found } from "./gather";
 import { habitAnswer } from "./habit-answer";
 import { weakestFirst } from "./habit-days";
 import * as habits from "./habit-facts";
+import { marksFacts } from "./marks";
 import type { Question } from "./question";
 import * as scores from "./score-facts";
-import { topicFacts } from "./topic-facts";
+import { reflectionStreakFact } from "./standing";
+import { isWrittenOf, namesAThing, topicFacts } from "./topic-facts";
 
 /** Words that leave a question about a habit a question about its log. */
 const ABOUT_THE_LOG = stemSet(`use stick avoid resist lapse relapse give cave success successful
-  progress start begin take eat drink order finish hit target session tick check`);
-
-export function reflectionStreakFact({ entryOn, today }: History): Fact {
-  const streak = counted(reflectionStreak(entryOn, today), "night");
-  return { text: `Your reflection streak is ${streak}.` };
-}
+  progress start begin take eat drink order finish hit target session tick check without free stay
+  clean meet reach fit practice practise run stretch spell`);
 
 const fieldsAskedFor = (text: string): Field[] =>
   FIELDS.filter((field) =>
@@ -39,70 +38,80 @@ function dayFacts(history: History, entry: Reflection, asked: string): Fact[] {
 }
 
 function periodAnswer(history: History, question: Question, period: Period): Fact[] {
+  const { form, text } = question;
   const entries = scores.entriesIn(history, period);
-  if (period.first === period.last && entries[0])
-    return dayFacts(history, entries[0], question.text);
+  if (question.periods.every(({ first, last }) => first === last)) {
+    return question.periods.slice(0, 2).flatMap((day) => {
+      const entry = history.entryOn.get(day.first);
+      return entry ? dayFacts(history, entry, text) : [scores.meanFact(history, day)];
+    });
+  }
   if (entries.length === 0) return [scores.meanFact(history, period)];
-  const fields = fieldsAskedFor(question.text);
-  if (fields.length > 0 && question.form === "recall") {
-    const excerpts = present(entries.map((entry) => excerptOf(entry, fields)));
+  const fields = fieldsAskedFor(text);
+  const asksWhat = fields.length > 0 || /^what\b.*\b(?:writ|wrote|do|doing|up to)\b/i.test(text);
+  if (asksWhat && form === "recall") {
+    const excerpts = present(entries.map((entry) => excerptOf(entry, fields[0] ? fields : FIELDS)));
     const spread = new Set([0, Math.floor(excerpts.length / 2), excerpts.length - 1]);
     const shown = excerpts.filter((_, at) => spread.has(at));
-    if (shown.length > 0) return shown.map((excerpt) => quoteFact(excerpt, history.today));
+    const quotes = shown.map((excerpt) => quoteFact(excerpt, history.today));
+    return [scores.meanFact(history, period), ...quotes];
+  }
+  if (form === "count" && /\b(?:entr|reflect|journal|writ|wrote)/i.test(text)) {
+    const when = capitalised(during(period, history.today));
+    return [{ text: `${when} you wrote ${entriesCounted(entries.length)}.`, span: period }];
   }
   const other = question.periods[1] ?? scores.periodBefore(period);
   const trend = present([
     scores.meanFact(history, period),
-    scores.comparisonFact(history, period, other),
+    scores.comparisonFact(history, period, other) ??
+      (question.compares && scores.meanFact(history, other)),
   ]);
-  if (question.form === "mean" || question.form === "count") return trend;
+  if (form === "mean" || form === "count") return trend;
+  const side = /\b(?:bad|low|hard|rough|awful|wrong|drop|dip)/i.test(text)
+    ? "worst"
+    : /\bwhy\b/i.test(text) && "best";
+  if (side)
+    return [
+      ...trend,
+      ...scores.tellingExcerpts(entries, side).map((one) => quoteFact(one, history.today)),
+    ];
   const extremes = entries.length > 1 ? (["best", "worst"] as const) : (["best"] as const);
-  return [...trend, ...extremes.flatMap((one) => scores.extremeDayFacts(history, period, one))];
+  return present([
+    ...trend,
+    goalRecordFact(history, period, "Over that time"),
+    ...extremes.flatMap((one) => scores.extremeDayFacts(history, period, one)),
+  ]);
 }
 
-function extremeAnswer(history: History, question: Question, extreme: scores.Extreme): Fact[] {
+function everyHabitAnswer(history: History, question: Question): Fact[] {
   const { today } = history;
-  const [period = null] = question.periods;
-  if (/\bhabits?\b/i.test(question.text)) {
-    const track = weakestFirst(activeTracks(history), today).at(extreme === "best" ? -1 : 0);
-    if (!track) return [{ text: "No habit has a record yet." }];
-    const lead = `Lately your ${extreme === "best" ? "steadiest" : "shakiest"} habit is ${track.habit.name}.`;
-    return [{ text: lead }, ...habitAnswer(history, { ...question, form: "recall" }, track)];
-  }
-  const stretch =
-    /\b(?:best|worst|top|\w+est|which|what)(?:[ -]scoring| rated)? (week|month|year)\b/i
-      .exec(question.text)?.[1]
-      ?.toLowerCase() as scores.Stretch | undefined;
-  return stretch
-    ? scores.extremeStretchFacts(history, period, extreme, stretch)
-    : scores.extremeDayFacts(history, period, extreme);
+  const { form } = question;
+  const [period] = question.periods;
+  const ranked = weakestFirst(activeTracks(history), today, period);
+  if (ranked.length === 0) return [{ text: "No habit has a record yet." }];
+  const recordOf = (track: (typeof ranked)[number]): Fact =>
+    period ? habits.habitPeriodFact(track, period, today) : habits.recordFact(track, today);
+  if (form !== "best" && form !== "worst") return ranked.map(recordOf);
+  const track = ranked.at(form === "best" ? -1 : 0)!;
+  const when = period ? `${during(period, today)} was` : "lately is";
+  const text = `Your ${form === "best" ? "steadiest" : "shakiest"} habit ${when} ${nounOf(track)}.`;
+  return [{ text }, recordOf(track)];
 }
 
-function scoreCountFact(history: History, question: Question): Fact | null {
-  const asked =
-    /\b(?:scored?|rated?|give|gave|a)\b\D{0,20}\b(10|[1-9])\b(?! (?:days|weeks|months))( or (?:more|higher|above|better)| or (?:less|lower|below|worse))?/i.exec(
-      question.text,
-    );
-  if (!asked) return null;
-  const [period = null] = question.periods;
-  const [, mark, range = ""] = asked;
-  const side = range ? (/more|higher|above|better/i.test(range) ? 1 : -1) : 0;
-  const entries = scores
-    .entriesIn(history, period)
-    .filter(({ score }) => [0, side].includes(Math.sign(score - Number(mark))));
-  const when = period ? ` ${during(period, history.today)}` : "";
-  const latest = entries.at(-1);
-  const last = latest ? `, most recently on ${sayDay(latest.date, history.today)}` : "";
-  return {
-    text: `You gave a score of ${mark}${range} on ${counted(entries.length, "day")}${when}${last}.`,
-    entries: entries.slice(-3),
-    span: period ?? undefined,
-  };
+function weekdayAnswer(history: History, { periods, weekdays, text }: Question): Fact[] {
+  const entries = scores.entriesIn(history, periods[0] ?? null);
+  const lowFirst = /worst|low|hard|tough|bad|struggl/i.test(text);
+  const order = lowFirst ? (["worst", "best"] as const) : (["best", "worst"] as const);
+  const facts = present(
+    weekdays.length > 0
+      ? [scores.weekdayScoreFact(entries, weekdays)]
+      : order.map((extreme) => scores.extremeWeekdayFact(entries, extreme)),
+  );
+  return facts.length > 0 ? facts : [{ text: "No day of the week stands out in your scores yet." }];
 }
 
-function journalAnswer(history: History, question: Question): Fact[] {
+function journalAnswer(history: History, { form, text }: Question): Fact[] {
   const { entries, today } = history;
-  const { form, text } = question;
   const [first, last] = [entries[0], entries.at(-1)];
   if (!first || !last) return [];
   if (form === "mean") {
@@ -110,57 +119,73 @@ function journalAnswer(history: History, question: Question): Fact[] {
     const recent = isLong ? scores.trendFacts(history, scores.lastDays(30, today)) : [];
     return [scores.meanFact(history, null), ...recent];
   }
-  if (form === "count") {
+  if (!/\b(?:entr|reflect|journal|diary|writ|wrote|win|lesson|learn|goal|app\b)/i.test(text))
+    return [];
+  if (form === "count" || /\bhow long have\b/i.test(text)) {
     const since = sayDay(first.date, today);
     return [{ text: `You have written ${entriesCounted(entries.length)} since ${since}.` }];
   }
-  if (!/\b(?:entry|reflect\w*|journal\w*|write|wrote|win|lesson|learn\w*|goal)\b/i.test(text))
-    return [];
   return dayFacts(history, form === "first" || /\bfirst\b/i.test(text) ? first : last, text);
+}
+
+/** A question that names a habit may be about its log, or about something written beside it. */
+function withHabit(history: History, question: Question, found: Found): Fact[] {
+  const { form, track, aboutWriting } = question;
+  const terms = question.terms.filter((term) => !ABOUT_THE_LOG.has(stemOf(term)));
+  const narrowed = { ...question, terms };
+  const log = (): Fact[] => habitAnswer(history, question, track!);
+  if (
+    /\bhow (?:far|many (?:kilo\w+|km|miles|minutes|hours|pages|steps))\b(?! back)/i.test(
+      question.text,
+    )
+  )
+    return [
+      { text: "The log counts days, not amounts, so I can't add that up." },
+      ...log().slice(0, 1),
+    ];
+  const isFigure = ["streak", "weekday", "mean", "effect"].includes(form!);
+  if (isFigure || (terms.length === 0 && !aboutWriting)) return log();
+  const isWritten = aboutWriting || isWrittenOf(history, narrowed);
+  if (!isWritten && !namesAThing(narrowed)) return log();
+  const topic = topicFacts(history, narrowed, found);
+  const isOneForTheLog = form === "count" || form === "last";
+  return isOneForTheLog && !aboutWriting
+    ? [...topic.slice(0, 2), { text: "Here is what the habit log says." }, ...log().slice(0, 1)]
+    : topic;
 }
 
 /** The facts that answer a question about the past, the direct answer first. */
 export function answerFacts(history: History, question: Question, found: Found): Fact[] {
-  const { form, track, terms, weekdays } = question;
+  const { form, terms, text, marks } = question;
+  const { today } = history;
   const [period = null] = question.periods;
-  const beyondTheLog = terms.some((term) => !ABOUT_THE_LOG.has(stemOf(term)));
-  const isFigure = form === "streak" || form === "weekday" || form === "mean";
-  if (track && (isFigure || !(beyondTheLog || question.aboutWriting))) {
-    return habitAnswer(history, question, track);
-  }
+  if (question.track) return withHabit(history, question, found);
   if (form === "streak") {
-    const streaks = activeTracks(history).map((one) => habits.streakFact(one, history.today));
+    const streaks = activeTracks(history).map((one) => habits.streakFact(one, today));
     const own = reflectionStreakFact(history);
-    return /reflect|journal|writ/i.test(question.text) ? [own] : [own, ...streaks];
+    return /reflect|journal|writ/i.test(text) ? [own] : [own, ...streaks];
   }
-  if (form === "weekday") {
-    const entries = scores.entriesIn(history, period);
-    const lowFirst = /worst|low|hard|tough|bad|struggl/i.test(question.text);
-    const order = lowFirst ? (["worst", "best"] as const) : (["best", "worst"] as const);
-    const facts = present(
-      weekdays.length > 0
-        ? [scores.weekdayScoreFact(entries, weekdays)]
-        : order.map((extreme) => scores.extremeWeekdayFact(entries, extreme)),
-    );
-    return facts.length > 0
-      ? facts
-      : [{ text: "No day of the week stands out in your scores yet." }];
-  }
-  const namesAScore = /\b(?:days?|weeks?|months?|years?|scor\w+|habits?)\b/i.test(question.text);
-  if ((form === "best" || form === "worst") && (namesAScore || terms.length === 0)) {
-    return extremeAnswer(history, question, form);
-  }
-  const scoreCount =
-    !period || period.first !== period.last ? scoreCountFact(history, question) : null;
-  if (scoreCount && terms.every((term) => /^\d+$|^(?:high|low|abov|below|less)/.test(term))) {
-    return [scoreCount];
+  if (/\bhabits?\b/i.test(text) && terms.length === 0) return everyHabitAnswer(history, question);
+  if (form === "weekday") return weekdayAnswer(history, question);
+  // A word that no entry holds is likelier a turn of phrase than the subject.
+  const hasATopic = terms.length > 0 && (isWrittenOf(history, question) || namesAThing(question));
+  if (form === "best" || form === "worst") {
+    const stretch = scores.stretchAskedIn(text);
+    if (stretch) return scores.extremeStretchFacts(history, period, form, stretch);
+    if (/\b(?:two|three|four|five|[2-5]|top|\w+st) (?:\w+st )?days\b/i.test(text))
+      return scores.rankedDayFacts(history, period, form);
+    if (!hasATopic || /\b(?:days?|dates?|scor\w+|rat(?:ed?|ing)|point|when)\b/i.test(text))
+      return scores.extremeDayFacts(history, period, form);
   }
   const isOneDay = period !== null && period.first === period.last;
-  if ((terms.length > 0 || track) && form !== "mean" && !(isOneDay && form === "recall")) {
-    const topic = topicFacts(history, question, found);
-    return track && !beyondTheLog
-      ? [...topic, habits.habitPeriodFact(track, period, history.today)]
-      : topic;
+  if (marks && !hasATopic && !isOneDay) return marksFacts(history, question, marks);
+  if (/\bgoals?\b/i.test(text) && form === "count" && terms.length === 0) {
+    const span = period ?? { first: history.entries[0]?.date ?? today, last: today };
+    const when = period ? capitalised(during(period, today)) : "In your whole journal";
+    return [goalRecordFact(history, span, when) ?? { text: `${when} I find no goal marked.` }];
   }
+  const isAboutThePeriod = form === "recall" && period && (isOneDay || !hasATopic);
+  if (terms.length > 0 && form !== "mean" && !isAboutThePeriod)
+    return topicFacts(history, question, found);
   return period ? periodAnswer(history, question, period) : journalAnswer(history, question);
 }

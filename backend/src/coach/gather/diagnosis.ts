@@ -111,7 +111,7 @@ export function explanations(history: History, track: Track): Excerpt[] {
           const signal =
             Math.min(1.2, 3 * words) +
             (sharedStems(text, keywords) > 0 ? (onTheDay ? 2 : 0.7) : 0) +
-            (SOUNDS_LIKE_A_CAUSE.test(text) ? 1.2 : 0) +
+            (SOUNDS_LIKE_A_CAUSE.test(text.replace(/\b(?:though|despite)\b.*/, "")) ? 1.2 : 0) +
             (weak === undefined && around.length > FEW ? -0.5 : 0.8) +
             (weekdaysIn(text).includes(weak ?? -1) ? 0.5 : 0);
           return { excerpt, signal, rank: signal + Number(onTheDay) + at / around.length };

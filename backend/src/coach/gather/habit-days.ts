@@ -2,6 +2,7 @@ import { type Day, dayFromNumber, dayNumber, weekdayOfNumber } from "@habit-coac
 import { statusOn, type Track } from "@habit-coach/core/habits/track";
 
 import { createMemory } from "../remember";
+import type { Span } from "./fact";
 
 export interface HabitDay {
   day: Day;
@@ -38,9 +39,13 @@ export const missesIn = (days: readonly HabitDay[]): HabitDay[] => days.filter((
 export const keptShare = (days: readonly HabitDay[]): number =>
   days.length === 0 ? 1 : 1 - missesIn(days).length / days.length;
 
-/** The habits with something to go on, the least kept lately first. */
-export function weakestFirst(tracks: readonly Track[], today: Day): Track[] {
+/** The habits with something to go on, the least kept first: lately, or else within `span`. */
+export function weakestFirst(tracks: readonly Track[], today: Day, span?: Span): Track[] {
+  const daysOf = (track: Track): readonly HabitDay[] =>
+    span
+      ? habitDays(track, today).filter(({ day }) => day >= span.first && day <= span.last)
+      : recentDays(track, today);
   return tracks
-    .filter((track) => habitDays(track, today).length > 0)
-    .sort((a, b) => keptShare(recentDays(a, today)) - keptShare(recentDays(b, today)));
+    .filter((track) => daysOf(track).length > 0)
+    .sort((a, b) => keptShare(daysOf(a)) - keptShare(daysOf(b)));
 }

@@ -3,7 +3,9 @@ import { bestStreak, completionBetween, currentStreak } from "@habit-coach/core/
 import { isMet, isScheduled, statusOn, type Track } from "@habit-coach/core/habits/track";
 
 import { keptPhrase, missedPhrase } from "../language/habit-names";
+import { nounOf } from "../language/habit-wording";
 import { capitalised, counted, during, howLongAgo, sayDay, WEEKDAYS } from "../language/wording";
+import type { ReportedTrack } from "../reported";
 import type { Period } from "../search/calendar";
 import type { Fact, Span } from "./fact";
 import { type HabitDay, habitDays, missesIn, recentDays } from "./habit-days";
@@ -13,11 +15,12 @@ export function habitFact({ habit }: Track, text: string, span?: Span): Fact {
 }
 
 export function recordFact(
-  track: Track,
+  track: ReportedTrack,
   today: Day,
   days: readonly HabitDay[] = recentDays(track, today),
 ): Fact {
-  if (days.length === 0) return habitFact(track, `${track.habit.name} has no record yet.`);
+  if (track.reported && track.habit.scheduleDays.length === 0) return streakFact(track, today);
+  if (days.length === 0) return habitFact(track, `There is no record for ${nounOf(track)} yet.`);
   const kept = days.length - missesIn(days).length;
   const scheduled = counted(days.length, "scheduled day");
   const whole = days.length === habitDays(track, today).length;
@@ -28,9 +31,16 @@ export function recordFact(
   });
 }
 
-export function streakFact(track: Track, today: Day): Fact {
-  const current = counted(currentStreak(track, today), "day");
-  const best = counted(bestStreak(track, today), "day");
+/** What the request reported of a habit whose latest days the server has not been sent. */
+export function unsyncedFacts(track: ReportedTrack, today: Day): Fact[] {
+  if (!track.reported || track.habit.scheduleDays.length > 0) return [];
+  const text = `The latest days of ${nounOf(track)} have not synced, so only its streaks are up to date.`;
+  return [streakFact(track, today), habitFact(track, text)];
+}
+
+export function streakFact(track: ReportedTrack, today: Day): Fact {
+  const current = counted(track.reported?.currentStreak ?? currentStreak(track, today), "day");
+  const best = counted(track.reported?.bestStreak ?? bestStreak(track, today), "day");
   return habitFact(
     track,
     `Your ${track.habit.name} streak is ${current}, and your longest streak is ${best}.`,
@@ -57,7 +67,7 @@ export function habitPeriodFact(track: Track, period: Period | null, today: Day)
   if (scheduled + extra === 0) {
     const open = statusOn(track, today, today) === "open" && span.last === today;
     const state = open ? "is due and not logged yet" : "had no scheduled day and no log";
-    return habitFact(track, `${when}, ${habit.name} ${state}.`, span);
+    return habitFact(track, `${when}, ${nounOf(track)} ${state}.`, span);
   }
   const share = `${complete} of ${counted(scheduled, "scheduled day")}`;
   const rate = scheduled > 0 ? ` (${Math.round((100 * complete) / scheduled)}%)` : "";
@@ -106,7 +116,7 @@ export function comebackFact(track: Track, today: Day): Fact | null {
   if (after.length < 3 || back * 2 < after.length) return null;
   return habitFact(
     track,
-    `When ${track.habit.name} has lapsed before, you were back on the next scheduled day ${back} times out of ${after.length}.`,
+    `After a lapse you were back to ${nounOf(track)} on the next scheduled day ${back} times out of ${after.length}.`,
   );
 }
 
@@ -114,5 +124,8 @@ export function missedRunFact(track: Track, today: Day): Fact | null {
   const days = habitDays(track, today);
   const run = days.length - 1 - days.findLastIndex(({ kept }) => kept);
   if (run < 2) return null;
-  return habitFact(track, `You have ${missedPhrase(track.habit)} ${run} scheduled days in a row.`);
+  return habitFact(
+    track,
+    `You ${missedPhrase(track.habit)} on the last ${run} scheduled days in a row.`,
+  );
 }

@@ -1,11 +1,11 @@
 import { type Day, daysBetween, EVERY_WEEKDAY, shiftDay, weekdayOf } from "@habit-coach/core/day";
+import { meanScore } from "@habit-coach/core/reflections/answers";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { entriesBetween, type History } from "../history";
-import { excerptOf } from "../language/excerpt";
+import { type Excerpt, excerptOf } from "../language/excerpt";
 import {
   capitalised,
-  counted,
   during,
   entriesCounted,
   listed,
@@ -13,16 +13,21 @@ import {
   sayDay,
   WEEKDAYS,
 } from "../language/wording";
-import { monthNumber, monthPeriod, type Period, weekPeriod, yearPeriod } from "../search/calendar";
+import {
+  dayPeriod,
+  monthNumber,
+  monthPeriod,
+  type Period,
+  weekPeriod,
+  yearPeriod,
+} from "../search/calendar";
 import { type Fact, present, quoted, quoteFact } from "./fact";
 
 export type Extreme = "best" | "worst";
 export type Stretch = "week" | "month" | "year";
 
+const MOST_TELLING = 3;
 const FEWEST_ENTRIES: Record<Stretch, number> = { week: 3, month: 7, year: 30 };
-
-export const meanScore = (entries: readonly Reflection[]): number =>
-  entries.reduce((sum, { score }) => sum + score, 0) / entries.length;
 
 export const entriesIn = (history: History, period: Period | null): readonly Reflection[] =>
   period ? entriesBetween(history, period.first, period.last) : history.entries;
@@ -36,14 +41,45 @@ export function stretchAround(day: Day, stretch: Stretch): Period {
   return stretch === "month" ? monthPeriod(monthNumber(day)) : yearPeriod(Number(day.slice(0, 4)));
 }
 
-export function periodBefore({ first, last, label }: Period): Period {
-  const eve = shiftDay(first, -1);
-  const stretch = (["week", "month", "year"] as const).find(
-    (candidate) => stretchAround(first, candidate).label === label,
-  );
+/** The kind of calendar stretch that `period` is, if it is one. */
+export const stretchOf = ({ first, label }: Period): Stretch | undefined =>
+  (["week", "month", "year"] as const).find((one) => stretchAround(first, one).label === label);
+
+/** The "month" of "my best month", but not of "my best day last month". */
+export const stretchAskedIn = (text: string): Stretch | undefined =>
+  /\b(?:top|\w+st|which|what)(?<!last|past)(?:[ -]scoring| rated| \w+ing)? (week|month|year)\b/i
+    .exec(text)?.[1]
+    ?.toLowerCase() as Stretch | undefined;
+
+export function byStretch<T>(
+  items: readonly T[],
+  stretch: Stretch,
+  dayOf: (item: T) => Day,
+): T[][] {
+  const groups = new Map<Day, T[]>();
+  for (const item of items) {
+    const { first } = stretchAround(dayOf(item), stretch);
+    if (!groups.get(first)?.push(item)) groups.set(first, [item]);
+  }
+  return [...groups.values()];
+}
+
+export function periodBefore(period: Period): Period {
+  const eve = shiftDay(period.first, -1);
+  const stretch = stretchOf(period);
   if (stretch) return stretchAround(eve, stretch);
-  const length = daysBetween(first, last) + 1;
-  return { ...lastDays(length, eve), label: `the ${counted(length, "day")} before that` };
+  const length = daysBetween(period.first, period.last) + 1;
+  if (length === 1) return dayPeriod(eve);
+  return { ...lastDays(length, eve), label: `the ${length} days before that` };
+}
+
+export function periodAfter(period: Period): Period {
+  const first = shiftDay(period.last, 1);
+  const stretch = stretchOf(period);
+  if (stretch) return stretchAround(first, stretch);
+  const length = daysBetween(period.first, period.last) + 1;
+  if (length === 1) return dayPeriod(first);
+  return { first, last: shiftDay(period.last, length), label: `the ${length} days after that` };
 }
 
 export function meanFact(history: History, period: Period | null): Fact {
@@ -54,7 +90,7 @@ export function meanFact(history: History, period: Period | null): Fact {
   const text =
     entries.length === 1
       ? `${capitalised(when)} you have 1 entry, with a score of ${entries[0]!.score}.`
-      : `${capitalised(when)} your average score was ${oneDecimal(meanScore(entries))}, over ${entriesCounted(entries.length)}.`;
+      : `${capitalised(when)} your average score was ${oneDecimal(meanScore(entries)!)}, over ${entriesCounted(entries.length)}.`;
   return { text, span, entries: entries.length === 1 ? entries : [] };
 }
 
@@ -62,7 +98,7 @@ export function meanFact(history: History, period: Period | null): Fact {
 export function comparisonFact(history: History, period: Period, other: Period): Fact | null {
   const [these, those] = [entriesIn(history, period), entriesIn(history, other)];
   if (these.length === 0 || those.length === 0) return null;
-  const [mean, otherMean] = [oneDecimal(meanScore(these)), oneDecimal(meanScore(those))];
+  const [mean, otherMean] = [oneDecimal(meanScore(these)!), oneDecimal(meanScore(those)!)];
   const gap = Number(mean) - Number(otherMean);
   const change =
     gap === 0 ? "level with" : `${oneDecimal(Math.abs(gap))} points ${gap > 0 ? "above" : "below"}`;
@@ -86,6 +122,17 @@ export function extremeEntries(entries: readonly Reflection[], extreme: Extreme)
   return entries.filter(({ score }) => score === mark);
 }
 
+const ranked = (entries: readonly Reflection[], extreme: Extreme): Reflection[] =>
+  entries
+    .toSorted((a, b) => (extreme === "best" ? b.score - a.score : a.score - b.score))
+    .slice(0, MOST_TELLING);
+
+/** What was written on the best or worst of `entries`, the most extreme day first. */
+export function tellingExcerpts(entries: readonly Reflection[], extreme: Extreme): Excerpt[] {
+  const fields = extreme === "best" ? (["win", "lesson"] as const) : (["lesson", "win"] as const);
+  return present(ranked(entries, extreme).map((entry) => excerptOf(entry, fields)));
+}
+
 export function extremeDayFacts(history: History, period: Period | null, extreme: Extreme): Fact[] {
   const { today } = history;
   const tied = extremeEntries(entriesIn(history, period), extreme);
@@ -105,25 +152,32 @@ export function extremeDayFacts(history: History, period: Period | null, extreme
   return present([{ text, entries: shown, span }, excerpt && quoteFact(excerpt, today)]);
 }
 
+/** The few highest or lowest days, the latest first among equals. */
+export function rankedDayFacts(history: History, period: Period | null, extreme: Extreme): Fact[] {
+  const { today } = history;
+  const entries = ranked(entriesIn(history, period).toReversed(), extreme);
+  if (entries.length === 0) return [meanFact(history, period)];
+  const days = entries.map(({ date, score }) => `${sayDay(date, today)} (a score of ${score})`);
+  const when = period ? ` ${during(period, today)}` : "";
+  const text = `Your ${extreme === "best" ? "best" : "lowest"} days${when} include ${listed(days)}.`;
+  const quotes = tellingExcerpts(entries, extreme).map((excerpt) => quoteFact(excerpt, today));
+  return [{ text, entries, span: period ?? undefined }, ...quotes];
+}
+
 export function extremeStretchFacts(
   history: History,
   period: Period | null,
   extreme: Extreme,
   stretch: Stretch,
 ): Fact[] {
-  const groups = new Map<Day, Reflection[]>();
-  for (const entry of entriesIn(history, period)) {
-    const { first } = stretchAround(entry.date, stretch);
-    if (!groups.get(first)?.push(entry)) groups.set(first, [entry]);
-  }
   const sign = extreme === "best" ? -1 : 1;
-  const [entries] = [...groups.values()]
+  const [entries] = byStretch(entriesIn(history, period), stretch, ({ date }) => date)
     .filter(({ length }) => length >= FEWEST_ENTRIES[stretch])
-    .sort((a, b) => sign * (meanScore(a) - meanScore(b)));
+    .sort((a, b) => sign * (meanScore(a)! - meanScore(b)!));
   if (!entries) return [{ text: `No ${stretch} has enough entries to rank yet.` }];
   const span = stretchAround(entries[0]!.date, stretch);
   const name = during(span, history.today).replace(/^in /, "");
-  const text = `Your ${extreme === "best" ? "best" : "lowest"} ${stretch} was ${name}, with an average score of ${oneDecimal(meanScore(entries))} over ${entriesCounted(entries.length)}.`;
+  const text = `Your ${extreme === "best" ? "best" : "lowest"} ${stretch} was ${name}, with an average score of ${oneDecimal(meanScore(entries)!)} over ${entriesCounted(entries.length)}.`;
   return [{ text, span }, ...extremeDayFacts(history, span, extreme)];
 }
 
@@ -133,21 +187,21 @@ export function weekdayScoreFact(entries: readonly Reflection[], weekdays: numbe
   if (those.length === 0 || others.length === 0) return null;
   const names = listed(weekdays.map((weekday) => `${WEEKDAYS[weekday]}s`));
   return {
-    text: `On ${names} your average score is ${oneDecimal(meanScore(those))} over ${entriesCounted(those.length)}, against ${oneDecimal(meanScore(others))} on other days.`,
+    text: `On ${names} your average score is ${oneDecimal(meanScore(those)!)} over ${entriesCounted(those.length)}, against ${oneDecimal(meanScore(others)!)} on other days.`,
   };
 }
 
 export function extremeWeekdayFact(entries: readonly Reflection[], extreme: Extreme): Fact | null {
   const sign = extreme === "best" ? -1 : 1;
-  const ranked = EVERY_WEEKDAY.map((weekday) => ({
+  const weekdays = EVERY_WEEKDAY.map((weekday) => ({
     weekday,
     those: entries.filter(({ date }) => weekdayOf(date) === weekday),
   }))
     .filter(({ those }) => those.length >= 2)
-    .sort((a, b) => sign * (meanScore(a.those) - meanScore(b.those)));
-  const [first, last] = [ranked[0], ranked.at(-1)];
+    .sort((a, b) => sign * (meanScore(a.those)! - meanScore(b.those)!));
+  const [first, last] = [weekdays[0], weekdays.at(-1)];
   if (!first || !last || meanScore(first.those) === meanScore(last.those)) return null;
   return {
-    text: `${WEEKDAYS[first.weekday]}s are your ${extreme === "best" ? "best" : "lowest"} day of the week, with an average score of ${oneDecimal(meanScore(first.those))}, against ${oneDecimal(meanScore(entries))} overall.`,
+    text: `${WEEKDAYS[first.weekday]}s are your ${extreme === "best" ? "best" : "lowest"} day of the week, with an average score of ${oneDecimal(meanScore(first.those)!)}, against ${oneDecimal(meanScore(entries)!)} overall.`,
   };
 }

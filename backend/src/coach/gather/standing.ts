@@ -1,12 +1,12 @@
 import { daysEndingOn } from "@habit-coach/core/day";
 import { statusOn, type Track } from "@habit-coach/core/habits/track";
 import { findPatterns, type FoundPattern } from "@habit-coach/core/patterns/find";
+import { reflectionStreak } from "@habit-coach/core/reflections/streak";
 
 import { activeTracks, type History } from "../history";
 import { keptPhrase } from "../language/habit-names";
-import { listed, oneDecimal } from "../language/wording";
+import { counted, listed, oneDecimal } from "../language/wording";
 import { createMemory } from "../remember";
-import { reflectionStreakFact } from "./answer";
 import * as commitments from "./commitment-facts";
 import { weakWeekday } from "./diagnosis";
 import { type Fact, present } from "./fact";
@@ -28,6 +28,11 @@ export function patternFacts({ tracks, entries, today }: History): PatternFact[]
       text: `On days you ${keptPhrase(habit)} your average score is ${oneDecimal(pattern.completeMean)}, against ${oneDecimal(pattern.otherMean)} ${others}${caveat}.`,
     };
   });
+}
+
+export function reflectionStreakFact({ entryOn, today }: History): Fact {
+  const streak = counted(reflectionStreak(entryOn, today), "night");
+  return { text: `Your reflection streak is ${streak}.` };
 }
 
 export function dueToday(history: History): Track[] {
@@ -71,6 +76,7 @@ function computeStanding(history: History): Fact[] {
     ...(isLong ? scores.trendFacts(history, scores.lastDays(7, today)) : []),
     ...commitments.duePlanFacts(history),
     dueTodayFact(history),
+    ...tracks.flatMap((track) => habits.unsyncedFacts(track, today)),
     ...tracks.map((track) => habits.recordFact(track, today)),
     ...patternFacts(history),
     ...commitments.unkeptGoalFacts(history),

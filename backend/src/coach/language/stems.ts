@@ -5,6 +5,8 @@ import { stemmer } from "stemmer";
 
 import { IRREGULAR_PAST } from "./verbs";
 
+/** Letters that have no accent to strip, as an English keyboard types them. */
+const TYPED_AS: Record<string, string> = { ø: "o", æ: "ae", ß: "ss", ł: "l", đ: "d" };
 const MOST_REMEMBERED = 50_000;
 const stems = new Map<string, string>();
 const stemsByEntry = new WeakMap<Reflection, ReadonlySet<string>>();
@@ -14,7 +16,7 @@ export function stemOf(word: string): string {
   let stem = stems.get(word);
   if (stem === undefined) {
     if (stems.size >= MOST_REMEMBERED) stems.clear();
-    stem = stemmer(IRREGULAR_PAST.get(word) ?? word);
+    stem = stemmer(IRREGULAR_PAST.get(word) ?? word.replace(/[øæßłđ]/g, (one) => TYPED_AS[one]!));
     stems.set(word, stem);
   }
   return stem;

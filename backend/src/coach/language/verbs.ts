@@ -10,7 +10,8 @@ export const IRREGULAR_PAST: ReadonlyMap<string, string> = new Map(
   drove:drive flew:fly sang:sing spoke:speak spoken:speak taught:teach fought:fight woke:wake
   fell:fall forgot:forget paid:pay sent:send built:build drew:draw rang:ring sat:sit came:come
   thought:think caught:catch held:hold chose:choose learnt:learn stuck:stick went:go
-  got:get did:do laid:lay`),
+  got:get did:do laid:lay stood:stand brought:bring wore:wear wound:wind fed:feed bit:bite
+  hung:hang threw:throw`),
 );
 
 /** What can be done for five minutes as well as for an hour. */
@@ -26,7 +27,11 @@ const OTHER = `add aim answer apologise apply ask avoid begin block book bring b
   phone pick picture prep prepare protect put quit reach rehearse remember remind repeat replace reply
   restart return ring save say schedule see send set share shift show shrink shut sit skip sleep sort
   speak spend stand start stay step stick stop submit swap switch take talk tell test text thank think
-  tick track treat try turn update use visit wait wake wash watch water wear wind be`;
+  tick track treat try turn update use visit wait wake wash watch water wear wind be batch
+  bake bin bite boil carve chat chew climb copy count dim download dress empty face feed fetch fold freeze
+  grab hang hide hoover hug iron message mute nap outline park plug post pour print propose refill remove reread
+  reschedule sign sip smile smoke snack snooze scroll shop shower silence sketch strengthen suggest throw time
+  transfer tuck uninstall unplug vape volunteer weigh wrap`;
 
 const LASTING_VERBS = new Set(LASTING.split(/\s+/));
 const VERBS = new Set([...LASTING_VERBS, ...OTHER.split(/\s+/)]);
@@ -51,3 +56,22 @@ export function isPastForm(word: string): boolean {
     (/^[a-z]{2,}[^e]ed$/.test(lower) && !/^(?:tired|hundred|scheduled|bored|shed)$/.test(lower))
   );
 }
+
+const PAST_OF = new Map([
+  ...[...IRREGULAR_PAST].reverse().map(([past, verb]) => [verb, past] as const),
+  ..."read put set cut quit shut let".split(" ").map((verb) => [verb, verb] as const),
+]);
+
+/** The verb as it stands before "-ed" or "-ing": "run" is "runn", and "write" is "writ". */
+const beforeAnEnding = (verb: string): string =>
+  /^(?:[^aeiou]*|qu|comm|subm|beg|unpl)[aeiou][^aeiouwxy]$/.test(verb)
+    ? verb + verb.at(-1)
+    : verb.replace(/(?<=\w[^e])e$/, "");
+
+export const gerundOf = (verb: string): string => `${beforeAnEnding(verb)}ing`;
+
+export const pastOf = (verb: string): string =>
+  PAST_OF.get(verb) ??
+  `${beforeAnEnding(verb)
+    .replace(/(?<=[^aeiou])y$/, "i")
+    .replace(/e$/, "")}ed`;

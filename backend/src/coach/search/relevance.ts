@@ -9,6 +9,8 @@ export interface Verdict {
   near: boolean;
   /** The line of the entry that matches best. */
   excerpt: string;
+  /** The cosine of that line and the question, or 0 with no embeddings. */
+  likeness: number;
 }
 
 /** Shares of the question's terms, with rare terms counting for more. */
@@ -44,17 +46,17 @@ export function judgeRelevance(
         (likeness ?? 0) >= (sharesSome ? LIKENESS.withSomeWords : LIKENESS.enough));
     const near = relevant || coverage >= COVERAGE.fair || (likeness ?? 0) >= LIKENESS.near;
     const strength = Number(relevant) * 2 + coverage / 2 + (likeness ?? 0);
-    return { relevant, near, excerpt: text, strength };
+    return { relevant, near, excerpt: text, likeness: likeness ?? 0, strength };
   }
 
   return ({ date, excerpts }) => {
     if (terms.length === 0) {
       const inPeriod = periods.some(({ first, last }) => first <= date && date <= last);
-      return { relevant: inPeriod, near: inPeriod, excerpt: excerpts[0]!.text };
+      return { relevant: inPeriod, near: inPeriod, excerpt: excerpts[0]!.text, likeness: 0 };
     }
-    const { relevant, near, excerpt } = excerpts
+    const { relevant, near, excerpt, likeness } = excerpts
       .map(judge)
       .reduce((best, next) => (next.strength > best.strength ? next : best));
-    return { relevant, near, excerpt };
+    return { relevant, near, excerpt, likeness };
   };
 }

@@ -60,7 +60,7 @@ export async function answerMessage(
   request: CoachRequest,
   listener: Listener,
 ): Promise<CoachAnswer> {
-  const { messageId = randomUUID(), text, playbook } = request;
+  const { messageId = randomUUID(), text, playbook, habitStats } = request;
   const replyId = `${messageId}:reply`;
   if (!id.safeParse(replyId).success) {
     throw new ApiError(400, "invalid_request", "messageId: Keep it to 194 characters.");
@@ -94,7 +94,7 @@ export async function answerMessage(
   const talk = { ...journal, coachMessages: talkBefore(journal, asked) };
   const reply = await withModel(
     context,
-    coach.reply(talk, { ...moment, text: asked.text, playbook }, listener),
+    coach.reply(talk, { ...moment, text: asked.text, playbook, habitStats }, listener),
   );
   listener.signal?.throwIfAborted();
   const message = await saveServerRecord(context, profile.id, "CoachMessage", {

@@ -1,57 +1,74 @@
-import { plainVerb } from "../verbs";
-import { uncapitalised } from "../wording";
+import { isPastForm, plainVerb } from "../verbs";
+import { uncapitalised, wordCount } from "../wording";
 import { clausesOf, fits, HEDGE, tidy } from "./clauses";
-import { EVENT, TIME } from "./cues";
+import { EVENT, HAS_A_SUBJECT, TIME } from "./cues";
 
 const INTENDS =
-  /^(?:I(?:'ll|'d| will| would| could| can| should| might| must|'m going to| am going to| have to| need to| want to| plan to| mean to| hope to| keep meaning to| keep forgetting to| keep putting off)?|let me|help me(?: to)?|to|by)\s+(?:(?:really|just|probably|maybe|always|like to|love to|try to|try and|at least|still|also)\s+)*/i;
+  /^(?:(?:I(?: really| just| do)?)(?:'ll|'d| will| would| could| can(?!')| should| might| must|'m going to| am going to|'ve got to| have to| need to| want to| plan to| mean to| hope to| keep meaning to| keep forgetting to| keep putting off)|(?:need|want|going|have|got|keep meaning|keep forgetting) to|could|let me|help me(?: to)?|to|by)\s+(?:(?:really|just|probably|maybe|always|finally|like to|love to|try to|try and|at least|still|also)\s+)*/i;
 const NO_STEP =
-  /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that)?$|lose\b|skip\b)/i;
+  /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that| this)?$|lose\b|skip\b|thank you|help(?: me)?$|tell me|give me|remind me|let's|see$|look$)/i;
+const VERDICT =
+  / (?:would|might|could|has|have|usually|always|really)? ?(?:worked|works|helped|helps?|be (?:good|doable|best|fine|nice|better|easier)|appeals|sounds|get me)\b.*$|,? (?:maybe|perhaps|I guess|I suppose|I think|sometimes|first thing|instead)$/i;
+const AN_AMOUNT =
+  /^(?:an?|one|two|five|ten|fifteen|twenty|\d+)[ -]\w*\s?(?:min|page|walk|run|short|quick|lap|push|lesson|k\b)/i;
+const NO_THING =
+  /\b(?:I|it|is|are|was|not|no|to|what|how|when|why|who|that|this|there|hard|too|very|nothing|something|anything|stuff|whatever)\b|n't|'s\b/i;
 
-function stepIn(intent: string): string | null {
-  const phrase = tidy(
-    intent
-      .replace(INTENDS, "")
-      .replace(/^(?:try|start) (?=\w+ing\b)/i, "")
-      .replace(/ sometimes$/, ""),
-  );
+function stepOf(intent: string, asked: boolean, isHedged: boolean): string | null {
+  const isMeant = INTENDS.test(intent);
+  // Unless a step was asked for, "I drink too much" and "sitting around" describe and do not intend.
+  const told = asked ? intent.replace(/^I (?=\w+ ?)/, isMeant ? "I " : "") : intent;
+  const bare = told.replace(INTENDS, "").replace(/^(?:try|start) (?=\w+ing\b)/i, "");
+  const phrase = tidy(tidy(bare).replace(VERDICT, ""));
   const [first = "", ...rest] = phrase.split(" ");
-  if (
-    !fits(phrase) ||
-    NO_STEP.test(phrase) ||
-    /\b(?:is|was|are)\b/.test(
-      rest
-        .slice(0, 6)
-        .join(" ")
-        .split(/\b(?:what|that|if|how|whether)\b/)[0]!,
-    )
-  )
-    return null;
+  const opening = rest
+    .slice(0, 6)
+    .join(" ")
+    .split(/\b(?:what|that|if|how|whether|and say)\b/)[0]!;
+  if (!fits(phrase) || NO_STEP.test(phrase) || /\b(?:is|was|are|were)\b/.test(opening)) return null;
   const verb = plainVerb(first);
-  if (verb) return ["I", verb, ...rest].join(" ").replace(/ (?:and|at|on|instead)$/, "");
-  if (
-    /^(?:an?|one|two|five|ten|fifteen|twenty|\d+)[ -]\w*\s?(?:min|page|walk|run|short|quick|lap|push|k\b)/i.test(
-      phrase,
-    )
-  ) {
-    return `I do ${uncapitalised(phrase)}`;
-  }
+  const isPlain = verb === first.toLowerCase();
+  const isProposed = asked || isMeant || isHedged || phrase !== tidy(bare);
+  if (verb && (isPlain ? isMeant || !HAS_A_SUBJECT.test(phrase) : isProposed && !isPastForm(first)))
+    return ["I", verb, ...rest].join(" ").replace(/ (?:and|at|on|by|instead)$/, "");
+  if (AN_AMOUNT.test(phrase)) return `I do ${uncapitalised(phrase)}`;
   // A verb that is not on the list is still a verb after "I will".
   const isPromised = /^I(?:'ll| will| could| can)\s/i.test(intent) && rest.length > 0;
-  return isPromised && !/^not\b/.test(phrase) ? `I ${phrase}` : null;
+  if (isPromised && !/^(?:not|never|only|barely)\b/.test(phrase)) return `I ${phrase}`;
+  const isAThing =
+    asked &&
+    !/^I\b|^(?:early|late|straight|right|around)$/i.test(intent) &&
+    wordCount(phrase) <= 6 &&
+    /^\p{L}{2,}|^a /u.test(phrase) &&
+    !NO_THING.test(phrase) &&
+    !/^(?:the|my|on|in|at|with|after|before)\b/i.test(phrase) &&
+    !isPastForm(first);
+  return isAThing ? `I try ${uncapitalised(phrase)}` : null;
 }
 
-/** The action that a text names, worded to follow "then": "I walk round the block". */
-export function actionIn(text: string): string | null {
+function actionFrom(text: string, asked: boolean): string | null {
   const intents = clausesOf(text).flatMap((clause) => {
-    const withoutCue = clause
-      .replace(EVENT, "")
-      .replace(TIME, "")
-      .replace(/\b(?:every|each) day\b|^on (?:\w+ ){1,3}days/i, "");
-    const [wanted = ""] = tidy(tidy(withoutCue).replace(HEDGE, "")).split(
-      /,? (?:but|because|so|though|and I)\b/i,
+    const then = /^if\b.+?\bthen (.+)/i.exec(clause)?.[1];
+    const withoutCue = (then ?? clause.replace(EVENT, "").replace(TIME, "")).replace(
+      /\b(?:every|each) day\b|^on (?:\w+ ){1,3}days/i,
+      "",
     );
-    return wanted.split(/,? or /i);
+    const [wanted = ""] = tidy(tidy(withoutCue).replace(HEDGE, "")).split(
+      /,? (?:but|because|so|though|and I|rather than)\b/i,
+    );
+    return wanted
+      .split(/,? or /i)
+      .map((intent) =>
+        stepOf(intent, asked || then !== undefined, /^(?:maybe|perhaps|how about)\b/i.test(text)),
+      );
   });
-  return intents.map(stepIn).find(Boolean) ?? null;
+  return (
+    intents.find((step) => step && !step.startsWith("I try ")) ?? intents.find(Boolean) ?? null
+  );
 }
+
+/** The action that a text means to take, worded to follow "then": "I walk round the block". */
+export const actionIn = (text: string): string | null => actionFrom(text, false);
+
+/** The answer to "what will you do?", which may be a bare "earlier nights" or "walking more". */
+export const stepIn = (text: string): string | null => actionFrom(text, true);

@@ -1,8 +1,9 @@
 import { sentencesOf } from "../sentences";
-import { straightApostrophes, wordCount } from "../wording";
+import { writtenOut } from "../spelling";
+import { wordCount } from "../wording";
 
 export const HEDGE =
-  /^(?:(?:ok(?:ay)?|yes|yeah|no|well|so|and|but|then|maybe|perhaps|probably|honestly|actually|mostly|usually|just|really|also|instead|hmm+|um+|i (?:think|guess|suppose|reckon)(?: that)?|how about|what about|because|it's that|say)\b[\s,.:]*)+/i;
+  /^(?:(?:ok(?:ay)?|yes|yeah|no|well|so|and|but|then|maybe|perhaps|probably|honestly|actually|mostly|usually|just|really|also|instead|hmm+|um+|dunno|idk|i (?:think|guess|suppose|reckon)(?: that)?|how about|what about|because|it's that|say)\b[\s,.:]*)+/i;
 const LONGEST_PART = 20;
 
 export const tidy = (text: string): string =>
@@ -13,9 +14,9 @@ export const tidy = (text: string): string =>
 
 export const clausesOf = (text: string): string[] =>
   sentencesOf(
-    straightApostrophes(text)
-      .replace(/\bi\b/g, "I")
-      .replace(/^.{0,50}\bplan: /i, ""),
+    writtenOut(text)
+      .replace(/^.{0,70}\b(?:plan|goal|it): /i, "")
+      .replace(/(?<=\p{L}{3}[.!]) (?=\p{Ll})/gu, "\n"),
   ).map((sentence) => tidy(tidy(sentence).replace(HEDGE, "")));
 
 export const fits = (part: string): boolean =>

@@ -6,7 +6,7 @@ const PART = "(?:morning|lunchtime|afternoon|evening|night)";
 const CLOCK =
   "(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]\\.?m\\b\\.?|\\d{1,2}:\\d\\d|noon|midday|half (?:past )?(?:five|six|seven|eight|nine|ten)|(?<=\\b(?:at|around) )(?:\\d{1,2}|six|seven|eight|nine|ten)(?: o'clock)?(?! ?(?:\\w*min|k|%|pages)))";
 export const TIME = new RegExp(
-  `\\b(?:(?:at|around|about|on|in the|every|each|this|next) )?(?:${CLOCK}|${DAY}s?(?: ${PART}s?)?|tomorrow(?: ${PART})?|tonight|first thing|weekends?|(?<!\\b(?:my|a|the|one|whole|last|earlier|early|late|good|bad) )${PART}s?|(?<=in the )${PART}s?|(?<=at )lunch)(?!\\w)`,
+  `\\b(?:(?:at|around|about|by|on|in the|every|each|this|next) )?(?:${CLOCK}|${DAY}s?(?: ${PART}s?)?|tomorrow(?: ${PART})?|tonight|first thing|weekends?|(?<!\\b(?:my|a|the|one|whole|last|earlier|early|late|good|bad) )${PART}s?|(?<=in the )${PART}s?|(?<=at )lunch|(?<=\\bby )(?:lunch|noon))(?!\\w)`,
   "gi",
 );
 export const EVENT =
@@ -17,7 +17,7 @@ export const HAS_A_SUBJECT =
 function timeCue(clause: string): string | null {
   const parts = [...clause.matchAll(TIME)].map(([part]) =>
     part
-      .replace(/^(?:at|around|about|on|every|each|this|next) /i, "")
+      .replace(/^(?:at|around|about|by|on|every|each|this|next) /i, "")
       .replace(/(day|morning|time|noon|evening|night)s\b/gi, "$1")
       .replace(new RegExp(DAY, "i"), capitalised),
   );
@@ -38,6 +38,7 @@ function timeCue(clause: string): string | null {
   if (clock) return tidy(`it is ${clock} ${days && `on ${days}`} ${rest}`);
   const moment = tidy(`${days} ${rest.replace(/^in the /, "")}`);
   return `it is ${moment
+    .replace(/^first thing$/, "first thing in the morning")
     .replace(/^lunch$/, "lunchtime")
     .replace(/^weekends?$/, "the weekend")
     .replace(/^tonight$/, "this evening")}`;

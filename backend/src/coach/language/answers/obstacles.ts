@@ -10,7 +10,7 @@ const FEELING =
 /** "The demo could break" as a condition is "the demo breaks". */
 function inThePresent(clause: string): string {
   return clause
-    .replace(/ (?:always|usually|just|probably)\b/g, "")
+    .replace(/ (?:always|usually|mostly|just|probably)\b/g, "")
     .replace(
       /^((?:(?:the|my|a|our) )?\w+)(?:'ll| will| might| could| may) (\w+)/,
       (_, subject: string, verb: string) => {

@@ -26,5 +26,7 @@ export function inSecondPerson(text: string): string {
 export function saidBack(text: string): string | null {
   const [clause = ""] = clausesOf(text);
   const plain = /^(?:I|my)\b/i.test(clause) && !/\b(?:you|your|we|us|our)\b/i.test(clause);
-  return plain && fits(clause) && wordCount(clause) > 2 ? inSecondPerson(clause) : null;
+  return plain && fits(clause) && wordCount(clause) > 2 && wordCount(clause) <= 14
+    ? inSecondPerson(clause)
+    : null;
 }

@@ -1,9 +1,12 @@
 import { openGoal, unkeptGoalFacts } from "../../gather/commitment-facts";
 import { missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
+import { patternFacts } from "../../gather/standing";
 import { activeTracks } from "../../history";
 import { excerptOf } from "../../language/excerpt";
 import { actionIn } from "../../language/answers/actions";
+import { cueIn } from "../../language/answers/cues";
+import { nounOf } from "../../language/habit-wording";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { relatedExcerpts, show, showRecord } from "./exhibits";
@@ -15,7 +18,7 @@ const HOW_TO =
 const NAMES_NO_SUBJECT =
   /^(?:focus|work|advi[cs]e|tips?|improve|change|next|tomorrow|tonight|morning|plan|help|suggest\w*|ideas?|priorit\w+|recommend|try|need|want|stop|asking|else|based|good|different\w*|specific|concrete|actionable|step|choose)$/;
 
-function adviseOnSubject(turn: Turn, out: Composer): void {
+export function adviseOnSubject(turn: Turn, out: Composer): void {
   const { obstacle, text } = turn;
   out.quote(relatedExcerpts(turn));
   show(["goal"], turn, out);
@@ -26,7 +29,7 @@ function adviseOnSubject(turn: Turn, out: Composer): void {
     "Let it grow only once it has become dull.",
   ];
   advice.forEach((line) => out.say(line));
-  offer(out, planOf({ ...turn, text: text.replace(HOW_TO, "I") }));
+  offer(out, planOf({ ...turn, text: text.replace(HOW_TO, "I want to") }));
 }
 
 /** Each of these offers a plan and returns true, unless the conversation has had it already. */
@@ -46,7 +49,11 @@ function adviseOnGoal(turn: Turn, out: Composer): boolean {
       entries: [goal.entry],
     });
   out.paragraph();
-  out.say("What the goal lacks is a moment, so here is one.");
+  out.say(
+    cueIn(goal.text)
+      ? "It already has its moment, so all that is left is to commit."
+      : "What the goal lacks is a moment, so here is one.",
+  );
   offer(out, goalPlan(history, goal.text));
   return true;
 }
@@ -65,14 +72,14 @@ function adviseOnHabit(turn: Turn, out: Composer): boolean {
   const track = weakestFirst(activeTracks(history), today).find(
     (one) =>
       missesIn(recentDays(one, today)).length > 0 &&
-      !conversation.replies.some(
-        ({ text, plan }) => plan && text.includes(recordFact(one, today).text.replace(/^You /, "")),
-      ),
+      (out.isNew(recordFact(one, today).text) || !conversation.replies.some(({ plan }) => plan)),
   );
   if (!track) return false;
-  out.say(`I would work on ${track.habit.name}.`);
+  out.say(`I would work on ${nounOf(track)}.`);
   showRecord(turn, out, track);
-  prescribe(turn, out, track, []);
+  out.mention(patternFacts(history).find(({ habitId }) => habitId === track.habit.id));
+  if (out.draft.pieces.length === 1) out.answer(recordFact(track, today));
+  prescribe(turn, out, track);
   return true;
 }
 
@@ -81,10 +88,10 @@ export function advise(turn: Turn, out: Composer): void {
   if (focus) {
     showRecord(turn, out, focus);
     recallNote(turn, out);
-    return prescribe(turn, out, focus, []);
+    return prescribe(turn, out, focus);
   }
   const namesASubject = question.terms.some((term) => !NAMES_NO_SUBJECT.test(term));
-  const asksHow = HOW_TO.test(text) && (obstacle || actionIn(text.replace(HOW_TO, "I")));
+  const asksHow = HOW_TO.test(text) && (obstacle || actionIn(text.replace(HOW_TO, "I want to")));
   if (asksHow || (namesASubject && (obstacle || relatedExcerpts(turn).length > 0)))
     return adviseOnSubject(turn, out);
 

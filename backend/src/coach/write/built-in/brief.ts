@@ -1,23 +1,27 @@
 import { duePlans, planSentence } from "@habit-coach/core/commitments";
 import { weekdayOf } from "@habit-coach/core/day";
+import { currentStreak } from "@habit-coach/core/habits/stats";
 import { isScheduled, type Track } from "@habit-coach/core/habits/track";
 import type { Passage } from "@habit-coach/core/passages";
+import { LOW_SCORE } from "@habit-coach/core/reflections/answers";
 import type { Risk } from "@habit-coach/core/safety/risk";
 import type { Reflection } from "@habit-coach/core/schemas/records";
+import { wordsOf } from "@habit-coach/core/words";
 
 import { unkeptGoalFacts } from "../../gather/commitment-facts";
 import { ownFix, weakWeekday } from "../../gather/diagnosis";
 import { type Fact, present } from "../../gather/fact";
 import { habitDays, keptShare, recentDays } from "../../gather/habit-days";
-import { recordFact } from "../../gather/habit-facts";
 import { activeTracks, type History } from "../../history";
 import { excerptOf } from "../../language/excerpt";
-import { actionIn } from "../../language/answers/actions";
-import { cueIn } from "../../language/answers/cues";
-import { inSecondPerson } from "../../language/answers/second-person";
+import { habitsIn } from "../../language/habit-names";
+import { nounOf } from "../../language/habit-wording";
 import { sentencesOf } from "../../language/sentences";
-import { capitalised, uncapitalised, WEEKDAYS } from "../../language/wording";
+import { isPastForm } from "../../language/verbs";
+import { capitalised, WEEKDAYS } from "../../language/wording";
+import type { Obstacle } from "../../library";
 import { supportText } from "../../safety/support";
+import { goalOf, isAnOrder, remedyFor, SAYS_NOTHING, stepsTowards } from "./goal-steps";
 
 export interface BriefLines {
   focus: Fact;
@@ -25,77 +29,108 @@ export interface BriefLines {
   actions: Fact[];
 }
 
-const LOW_SCORE = 4;
+/** The common obstacles that last night's goal and lesson tell of. */
+export type Troubles = Partial<Record<"goal" | "lesson", Obstacle>>;
 
-function habitAction(history: History, track: Track): Fact {
+const A_STREAK_TO_KEEP = 3;
+
+function habitAction(history: History, track: Track, isTheGoal: boolean): Fact {
   const { today } = history;
-  const { name, kind } = track.habit;
+  const noun = nounOf(track);
   const weekday = weekdayOf(today);
   const days = `${WEEKDAYS[weekday]}s`;
   const isWeakDay = weakWeekday(track, today)?.weekday === weekday;
-  if (kind === "dont") {
-    const risk = isWeakDay ? `${days} are when ${name} slips, so decide` : `For ${name}, decide`;
-    return { text: `${risk} this morning what you will do when the urge comes.` };
+  if (track.habit.kind === "dont") {
+    const lead = isWeakDay
+      ? `${days} are your hardest day for ${noun}`
+      : `Keep on ${noun}`.replace("on “", "to “");
+    return { text: `${lead}: choose now what you will do instead when the urge comes.` };
   }
   if (isWeakDay) {
     const slot = ownFix(history, weekday)?.slot;
     const remedy = slot
-      ? `try it ${slot === "lunchtime" ? "at" : "this"} ${slot}`
+      ? isTheGoal
+        ? `keep this ${slot} free as a fallback`
+        : `try it ${slot === "lunchtime" ? "at" : "this"} ${slot}`
       : "give it a fixed time now";
-    return { text: `${name} is due, and ${days} are when it gets missed: ${remedy}.` };
+    return { text: `${days} are when you most often miss ${noun}, so ${remedy}.` };
   }
-  const last = habitDays(track, today).at(-1);
-  if (!last) return { text: `Choose the moment for ${name} now, and log it once it is done.` };
-  if (!last.kept) return { text: `Restart ${name} today; a five-minute version counts.` };
-  return {
-    text: `Keep a slot free for ${name}: ${uncapitalised(recordFact(track, today).text.replace(`completed ${name}`, "completed it"))}`,
-  };
+  const past = habitDays(track, today);
+  if (!past.some(({ kept }) => kept))
+    return { text: `Choose a moment for ${noun}, and make today the first in the log.` };
+  if (!past.at(-1)!.kept)
+    return { text: `Get back to ${noun} today; the smallest version counts.` };
+  const streak = currentStreak(track, today);
+  const prize = streak >= A_STREAK_TO_KEEP ? `, and take your streak to ${streak + 1}` : "";
+  return { text: `Keep a slot free for ${noun}${prize}.` };
 }
 
-export function writeBrief(history: History, entry: Reflection): BriefLines {
-  const { today } = history;
-  const [win, lesson, goal] = (["win", "lesson", "goal"] as const).map((field) =>
-    excerptOf(entry, [field]),
-  );
-  const fromEntry = (text: string): Fact => ({ text, entries: [entry] });
-  const isRepeat = unkeptGoalFacts(history).some(({ latest }) => latest.entry === entry);
+function habitActions(history: History, goal: string): Fact[] {
+  const { today, tracks } = history;
+  const isWeakDay = (track: Track): boolean =>
+    weakWeekday(track, today)?.weekday === weekdayOf(today);
   const urgency = (track: Track): number =>
     keptShare(recentDays(track, today)) -
-    Number(weakWeekday(track, today)?.weekday === weekdayOf(today)) +
+    Number(isWeakDay(track)) +
     (track.habit.kind === "dont" ? 0.2 : 0);
-  const habits = activeTracks(history)
-    .filter((track) => isScheduled(track, today))
+  const inTheGoal = habitsIn(goal, tracks).map(({ track }) => track);
+  return activeTracks(history)
+    .filter(
+      (track) => isScheduled(track, today) && (isWeakDay(track) || !inTheGoal.includes(track)),
+    )
     .sort((a, b) => urgency(a) - urgency(b))
-    .map((track) => habitAction(history, track));
-  const plan = duePlans(history.journal.plans, today).at(-1);
+    .map((track) => habitAction(history, track, inTheGoal.includes(track)));
+}
+
+/** Why today's goal is worth keeping, when the record gives a reason. */
+function encouragement({ entries }: History, entry: Reflection): string {
+  if (entry.score <= LOW_SCORE) return " After a hard day, that is enough.";
+  if (entry.goalOutcome === "missed") return " Yesterday's got away, so do this one early.";
+  const inARow =
+    entries.length - 1 - entries.findLastIndex(({ goalOutcome }) => goalOutcome !== "kept");
+  return inARow >= 2 ? ` Keep it, and that is ${inARow + 1} goals kept in a row.` : "";
+}
+
+export function writeBrief(history: History, entry: Reflection, troubles: Troubles): BriefLines {
+  const [win, lesson] = (["win", "lesson"] as const).map((field) => excerptOf(entry, [field]));
+  const goal = goalOf(history, entry);
+  const fromEntry = (text: string): Fact => ({ text, entries: [entry] });
+  const isRepeat = unkeptGoalFacts(history).some(({ latest }) => latest.entry === entry);
+  const habits = habitActions(history, goal ?? "");
+  const plan = duePlans(history.journal.plans, history.today).at(-1);
 
   const focus = goal
-    ? `${capitalised(goal.text)}.${entry.score <= LOW_SCORE ? " After a hard day, that one thing is enough." : ""}`
-    : lesson
-      ? `Live today by what you learnt yesterday: "${lesson.text}".`
-      : win
-        ? `Build on yesterday's win: "${win.text}".`
-        : "Choose one thing that would make today a good day.";
-  const step = goal && actionIn(goal.text)?.slice("I ".length);
-  const firstStep = isRepeat
-    ? "You have set this goal before, so do it first, ahead of anything easier."
-    : step && !cueIn(goal.text)
-      ? `Decide now at what time you will ${inSecondPerson(step)}, and put it in your calendar.`
-      : `Get ready now whatever "${goal?.text}" needs, so that starting takes no decision.`;
+    ? `${isAnOrder(goal) ? capitalised(goal) : `Today's goal is "${goal}"`}.${encouragement(history, entry)}`
+    : win
+      ? `Build on yesterday's win: "${win.text}".`
+      : "Choose one thing that would make today a good day.";
+  const [firstStep, ...moreSteps] = goal
+    ? stepsTowards(goal, history.today, { isRepeat, trouble: troubles.goal })
+    : [];
+  const trouble = troubles.lesson !== troubles.goal || !goal ? troubles.lesson : undefined;
+  const lessonStep =
+    lesson &&
+    !SAYS_NOTHING.test(lesson.text) &&
+    fromEntry(
+      trouble
+        ? `Last night you wrote "${lesson.text}", so today, ${remedyFor(trouble)}.`
+        : wordsOf(lesson.text).slice(0, 3).some(isPastForm)
+          ? `Reread last night's note, and decide one thing that it changes today: "${lesson.text}".`
+          : `Put last night's lesson where you will see it when it counts: "${lesson.text}".`,
+    );
   return {
     focus: fromEntry(focus),
     actions: present([
-      goal && fromEntry(firstStep),
+      firstStep && fromEntry(firstStep),
       plan && { text: `Keep your plan: ${planSentence(plan)}` },
       habits[0],
-      goal &&
-        lesson &&
-        fromEntry(`Find one moment to act on last night's lesson: "${lesson.text}".`),
+      lessonStep,
+      ...moreSteps.map(fromEntry),
       ...habits.slice(1, 3),
-      win &&
-        (goal || lesson) &&
-        fromEntry(`Do one more thing like yesterday's win: "${win.text}".`),
-      { text: "Write down the one task that matters most, and start it before your messages." },
+      win && goal && fromEntry(`Do one more thing like yesterday's win: "${win.text}".`),
+      !goal && {
+        text: "Write down the one task that matters most, and start it before your messages.",
+      },
       { text: "Name the likeliest obstacle today, and decide now what you will do about it." },
       { text: "Take three minutes tonight to reflect, and set a goal for tomorrow." },
     ]),

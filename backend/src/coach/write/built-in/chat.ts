@@ -1,22 +1,20 @@
 import { planSentence } from "@habit-coach/core/commitments";
 
 import type { Move } from "../../choose/choose";
-import { boasts } from "../../choose/short-moves";
 import type { Draft } from "../../draft";
 import { duePlanFacts, openGoal } from "../../gather/commitment-facts";
-import { explanations, weakWeekday } from "../../gather/diagnosis";
-import { missesIn, recentDays } from "../../gather/habit-days";
-import { recordFact } from "../../gather/habit-facts";
 import { excerptOf } from "../../language/excerpt";
-import { saidBack } from "../../language/answers/second-person";
+import { withNames } from "../../language/names";
 import { sayDay, WEEKDAYS, weekdaysIn } from "../../language/wording";
+import type { Library } from "../../library";
 import type { Turn } from "../../turn";
 import { advise } from "./advice";
 import { CHAT_EVIDENCE_WORDS, type Composer, createComposer } from "./composer";
-import { relatedExcerpts, show } from "./exhibits";
+import { relatedExcerpts } from "./exhibits";
 import { guide } from "./guidance";
 import * as overviews from "./overviews";
-import { revise, shrink } from "./revision";
+import * as reactions from "./reactions";
+import { followUp, revise, shrink } from "./revision";
 
 function greet({ history, guided }: Turn, out: Composer): void {
   out.insist("Hello.", "Hello again.");
@@ -71,24 +69,6 @@ function thank({ conversation }: Turn, out: Composer): void {
   else out.say("Tonight's reflection is the place to note how the day went.");
 }
 
-function celebrate(turn: Turn, out: Composer): void {
-  const { history, focus, text } = turn;
-  if (boasts(text) && !focus) return overviews.describeProgress(turn, out);
-  if (boasts(text) && focus && missesIn(recentDays(focus, history.today)).length > 0) {
-    show(["record"], turn, out);
-    return void out.say(`Shall we make a plan for ${focus.habit.name}?`);
-  }
-  out.insist("Good. That one is yours.", "That counts.");
-  if (focus) out.mention(recordFact(focus, history.today));
-  else out.mention(duePlanFacts(history).at(-1));
-  out.quote(relatedExcerpts(turn));
-  out.say("Put it in tonight's reflection while it is fresh.");
-  out.insist(
-    "What made it work this time that you could repeat?",
-    "Which part of it do you want to keep?",
-  );
-}
-
 function offerPassage(turn: Turn, out: Composer): void {
   const passage = turn.passages.find(out.passage);
   if (!passage) return out.insist("I'll leave the philosophy aside for now. What is on your mind?");
@@ -96,54 +76,21 @@ function offerPassage(turn: Turn, out: Composer): void {
   const isGeneral = turn.question.terms.every((term) =>
     /^(?:stoic|marcus|aurelius|seneca|epictetus|inspir|wisdom|need|share|passage)/.test(term),
   );
-  if (!out.quote(relatedExcerpts(turn)) && goal && isGeneral && !turn.obstacle) {
+  if (!isGeneral) out.quote(relatedExcerpts(turn));
+  else if (goal && turn.themes.length === 0) {
     out.mention({
       text: `Hold it beside your goal of ${sayDay(goal.entry.date, turn.history.today)}, "${goal.text}".`,
       entries: [goal.entry],
     });
   }
+  if (turn.obstacle) out.say(...turn.obstacle.advice);
   out.insist(passage.question);
 }
 
-function explain(turn: Turn, out: Composer): void {
-  const {
-    conversation: { lastReply },
-    guided,
-    focus,
-    history,
-  } = turn;
-  const stage = guided?.playbook.stages[guided.stage];
-  if (stage)
-    return out.insist(
-      `Put another way, I'm after whatever comes to mind first, in your own words. ${stage.ask.at(-1)}`,
-    );
-  if (!lastReply || lastReply.passageId) return advise(turn, out);
-  if (focus) {
-    out.mention(weakWeekday(focus, history.today)?.facts.at(-1));
-    out.quote(explanations(history, focus));
-  }
-  if (lastReply.plan) {
-    out.draft.plan = lastReply.plan;
-    return out.insist(
-      "An if-then plan works by making the choice now, while it is easy, so that the moment itself prompts you. If this one is wrong for you, name a better time or step.",
-    );
-  }
-  out.insist(
-    "The figures are counted from your own logs and scores, so I'm sure of those. The reasons behind them are only my reading, and you know those better than I do.",
-  );
-}
-
-function listen(turn: Turn, out: Composer): void {
-  const echo = saidBack(turn.text);
-  if (echo) out.say(`So ${echo}.`);
-  show(["record"], turn, out);
-  if (out.draft.pieces.length === 0)
-    out.say(
-      "I find nothing about that in your journal, so I'll go by what you tell me.",
-      "I'm listening.",
-    );
-  out.insist("What would you like to do about it?", "What would you like to be different?");
-}
+const inSetWords =
+  (move: keyof Library["replies"]) =>
+  ({ library }: Turn, out: Composer): void =>
+    out.insist(...library.replies[move]);
 
 const WRITERS: Record<Move, (turn: Turn, out: Composer) => void> = {
   greeting: greet,
@@ -152,18 +99,10 @@ const WRITERS: Record<Move, (turn: Turn, out: Composer) => void> = {
   decline,
   unsure: (turn, out) =>
     turn.conversation.lastReply?.plan ? shrink(turn, out) : advise(turn, out),
-  leave: (_, out) =>
-    out.insist(
-      "We'll leave it there. Come back to it whenever you like.",
-      "Dropped. I'm here when you want me.",
-    ),
-  vent: (_, out) =>
-    out.insist(
-      "Then no advice. It sounds like a lot, and saying it is worth something by itself. Say as much as you like.",
-      "I'm listening, and there is nothing you have to do with it.",
-    ),
+  leave: inSetWords("leave"),
+  vent: inSetWords("vent"),
   smaller: shrink,
-  explain,
+  explain: reactions.explain,
   past: overviews.answerPast,
   progress: overviews.describeProgress,
   patterns: (turn, out) => overviews.describePatterns({ ...turn, focus: turn.question.track }, out),
@@ -171,25 +110,30 @@ const WRITERS: Record<Move, (turn: Turn, out: Composer) => void> = {
   lessons: overviews.describeLessons,
   advice: advise,
   passage: offerPassage,
-  success: celebrate,
-  about: (_, out) =>
-    out.insist(
-      "I'm an AI coach, not a person or a therapist. I read your reflections and habit logs, answer questions about them with the entries as evidence, and help you turn an aim into a small plan that I'll ask about later. What would you like to start with?",
-    ),
-  "off-topic": (_, out) =>
-    out.insist(
-      "That is outside what I do. I can help with your habits, your goals and what your journal shows. What would you like to work on?",
-      "I can't help with that one either, but ask me about your own days and I'll have something to say.",
-    ),
+  success: reactions.celebrate,
+  praise: reactions.praise,
+  motivate: reactions.motivate,
+  dispute: reactions.showWorking,
+  complaint: reactions.apologise,
+  kept: followUp,
+  partly: followUp,
+  missed: followUp,
+  about: inSetWords("about"),
+  app: inSetWords("app"),
+  stoicism: inSetWords("stoicism"),
+  attribution: inSetWords("attribution"),
+  "off-topic": inSetWords("off-topic"),
   guide: (turn, out) => guide(turn, turn.guided!, out),
   revise: (turn, out) => revise(turn, turn.conversation.lastReply!.plan!, out),
-  open: listen,
+  open: reactions.listen,
 };
 
 export function writeChat(turn: Turn): Draft {
-  const out = createComposer(turn.history.today, turn.conversation.replies, CHAT_EVIDENCE_WORDS);
-  WRITERS[turn.move](turn, out);
+  const out = createComposer(turn.history, turn.conversation.replies, CHAT_EVIDENCE_WORDS);
+  WRITERS[turn.move]({ ...turn, text: turn.meant }, out);
   if (out.draft.pieces.length === 0)
     out.insist("I have nothing to add to what I said. What would you like to do with it?");
-  return out.draft;
+  const { plan } = out.draft;
+  const named = (text: string): string => withNames(text, turn.history.entries);
+  return { ...out.draft, plan: plan && { cue: named(plan.cue), action: named(plan.action) } };
 }

@@ -1,16 +1,19 @@
-import type { Day } from "@habit-coach/core/day";
 import type { Passage } from "@habit-coach/core/passages";
 
 import { passageParagraph } from "../../choose/passages";
 import type { Message } from "../../conversation";
 import { append, type Draft, emptyDraft, textOf } from "../../draft";
 import { type Fact, quoteFact } from "../../gather/fact";
+import type { History } from "../../history";
 import type { Excerpt } from "../../language/excerpt";
+import { spoken } from "../../language/habit-wording";
 import { wordCount } from "../../language/wording";
 
 /** Builds a reply that says nothing the conversation has heard already. */
 export interface Composer {
   draft: Draft;
+  /** Whether the conversation has yet to hear this. */
+  isNew(text: string): boolean;
   /** States a fact even if it was said before: the user has asked for it. */
   answer(fact: Fact): void;
   /** States a fact that is new and fits. */
@@ -30,7 +33,7 @@ export const CHAT_EVIDENCE_WORDS = 85;
 const PASSAGE_ALLOWANCE = 18;
 
 export function createComposer(
-  today: Day,
+  { today, tracks }: History,
   replies: readonly Message[],
   mostWords: number,
 ): Composer {
@@ -41,7 +44,7 @@ export function createComposer(
 
   // Without its first word, so that "You ran…" is known again as "…who ran…".
   const isNew = (text: string): boolean =>
-    !`${heard}\n${textOf(draft)}`.includes(text.replace(/^You /, ""));
+    !`${heard}\n${textOf(draft)}`.includes(spoken(text, tracks).replace(/^You /, ""));
   const fits = (text: string, extra = 0): boolean =>
     wordCount(`${textOf(draft)} ${text}`) <= mostWords + extra;
 
@@ -54,11 +57,12 @@ export function createComposer(
 
   function state(fact: Fact): true {
     draft.stated.push(fact.text);
-    return add(fact);
+    return add({ ...fact, text: spoken(fact.text, tracks) });
   }
 
   const composer: Composer = {
     draft,
+    isNew,
     answer: state,
     mention: (fact) => (fact && isNew(fact.text) && fits(fact.text) ? state(fact) : false),
     quote: (excerpts) =>

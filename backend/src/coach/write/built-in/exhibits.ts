@@ -1,16 +1,16 @@
 import { mondayOf, shiftDay, weekdayOf } from "@habit-coach/core/day";
 import type { Track } from "@habit-coach/core/habits/track";
+import { meanScore } from "@habit-coach/core/reflections/answers";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { boasts } from "../../choose/short-moves";
-import { reflectionStreakFact } from "../../gather/answer";
 import * as commitments from "../../gather/commitment-facts";
 import { explanations, weakWeekday } from "../../gather/diagnosis";
 import { present, quoted } from "../../gather/fact";
 import { keptShare, missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
-import { comebackFact, missedRunFact, recordFact } from "../../gather/habit-facts";
+import { comebackFact, habitPeriodFact, missedRunFact, recordFact } from "../../gather/habit-facts";
 import * as scores from "../../gather/score-facts";
-import { patternFacts } from "../../gather/standing";
+import { patternFacts, reflectionStreakFact } from "../../gather/standing";
 import { activeTracks, entriesBetween } from "../../history";
 import { type Excerpt, excerptOf } from "../../language/excerpt";
 import { habitKeywords } from "../../language/habit-names";
@@ -21,8 +21,12 @@ import { weekPeriod } from "../../search/calendar";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 
-const SELF_BLAME =
-  /\b(?:lazy|useless|failure|hopeless|pathetic|rubbish|no (?:discipline|willpower)|terrible at|bad at|never (?:do|stick|manage)|always (?:fail|skip|miss|give))\b/i;
+export const SELF_BLAME =
+  /\b(?:lazy|useless|failure|fraud|not good enough|stupid|idiot|loser|hopeless|pathetic|rubbish|no (?:discipline|willpower)|terrible at|bad at|never (?:do|stick|manage)|always (?:fail|skip|miss|give))\b/i;
+/** Too common in any diary to show that two lines are about the same thing. */
+const EVERYDAY =
+  stemSet(`feel minute hour plan work way help start stop take see try morning evening
+  lunch dinner home leave finish people big little new next bit lot put`);
 const DOING_WELL = 0.6;
 const LESSONS_SEARCHED = 180;
 
@@ -38,7 +42,7 @@ function lessonsAbout({ history, obstacle }: Turn): Excerpt[] {
 /** What they have written on the subject: near it in meaning, and sharing a word of it. */
 export function relatedExcerpts(turn: Turn): Excerpt[] {
   const { found, question } = turn;
-  const terms = new Set(question.terms.map(stemOf));
+  const terms = new Set(question.terms.map(stemOf).filter((stem) => !EVERYDAY.has(stem)));
   const lineOf = (entry: Reflection): ReadonlySet<string> => stemSet(found.lines.get(entry) ?? "");
   const excerpts = present(
     found.near.map((entry) => excerptOf(entry, ["lesson", "win", "goal"], lineOf(entry))),
@@ -57,13 +61,20 @@ export function showRecord(turn: Turn, out: Composer, track: Track): void {
   const { today } = history;
   const days = recentDays(track, today);
   const record = recordFact(track, today);
-  const isFresh = !turn.conversation.replies.some(
-    (reply) => reply.text.includes(record.text.replace(/^You /, "")) && reply.citations?.length,
-  );
+  const isFresh = out.isNew(record.text);
+  const [period] = turn.question.periods;
   if (SELF_BLAME.test(text) && days.length >= 3 && keptShare(days) >= DOING_WELL) {
     out.mention({ text: record.text.replace(/^You /, "You're hard on yourself for someone who ") });
   } else if (boasts(text) && missesIn(days).length > 0) {
     out.answer({ text: `The log doesn't quite say that: ${uncapitalised(record.text)}` });
+  } else if (
+    period &&
+    /^(?:the week|the last|the past|\p{Lu})/u.test(period.label) &&
+    track === turn.question.track
+  ) {
+    out.mention({
+      text: `By the log, ${uncapitalised(habitPeriodFact(track, period, today).text)}`,
+    });
   } else {
     out.mention(record);
   }
@@ -97,7 +108,7 @@ function showException({ history, focus, found }: Turn, out: Composer): void {
   const onSubject = focus
     ? recent.filter((entry) => [...keywords].some((stem) => entryStems(entry).has(stem)))
     : found.relevant;
-  const usual = scores.meanScore(history.entries);
+  const usual = meanScore(history.entries)!;
   const good = (onSubject.length > 0 ? onSubject : recent)
     .filter(({ score }) => score > usual)
     .reverse();
@@ -123,9 +134,9 @@ function showLongView({ history }: Turn, out: Composer): void {
   if (!low || !excerpt) return;
   const span = { first: shiftDay(low.date, 8), last: shiftDay(low.date, 14) };
   const later = entriesBetween(history, span.first, span.last);
-  if (later.length < 3 || scores.meanScore(later) < low.score + 2) return;
+  if (later.length < 3 || meanScore(later)! < low.score + 2) return;
   out.mention({
-    text: `On ${sayDay(low.date, today)} you scored the day ${low.score} and ${quoted(excerpt)}. Within a fortnight your days were averaging ${oneDecimal(scores.meanScore(later))}.`,
+    text: `On ${sayDay(low.date, today)} you scored the day ${low.score} and ${quoted(excerpt)}. Within a fortnight your days were averaging ${oneDecimal(meanScore(later)!)}.`,
     entries: [low],
   });
 }
@@ -144,9 +155,10 @@ function showTrend({ history, question }: Turn, out: Composer): void {
 
 function showStrength(turn: Turn, out: Composer): void {
   const { history, focus } = turn;
-  const track = focus ?? weakestFirst(activeTracks(history), history.today).at(-1);
+  const track = weakestFirst(activeTracks(history), history.today).at(-1);
   const days = track ? recentDays(track, history.today) : [];
   if (focus) return showRecord(turn, out, focus);
+  if (!SELF_BLAME.test(turn.text)) return void out.quote(relatedExcerpts(turn));
   if (track && days.length >= 3 && keptShare(days) >= DOING_WELL) {
     out.mention({
       text: `The record is kinder than that: ${uncapitalised(recordFact(track, history.today).text)}`,

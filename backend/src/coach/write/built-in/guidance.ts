@@ -7,14 +7,14 @@ import { ownFix, weakWeekday } from "../../gather/diagnosis";
 
 import { recordFact } from "../../gather/habit-facts";
 import { addressesTheCoach } from "../../language/excerpt";
-import { actionIn } from "../../language/answers/actions";
+import { stepIn } from "../../language/answers/actions";
 import { ratingIn } from "../../language/answers/ratings";
 import { saidBack } from "../../language/answers/second-person";
 import { sharedStems, stemSet } from "../../language/stems";
-import { sayDay, WEEKDAYS, wordCount } from "../../language/wording";
+import { sayDay, WEEKDAYS, weekdaysIn, wordCount } from "../../language/wording";
 import { offersAtOnce, type Turn } from "../../turn";
 import type { Composer } from "./composer";
-import { show } from "./exhibits";
+import { SELF_BLAME, show } from "./exhibits";
 import { habitPlan, lacksConfidence, planOf } from "./plans";
 
 export function offer(out: Composer, plan: IfThen, ...questions: string[]): void {
@@ -41,22 +41,27 @@ export function recallNote({ history, text, focus }: Turn, out: Composer): void 
 }
 
 /** Reads the record's diagnosis aloud, and offers the plan that follows from it. */
-export function prescribe(
-  turn: Turn,
-  out: Composer,
-  track: Track,
-  fallback: readonly string[],
-): void {
+export function prescribe(turn: Turn, out: Composer, track: Track): void {
   const { history, guided, obstacle } = turn;
   const weekday = weakWeekday(track, history.today)?.weekday;
-  const plan = planOf({ ...turn, focus: track });
+  const hasOwnRemedy =
+    obstacle &&
+    !obstacle.shrinks &&
+    !obstacle.isATopic &&
+    !weekdaysIn(turn.text).includes(weekday ?? -1);
+  const plan = hasOwnRemedy
+    ? { cue: obstacle.cue, action: obstacle.action }
+    : planOf({ ...turn, focus: track });
+  const restart = guided?.playbook.id === "lapse-recovery" ? guided.playbook.closing.say : [];
   const followsTheRecord = plan.cue === habitPlan(turn, track).cue;
   if (weekday === undefined || !followsTheRecord) {
     out.paragraph();
     out.say(
       ...(obstacle?.advice ?? []),
-      ...fallback,
-      "Make the next one too small to skip, and give it a fixed moment.",
+      ...restart,
+      track.habit.kind === "do"
+        ? "Make the next one too small to skip, and give it a fixed moment."
+        : "Decide now what you'll do when the urge comes, while it is easy.",
     );
     return offer(out, plan);
   }
@@ -77,7 +82,7 @@ export function prescribe(
   ) {
     return offer(out, plan, `Shall we make ${day} ${fix.slot} the plan?`);
   }
-  if (guided?.playbook.id === "lapse-recovery") out.say(...fallback);
+  if (restart.length > 0) out.say(...restart);
   else if (track.habit.kind === "dont")
     out.say(`Decide what you'll do before ${day} comes, while it is easy.`);
   else out.say(`What ${day} throws at you may not be up to you, but the hour you pick is.`);
@@ -89,7 +94,7 @@ export function prescribe(
 }
 
 function acknowledge(
-  { text, history, conversation }: Turn,
+  { text, history, conversation, obstacle }: Turn,
   { answered, answers }: Guided,
   out: Composer,
 ): void {
@@ -97,6 +102,7 @@ function acknowledge(
     return void out.say("Not knowing yet is fine.", "Then let's come at it from another side.");
   const rating = answered === "rating" ? ratingIn(text) : null;
   if (rating !== null) return void out.say(`So it stands at ${rating}.`);
+  if (answered === "obstacle" && obstacle && out.say(obstacle.hears)) return;
   const isAboutThem =
     answered !== "action" && answered !== "cue" && answered !== "reason" && answers.action !== text;
   const echo = isAboutThem && history.journal.profile.coachTone !== "direct" && saidBack(text);
@@ -110,7 +116,8 @@ function close(turn: Turn, guided: Guided, out: Composer): void {
   const { answers, playbook } = guided;
   const reason = saidBack(answers.reason ?? "");
   const hope = saidBack(answers.outcome ?? "");
-  const isTheirs = Boolean(actionIn(answers.action ?? ""));
+  const isTheirs = Boolean(stepIn(answers.action ?? ""));
+  if (guided.wasCutShort) out.say("No more questions, then.");
   if (!isTheirs && turn.obstacle) show(["advice"], turn, out);
   if (lacksConfidence(answers.confidence)) {
     out.say("Under 7 means the step is too big, so I have made it smaller.");
@@ -118,7 +125,7 @@ function close(turn: Turn, guided: Guided, out: Composer): void {
   if (reason) out.say(`Your reason, as you put it: ${reason}.`);
   else if (hope && playbook.id === "woop") out.say(`Remember what it is for: ${hope}.`);
   out.say(
-    ...(isTheirs
+    ...(isTheirs || answers.cue
       ? playbook.closing.say
       : ["Here is a suggestion to start from, and yours to change."]),
   );
@@ -133,20 +140,22 @@ export function guide(turn: Turn, guided: Guided, out: Composer): void {
     ? Boolean(answers.aim) || stage?.slot !== "aim"
     : guided.answered === "aim";
   if (knowsTheSubject) {
+    if (turn.obstacle && !answers.action && !(focus && SELF_BLAME.test(text)))
+      out.say(turn.obstacle.hears);
     show(playbook.opens, turn, out);
     recallNote(turn, out);
     if (focus && offersAtOnce(turn)) {
-      return prescribe(turn, out, focus, playbook.closing.say);
+      return prescribe(turn, out, focus);
     }
     out.paragraph();
   }
-  if (!isNew && out.draft.pieces.length === 0) {
+  if (!isNew && !guided.wasCutShort && out.draft.pieces.length === 0) {
     acknowledge(turn, guided, out);
   }
   if (!stage || isClosing(guided)) return close(turn, guided, out);
   if (guided.isRetry) {
     return out.insist(
-      "For a plan we need one small act, as plain as sending a message or putting your shoes on. What exactly will you do?",
+      "That helps me see it. What is one small thing you could do about it, as plain as sending a message or putting your shoes on?",
     );
   }
   // Two blank answers mean that more questions would only circle.
@@ -156,7 +165,9 @@ export function guide(turn: Turn, guided: Guided, out: Composer): void {
     return close(turn, guided, out);
   }
   // A stage's opening line takes the last question as answered.
-  const wasAnswered = isNew || (guided.answered !== null && answers[guided.answered] === text);
+  const before = playbook.stages[guided.stage - 1]?.slot;
+  const followsOn = !before || before === "aim" || stage.slot === "cue" || answers[before] === text;
+  const wasAnswered = followsOn && (isNew || Object.values(answers).includes(text));
   if (guided.answered === "obstacle" && focus && turn.question.track === focus)
     out.mention(recordFact(focus, turn.history.today));
   if (wasAnswered) out.say(...stage.say);

@@ -1,7 +1,7 @@
 import { REFLECTIONS_FOR_PATTERNS } from "@habit-coach/core/patterns/find";
+import { HIGH_SCORE, LOW_SCORE, meanScore } from "@habit-coach/core/reflections/answers";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
-import { answerFacts } from "../../gather/answer";
 import * as commitments from "../../gather/commitment-facts";
 import { explanations, weakWeekday } from "../../gather/diagnosis";
 import { type Fact, quoteFact } from "../../gather/fact";
@@ -11,8 +11,16 @@ import * as scores from "../../gather/score-facts";
 import { dueTodayFact, type PatternFact, patternFacts } from "../../gather/standing";
 import { activeTracks, type History } from "../../history";
 import { type Excerpt, excerptOf, type Field } from "../../language/excerpt";
-import { missedPhrase } from "../../language/habit-names";
-import { entriesCounted, oneDecimal, uncapitalised, wordCount } from "../../language/wording";
+import { habitKeywords, missedPhrase } from "../../language/habit-names";
+import { nounOf } from "../../language/habit-wording";
+import { sharedStems } from "../../language/stems";
+import {
+  capitalised,
+  entriesCounted,
+  oneDecimal,
+  uncapitalised,
+  wordCount,
+} from "../../language/wording";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 
@@ -31,7 +39,7 @@ function quoteLatest({ history }: Turn, out: Composer, fields: readonly Field[])
 }
 
 function readEntry({ entries }: History, entry: Reflection, out: Composer): void {
-  const usual = scores.meanScore(entries);
+  const usual = meanScore(entries)!;
   const side =
     Math.abs(entry.score - usual) < 0.5 ? "close to" : entry.score > usual ? "above" : "below";
   out.paragraph();
@@ -47,15 +55,21 @@ function readEntry({ entries }: History, entry: Reflection, out: Composer): void
 }
 
 export function answerPast(turn: Turn, out: Composer): void {
-  const { history, question, found } = turn;
-  const facts = answerFacts(history, question, found);
-  if (facts.length === 0 || (history.entries.length === 0 && !question.track))
+  const { history, question, answers } = turn;
+  if (history.entries.length === 0 && !question.track) return out.insist(NOTHING_YET);
+  if (answers.every(({ length }) => length === 0)) {
+    if (question.form !== "recall")
+      out.insist("I'm not sure what to look up, so here is where things stand.");
     return describeProgress(turn, out);
-  let words = 0;
-  for (const fact of facts) {
-    words += wordCount(fact.text);
-    if (words > ANSWER_WORDS && fact !== facts[0]) break;
-    out.answer(fact);
+  }
+  for (const facts of answers) {
+    let words = 0;
+    out.paragraph();
+    for (const fact of facts) {
+      words += wordCount(fact.text);
+      if (words > ANSWER_WORDS / answers.length && fact !== facts[0]) break;
+      out.answer(fact);
+    }
   }
   const wantsAReading = /\bwhy\b|\bhow(?:'s| is| am| are)\b/i.test(question.text);
   const [period] = question.periods;
@@ -86,10 +100,12 @@ export function describeProgress(turn: Turn, out: Composer): void {
     return void out.say("What would you most like to improve next?");
   }
   out.paragraph();
-  out.mention({ text: `The soft spot is this: ${uncapitalised(recordFact(weakest, today).text)}` });
+  out.mention({
+    text: `But ${uncapitalised(recordFact(weakest, today).text).replace(/ on (?=[1-9]\d* of (?:the last )?\d+ scheduled)/, " on only ")}`,
+  });
   out.mention(weakWeekday(weakest, today)?.facts[0]);
   if (!out.quote(explanations(history, weakest))) quoteLatest(turn, out, ["lesson", "win"]);
-  out.say(`Shall we make a plan for ${weakest.habit.name}?`);
+  out.say(`Shall we make a plan for ${nounOf(weakest)}?`);
 }
 
 /** The same pattern, told from its bad days. Only a daily habit has no days off among them. */
@@ -124,54 +140,65 @@ export function describePatterns(
   const facts = all.filter(({ habitId }) => !focus || habitId === focus.habit.id).slice(0, 2);
   if (facts.length === 0) {
     out.answer({
-      text: `${focus ? `${focus.habit.name} does not go` : "No habit goes"} with clearly better or worse days so far.`,
+      text: `${focus ? `${capitalised(nounOf(focus))} does not go` : "No habit goes"} with clearly better or worse days so far.`,
     });
   }
   facts.forEach((fact) => out.answer(side === "worst" ? fromBelow(history, fact) : fact));
   if (!focus) {
     out.mention(entries.length >= 21 && scores.extremeWeekdayFact(entries, side));
+    const named = history.tracks.filter(({ habit }) =>
+      facts.some(({ habitId }) => habitId === habit.id),
+    );
+    const keywords = new Set(named.flatMap(({ habit }) => [...habitKeywords(habit)]));
+    const telling = entries
+      .slice(-60)
+      .reverse()
+      .filter(({ score }) => (side === "best" ? score >= HIGH_SCORE : score <= LOW_SCORE))
+      .map((entry) =>
+        excerptOf(entry, side === "best" ? ["win", "lesson"] : ["lesson", "win"], keywords),
+      );
     out.quote(
-      scores
-        .extremeEntries(entries.slice(-60), side)
-        .reverse()
-        .map((entry) => excerptOf(entry, side === "best" ? ["win", "lesson"] : ["lesson", "win"])),
+      telling.filter((one) => one && (keywords.size === 0 || sharedStems(one.text, keywords) > 0)),
     );
   }
   const strongest = facts.find(
     ({ pattern }) => pattern.direction === "best" && !pattern.otherDaysAreOff,
   );
-  const name = history.tracks.find(({ habit }) => habit.id === strongest?.habitId)?.habit.name;
+  const track = history.tracks.find(({ habit }) => habit.id === strongest?.habitId);
   out.paragraph();
   if (facts.length > 0) out.say("This shows what goes together, not what causes what.");
-  if (name) out.say(`To test it, protect ${name} for a week and watch your scores.`);
+  if (track) out.say(`To test it, put ${nounOf(track)} first for a week and watch your scores.`);
 }
 
 export function describeCommitments({ history, text }: Turn, out: Composer): void {
   const { today } = history;
   const due = commitments.duePlanFacts(history);
   due.forEach(out.answer);
-  const [unkept] = commitments.unkeptGoalFacts(history);
+  const isAboutToday = /\b(?:today|tonight|due|last night|still)\b/i.test(text);
+  const [unkept] = isAboutToday ? [] : commitments.unkeptGoalFacts(history);
   if (unkept) out.answer(unkept);
   else if (/\bkeep (?:set|miss|fail|not)|\bavoid/i.test(text))
     out.say("No recent goal has been set three times without being kept.");
   out.mention(
-    commitments.goalRecordFact(history, scores.lastDays(30, today), "In the last 30 days"),
+    !isAboutToday &&
+      commitments.goalRecordFact(history, scores.lastDays(30, today), "In the last 30 days"),
   );
   const goal = commitments.openGoal(history);
-  if (goal && goal.entry !== unkept?.latest.entry) out.mention(quoteFact(goal, today));
+  if (goal && !unkept) out.mention(quoteFact(goal, today));
   out.mention(commitments.otherPlanFacts(history).at(-1));
-  out.mention(dueTodayFact(history));
+  if (!unkept) out.mention(dueTodayFact(history));
   if (out.draft.pieces.length === 0) {
     return out.insist(
       "I find no goal or plan open. The goal in tonight's reflection becomes your next commitment.",
     );
   }
   out.paragraph();
-  if (due.length > 0) out.say("How did that plan go?");
+  if (due.length > 0) out.say("How did it go?");
   else if (unkept)
     out.say(
-      "A goal that keeps coming back either matters or needs dropping. What has stopped you so far?",
+      "A goal that keeps coming back either matters or needs dropping. Shall we give it a time?",
     );
+  else if (goal) out.say("Shall we give the goal a time?");
 }
 
 export function describeLessons(turn: Turn, out: Composer): void {

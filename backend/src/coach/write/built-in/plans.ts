@@ -7,14 +7,13 @@ import type { IfThen } from "../../draft";
 import { openGoal } from "../../gather/commitment-facts";
 import { ownFix, weakWeekday } from "../../gather/diagnosis";
 import type { History } from "../../history";
-import { habitKeywords } from "../../language/habit-names";
-import { actionIn } from "../../language/answers/actions";
+import { wordingOf } from "../../language/habit-wording";
+import { actionIn, stepIn } from "../../language/answers/actions";
 import { cueIn, momentIn } from "../../language/answers/cues";
 import { obstacleCue } from "../../language/answers/obstacles";
 import { ratingIn } from "../../language/answers/ratings";
-import { sharedStems } from "../../language/stems";
-import { isLasting, isVerb, plainVerb } from "../../language/verbs";
-import { uncapitalised, WEEKDAYS } from "../../language/wording";
+import { isLasting } from "../../language/verbs";
+import { WEEKDAYS } from "../../language/wording";
 import type { Turn } from "../../turn";
 
 const AGAINST_AN_URGE: IfThen = {
@@ -35,18 +34,18 @@ const TAKES_A_MOMENT =
   /^(?:turn|switch|put|leave|lay|set|close|open|charge|drink|floss|stand|say|pause|take three|go to bed|get up)\b/;
 const SURE_ENOUGH = 7;
 
-export function habitAction({ name }: Habit): string {
-  const words = name.split(/\s+/);
-  if (isVerb(words[0]!) && (words.length > 1 || isLasting(name))) return `I ${uncapitalised(name)}`;
-  const verb = plainVerb(words.at(-1)!);
-  return verb && isLasting(verb) ? `I ${verb}` : `I get ${name} done`;
+export function habitAction(habit: Habit): string {
+  const { act, noun } = wordingOf(habit);
+  return `I ${act ?? `do ${noun.replace(/^your /, "my ")}`}`;
 }
 
 /** The next step down. It ends at merely getting ready, and then stays there. */
 export function smaller(action: string): string {
   if (/(?:may stop there|just this once)$/.test(action)) return action;
   const [whole, count = "", joiner, unit = ""] = AMOUNT.exec(action) ?? [];
-  const phrase = action.replace(/^I /, "").replace(/,? for (?:just )?\w+ minutes$| more$/, "");
+  const phrase = action
+    .replace(/^I (?:take \w+ minutes to )?/, "")
+    .replace(/,? for (?:just )?\w+ minutes$| more$/, "");
   const getReady = `I only get ready to ${phrase}, and may stop there`;
   if (whole && /^(?:min|hour)/i.test(unit)) {
     if (/^(?:two|2|1)$/i.test(count) && /^min/i.test(unit)) return getReady;
@@ -59,15 +58,14 @@ export function smaller(action: string): string {
   const tiny = TINY.find(([pattern]) => pattern.test(unit))?.[1];
   if (whole && tiny && !action.includes(tiny)) return action.replace(whole, tiny);
   if (/\b(?:one page|one kilometre|fifty words)\b/.test(action)) return getReady;
-  if (/^get .+ done$/.test(phrase)) return `I give ${phrase.slice(4, -5)} five minutes`;
+  if (/^do (?:my |the |“)/.test(phrase))
+    return `I do five minutes of ${phrase.slice("do ".length)}`;
   if (TAKES_A_MOMENT.test(phrase)) return `I ${phrase}, just this once`;
   const lasts = phrase
     .split(" ")
     .slice(0, 4)
     .some((word, at) => isLasting(word) && (at === 0 || phrase.startsWith("go ")));
-  return lasts
-    ? `I ${phrase} for five minutes`
-    : `I spend two minutes getting ready to ${phrase}, and may stop there`;
+  return lasts ? `I ${phrase} for five minutes` : `I take five minutes to ${phrase}`;
 }
 
 export const lacksConfidence = (text = ""): boolean =>
@@ -77,27 +75,34 @@ export const lacksConfidence = (text = ""): boolean =>
 function nextChance({ today, now }: History, track?: Track): string {
   const hour = Number(now.slice(11, 13));
   const isOpen = !track || statusOn(track, today, today) === "open";
-  if (isOpen && hour >= 4 && hour < 18)
+  const usual = /\b(?:morning|lunch|afternoon|evening)/i
+    .exec(track?.habit.name ?? "")?.[0]
+    .toLowerCase()
+    .replace("lunch", "lunchtime");
+  if (usual === "lunchtime" && isOpen && hour >= 4 && hour < 13) return "it is lunchtime today";
+  if (!usual && isOpen && hour >= 4 && hour < 18)
     return hour < 12 ? "it is just after lunch today" : "it is just after dinner today";
   const next = dayRange(shiftDay(today, 1), shiftDay(today, 7)).find(
     (day) => !track || isScheduled(track, day),
   );
   const isTomorrow = !next || next === shiftDay(today, 1);
+  if (usual) return `it is ${isTomorrow ? "tomorrow" : WEEKDAYS[weekdayOf(next)]} ${usual}`;
   return `it is just after breakfast ${isTomorrow ? "tomorrow" : `on ${WEEKDAYS[weekdayOf(next)]}`}`;
 }
 
 /** What the record itself suggests for a habit. */
-export function habitPlan({ history, library }: Turn, track: Track): IfThen {
+export function habitPlan({ history, obstacle }: Turn, track: Track): IfThen {
   const { habit } = track;
   const weak = weakWeekday(track, history.today)?.weekday;
   if (habit.kind === "dont") {
-    const keywords = habitKeywords(habit);
-    const known = library.obstacles.find(({ cue }) => sharedStems(cue, keywords) > 0);
-    const { cue, action } = known ?? AGAINST_AN_URGE;
+    const { cue, action } = obstacle && !obstacle.shrinks ? obstacle : AGAINST_AN_URGE;
     return { cue: weak === undefined ? cue : `${cue} on ${WEEKDAYS[weak]}`, action };
   }
   const action = habitAction(habit);
-  if (weak === undefined) return { cue: nextChance(history, track), action: smaller(action) };
+  if (weak === undefined) {
+    const isSmall = TAKES_A_MOMENT.test(action.replace(/^I /, ""));
+    return { cue: nextChance(history, track), action: isSmall ? action : smaller(action) };
+  }
   const slot = ownFix(history, weak)?.slot;
   if (slot) return { cue: `it is ${WEEKDAYS[weak]} ${slot}`, action };
   return {
@@ -114,16 +119,30 @@ function intention(turn: Turn, aim: string): string | null {
   return actionIn(aim) ?? (/\b(?:it|plan|that|said)\b/i.test(aim) && due ? due.action : null);
 }
 
+const NOT_AN_IT =
+  /^(?:boss|manager|mum|mom|dad|partner|wife|husband|sister|brother|friend|kid|colleague|life|own|day|goal|plan)/i;
+
+/** "I charge it in the kitchen" will be read days later, when "it" needs its noun. */
+export function withItsNoun(action: string | null, { conversation, focus }: Turn): string | null {
+  if (!action || !/^I \w+ it\b/.test(action)) return action;
+  if (/^I (?:do|try) it\b/.test(action) && focus?.habit.kind === "do")
+    return action.replace(/^I \w+ it/, () => habitAction(focus.habit));
+  const said = conversation.messages.filter(({ role }) => role === "user").slice(-4);
+  const things = said.flatMap(({ text }) => [...text.matchAll(/\bmy (\p{L}+)/giu)]);
+  const thing = things.find(([, noun]) => !NOT_AN_IT.test(noun!))?.[1];
+  return thing ? action.replace(/\bit\b/, `my ${thing}`) : action;
+}
+
 /** A plan from the user's own answers, with the record and the obstacle's remedy filling any gap. */
 export function planOf(turn: Turn): IfThen {
   const { guided, focus, obstacle, history, text } = turn;
   const answers = guided?.answers ?? { aim: text };
   const closing = guided?.playbook.closing;
-  const told = actionIn(answers.action ?? "");
+  const told = withItsNoun(stepIn(answers.action ?? ""), turn);
   const isAMove = focus && /^I (?:move|shift|switch|reschedule)\b/.test(told ?? "");
   const own =
     (isAMove ? habitAction(focus.habit) : told) ??
-    (answers.rating && !focus ? actionIn(answers.exception ?? "") : null);
+    (answers.rating && !focus ? stepIn(answers.exception ?? "") : null);
   const intended =
     intention(turn, answers.aim ?? "") ??
     (guided?.playbook.id === "grow" ? actionIn(answers.outcome ?? "") : null);
@@ -144,6 +163,7 @@ export function planOf(turn: Turn): IfThen {
   const goal = actionIn(openGoal(history)?.text ?? "");
   const action =
     own ??
+    (named && !answers.obstacle ? intended : null) ??
     remedy ??
     (intended && smaller(intended)) ??
     suggested?.action ??

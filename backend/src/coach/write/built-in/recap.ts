@@ -1,14 +1,17 @@
 import { completionBetween } from "@habit-coach/core/habits/stats";
+import type { Track } from "@habit-coach/core/habits/track";
 
 import type { Draft } from "../../draft";
 import { goalRecordFact } from "../../gather/commitment-facts";
-import { weakWeekday } from "../../gather/diagnosis";
+import { ownFix, weakWeekday } from "../../gather/diagnosis";
 import { type Fact, present } from "../../gather/fact";
+import { habitDays, missesIn } from "../../gather/habit-days";
 import * as scores from "../../gather/score-facts";
 import type { History } from "../../history";
 import { excerptOf } from "../../language/excerpt";
 import { keptPhrase } from "../../language/habit-names";
-import { counted, WEEKDAYS } from "../../language/wording";
+import { nounOf } from "../../language/habit-wording";
+import { counted, listed, WEEKDAYS } from "../../language/wording";
 import type { Period } from "../../search/calendar";
 import { createComposer } from "./composer";
 
@@ -29,9 +32,32 @@ export function weekFacts(history: History, week: Period): Fact[] {
   ]);
 }
 
+function changeFor(history: History, week: Period, track: Track | undefined): string {
+  if (!track) return "give each night's goal a time as you write it";
+  const { today } = history;
+  const missed = missesIn(habitDays(track, today))
+    .filter(({ day }) => day >= week.first && day <= week.last)
+    .map(({ weekday }) => weekday);
+  const usual = weakWeekday(track, today)?.weekday;
+  const noun = nounOf(track);
+  if (usual !== undefined && missed.includes(usual)) {
+    const day = WEEKDAYS[usual];
+    const slot = track.habit.kind === "do" && ownFix(history, usual)?.slot;
+    return `${day} is the usual trouble with ${noun}, so ${slot ? `try ${day} ${slot}` : "plan that day the night before"}`;
+  }
+  if (missed.length > 2) {
+    if (track.habit.targetCount > 1) return `tie ${noun} to fixed moments, such as meals`;
+    return track.habit.kind === "do"
+      ? `make ${noun} small enough for a bad day, and give it a fixed time`
+      : `choose one thing to do instead when ${noun} gets hard`;
+  }
+  const days = listed(missed.map((weekday) => WEEKDAYS[weekday]!));
+  return `look at what got in the way of ${noun} on ${days}, and plan for it before it comes again`;
+}
+
 export function writeRecap(history: History, week: Period, { gently }: { gently: boolean }): Draft {
   const { today } = history;
-  const out = createComposer(today, [], RECAP_WORDS);
+  const out = createComposer(history, [], RECAP_WORDS);
   const entries = scores.entriesIn(history, week);
   if (gently) {
     out.say(
@@ -51,13 +77,13 @@ export function writeRecap(history: History, week: Period, { gently }: { gently:
     .sort(
       (a, b) => b.complete / b.scheduled - a.complete / a.scheduled || b.scheduled - a.scheduled,
     );
-  const steadiest = ranked.find(({ complete }) => complete > 0);
+  const steadiest = ranked.find(({ complete, scheduled }) => complete * 2 > scheduled);
   const weakest = ranked.findLast(({ complete, scheduled }) => complete < scheduled);
   out.paragraph();
   for (const { track, complete, scheduled } of new Set(present([steadiest, weakest]))) {
-    out.say(
-      `You ${keptPhrase(track.habit)} on ${complete} of ${counted(scheduled, "scheduled day")}.`,
-    );
+    out.mention({
+      text: `You ${keptPhrase(track.habit)} on ${complete} of ${counted(scheduled, "scheduled day")}.`,
+    });
   }
   out.quote(
     entries
@@ -68,14 +94,8 @@ export function writeRecap(history: History, week: Period, { gently }: { gently:
 
   out.paragraph();
   const keep =
-    steadiest && steadiest !== weakest ? steadiest.track.habit.name : "the nightly reflection";
+    steadiest && steadiest !== weakest ? nounOf(steadiest.track) : "the nightly reflection";
   out.say(`One thing to keep: ${keep}.`);
-  const weekday = weakest && weakWeekday(weakest.track, today)?.weekday;
-  const when = weekday === undefined ? "" : ` on ${WEEKDAYS[weekday]}s`;
-  out.say(
-    weakest
-      ? `One thing to change: decide in advance how you will handle ${weakest.track.habit.name}${when}.`
-      : "One thing to change: give each night's goal a time as you write it.",
-  );
+  out.say(`One thing to change: ${changeFor(history, week, weakest?.track)}.`);
   return out.draft;
 }

@@ -1,11 +1,30 @@
+import { duePlans } from "@habit-coach/core/commitments";
+
 import type { IfThen } from "../../draft";
+import { weakWeekday } from "../../gather/diagnosis";
+import { recordFact } from "../../gather/habit-facts";
 import { actionIn } from "../../language/answers/actions";
 import { cueIn } from "../../language/answers/cues";
 import { obstacleCue } from "../../language/answers/obstacles";
+import { ratingIn } from "../../language/answers/ratings";
+import { inSecondPerson } from "../../language/answers/second-person";
+import { weekdaysIn, wordCount } from "../../language/wording";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { offer } from "./guidance";
-import { lacksConfidence, smaller } from "./plans";
+import { lacksConfidence, smaller, withItsNoun } from "./plans";
+
+const OBJECTS = /\b(?:can't|cannot|won't|don't|not|no way|too|never|busy|hate|impossible)\b/i;
+const PROPOSES =
+  /\b(?:could|would|can|will|better|easier|works?|suits?|instead|about|make it|let's|try|prefer|rather)\b|'(?:ll|d)\b/i;
+const TIMES_OF_DAY = [
+  ["lunchtime", /lunch|noon|midday/i],
+  ["evening", /evening|night|dinner|after work/i],
+  ["morning", /morning|breakfast|early|before work/i],
+  ["afternoon", /afternoon/i],
+] as const;
+
+const dayIn = (cue: string): string | undefined => /\b\p{Lu}\w+day\b/u.exec(cue)?.[0];
 
 export function shrink(turn: Turn, out: Composer): void {
   const plan =
@@ -29,41 +48,135 @@ export function shrink(turn: Turn, out: Composer): void {
   offer(out, out.draft.plan, "Could you do this even on a bad day?");
 }
 
-/** The user has answered a plan with a time, a different step, a doubt or an obstacle. */
-export function revise(turn: Turn, plan: IfThen, out: Composer): void {
-  const { text, obstacle } = turn;
-  if (lacksConfidence(text) && !cueIn(text) && !actionIn(text)) return shrink(turn, out);
-  const objects = /\b(?:can['’]t|cannot|won['’]t|not|no way|too|never|busy|hate)\b/i;
+/** The plan at a time of day that the user has not ruled out, if they have just ruled one out. */
+function moved({ text, conversation }: Turn, plan: IfThen): IfThen | null {
+  const objections = [...conversation.messages.filter(({ role }) => role === "user"), { text }]
+    .flatMap((message) => message.text.split(/[,.;]| but /))
+    .filter((part) => OBJECTS.test(part));
+  const rulesOut = TIMES_OF_DAY.some(([, said]) => said.test(text) && said.test(plan.cue));
+  const free = TIMES_OF_DAY.find(
+    ([, said]) => ![plan.cue, ...objections].some((one) => said.test(one)),
+  );
+  if (!OBJECTS.test(text) || !rulesOut || !free) return null;
+  return { cue: `it is ${dayIn(plan.cue) ?? "tomorrow"} ${free[0]}`, action: plan.action };
+}
+
+function theirVersion(text: string, plan: IfThen): IfThen | null {
   const wanted = text
-    .split(/[,.;]| but /)
-    .filter((part) => !objects.test(part))
+    .replace(/\b(?:make it|how about|what about|more like) (?=\d)/i, "at ")
+    .split(/[,;]|\.(?!\d)| but /)
+    .filter((part) => !OBJECTS.test(part))
     .join(". ");
-  const [cue, action] = [cueIn(wanted), actionIn(wanted)];
-  if (cue || action) {
-    const day = /\b\w+day\b/.exec(plan.cue)?.[0];
-    const keepsDay =
-      cue?.startsWith("it is ") && day && day !== "today" && !/day\b|tomorrow|weekend/.test(cue);
-    const isSameStep =
-      !action || /^I (?:do|make|try|manage|work)\b(?: (?:it|that|better))?$/.test(action);
-    out.insist(
-      "You know your days better than I do, so I have used your version.",
-      "Changed to match.",
+  const action = actionIn(wanted);
+  // "It's mostly Thursdays" tells of the trouble, and proposes no time.
+  const isAProposal =
+    action ||
+    PROPOSES.test(wanted) ||
+    !/\b(?:I|it's|is|was|are)\b/i.test(
+      wanted.replace(/\b(?:after|when|before|as) I\b|I (?:guess|think|suppose)/gi, ""),
+    );
+  const cue = isAProposal ? cueIn(wanted) : null;
+  if (!cue && !action) return null;
+  const day = dayIn(plan.cue);
+  const keepsDay = cue?.startsWith("it is ") && day && !/day\b|tomorrow|weekend|this /.test(cue);
+  const isSameStep =
+    !action || /^I (?:do|go|make|try|manage|work)\b(?: (?:it|that|them|better))?$/.test(action);
+  const part = cue?.endsWith("o'clock") ? (/ in the \w+$/.exec(plan.cue)?.[0] ?? "") : "";
+  return {
+    cue: cue ? `${cue}${part}${keepsDay ? ` on ${day}` : ""}` : plan.cue,
+    action: isSameStep ? plan.action : action,
+  };
+}
+
+/** The user has answered a plan with a rating, a time, a different step, a doubt or an obstacle. */
+export function revise(turn: Turn, plan: IfThen, out: Composer): void {
+  const { text, obstacle, focus, history } = turn;
+  const rating = wordCount(text) <= 6 && !cueIn(text) && !actionIn(text) ? ratingIn(text) : null;
+  if (rating !== null) {
+    if (lacksConfidence(text)) return shrink(turn, out);
+    out.draft.plan = plan;
+    return out.insist(
+      `If that is ${rating} out of 10 for how sure you are, it is enough to go on: tap Commit. If you meant the time, say "at ${rating}" and I'll move it.`,
+    );
+  }
+  const own = theirVersion(text, plan);
+  if (own) {
+    out.draft.plan = { ...own, action: withItsNoun(own.action, turn)! };
+    return out.insist(
+      "You know your days better than I do, so I have used your version. Tap Commit if it reads right.",
+      "Changed to match. Commit to it when you're ready.",
       "Here it is again, your way.",
     );
-    return offer(out, {
-      cue: keepsDay ? `${cue} on ${day}` : (cue ?? plan.cue),
-      action: isSameStep ? plan.action : action,
-    });
   }
-  if (obstacle) {
-    out.say(...obstacle.advice);
-    out.say("So let's plan for that moment itself.");
-    const remedy = obstacle.shrinks ? smaller(plan.action) : obstacle.action;
-    return offer(out, { cue: obstacleCue(text) ?? obstacle.cue, action: remedy });
+  const elsewhere = moved(turn, plan);
+  if (elsewhere) {
+    out.insist("Then that time is out, and I won't suggest it again.", "That one is out too.");
+    return offer(out, elsewhere, `Would ${elsewhere.cue.replace(/^it is /, "")} work?`);
   }
   out.draft.plan = plan;
+  const followsTheRecord = focus && weakWeekday(focus, history.today) && dayIn(plan.cue);
+  if (/^(?:but |and )?what if\b/i.test(text)) {
+    return out.insist(
+      "Then keep the first move the same: it is there for the hard cases most of all. If it truly can't work then, tell me what you could do instead and I'll put that in.",
+    );
+  }
+  if (
+    followsTheRecord &&
+    (weekdaysIn(text).length > 0 || obstacle?.shrinks) &&
+    !/^no\b/i.test(text)
+  ) {
+    return out.insist(
+      `That is why I would plan for ${dayIn(plan.cue)} alone, and leave your other days as they are. What time would work then?`,
+      `So the plan has to work around that. Name a time on ${dayIn(plan.cue)} that it can't reach, and I'll use it.`,
+    );
+  }
+  if (obstacle) {
+    out.say(obstacle.hears);
+    out.say(...obstacle.advice);
+    const remedy = obstacle.shrinks ? smaller(plan.action) : obstacle.action;
+    const cue = obstacle.shrinks ? (obstacleCue(text) ?? obstacle.cue) : obstacle.cue;
+    return offer(out, { cue, action: remedy }, "Shall we plan for that moment itself?");
+  }
+  if (OBJECTS.test(text))
+    return out.insist(
+      "Then the plan should bend, not you. Which time or step would suit you better?",
+      "Let's fit it to your real week. When could it happen?",
+    );
   out.insist(
-    "Then the plan should bend, not you. Which time or step would suit you better?",
-    "Let's fit it to your real week. When could it happen?",
+    "That's worth knowing. Keep the plan if it still fits, or tell me a step that would deal with that better.",
+    "Noted. The plan is yours to change: name a different step or time, or tap Commit.",
   );
+}
+
+/** The user says how a plan went. */
+export function followUp(turn: Turn, out: Composer): void {
+  const { history, text, move, obstacle, focus } = turn;
+  const { plans } = history.journal;
+  const plan =
+    plans.findLast(({ action }) => text.includes(action)) ??
+    duePlans(plans, history.today).at(-1) ??
+    plans.at(-1);
+  if (!plan) return out.insist("Thanks for telling me. What do you want to do next with it?");
+  const step = inSecondPerson(plan.action.replace(/^I /, ""));
+  const { cue } = plan;
+  if (move === "kept") {
+    out.insist(`You said you would ${step}, and you did. That is how a habit gets built.`);
+    if (focus) out.mention(recordFact(focus, history.today));
+    out.insist(
+      "Don't raise the bar yet: the same moment needs a few repeats before it prompts you by itself.",
+    );
+    return offer(out, { cue, action: plan.action }, "Same again?");
+  }
+  out.insist(
+    move === "partly"
+      ? "Partly is a real start, and it suggests that the moment is right and the step a little big."
+      : "Thanks for saying so. A miss tells us what the plan left out, and there is nothing to make up.",
+  );
+  const action = smaller(plan.action);
+  if (obstacle) {
+    out.say(...obstacle.advice);
+    return offer(out, { cue, action }, "Would this smaller version survive a day like that?");
+  }
+  out.insist(`Here is a smaller way to ${step}.`);
+  offer(out, { cue, action }, "What got in the way, if it wasn't the size?");
 }

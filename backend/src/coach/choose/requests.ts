@@ -1,0 +1,113 @@
+import { duePlans } from "@habit-coach/core/commitments";
+
+import { isAsked } from "../gather/question-forms";
+import { actionIn } from "../language/answers/actions";
+import { cueIn } from "../language/answers/cues";
+import { addressesTheCoach } from "../language/excerpt";
+import { stemOf, stemSet } from "../language/stems";
+import { isPastForm } from "../language/verbs";
+import { wordCount } from "../language/wording";
+import type { Library, Playbook, Request } from "../library";
+import type { Move, Situation } from "./choose";
+import { CLEAR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
+import { asksForAdvice, boasts, isShortMove } from "./short-moves";
+
+export type Intent = Match<Request | Playbook>;
+
+export const ABOUT_THEMSELVES = /\b(?:I|me|my|mine|myself|we|our)\b/i;
+export const NAMES_A_STOIC = /\b(?:stoics?|stoicism|marcus aurelius|seneca|epictetus)\b/i;
+const ABOUT_ALL_HABITS: readonly Move[] = ["progress", "commitments", "lessons"];
+const OUTCOMES: readonly Move[] = ["kept", "partly", "missed"];
+const REACTS_TO_A_REPLY: readonly Move[] = ["dispute", "complaint"];
+const DENIES = /\b(?:not|never|no)\b|n't/i;
+const DOUBTS =
+  /^(?:no,? |but |I think )?(?:that's|that is|you're|you are|this is) (?:not (?:right|true|correct)|wrong|incorrect)|\bdon't think (?:that's|that is) (?:right|true)/i;
+const MOST_WORDS_IN_A_SHORT_MOVE = 9;
+const LIKE_A_SHORT_MOVE = 0.62;
+
+/** The embeddings put "I got up early" beside "I want to get up early" and "I got up late again". */
+const isGoodNews = (text: string): boolean =>
+  !DENIES.test(text) &&
+  !/^(?:how|should|can|what|why)\b|\b(?:but|again|only|want|need|wish|sort of|kind of|skipped|missed|failed|forgot|stopped|broke|lost|bailed|hated?|gave up|hurt|instead|too|tomorrow)\b/i.test(
+    text,
+  );
+
+/** A question about the past gives way to a broad request only when it asks for no figure. */
+function overThePast(
+  { question }: Situation,
+  request: Request,
+  score: number,
+  usual: string[],
+): boolean {
+  const { form, text, track, periods, terms, aboutWriting, marks } = question;
+  const isFigure = form !== "recall" && form !== "ever";
+  const isBroad = !isFigure && terms.length <= 1;
+  if (score < (isBroad ? CLEAR : UNMISTAKABLE) || request === "success") return false;
+  if (periods.length > 0 && !(request === "commitments" && /\btoday\b/i.test(text))) return false;
+  const usualStems = stemSet(usual.join(" "));
+  const hasOwnSubject =
+    (aboutWriting || form !== "recall") && terms.some((term) => !usualStems.has(stemOf(term)));
+  const asksForAReading = /\b(?:days|common|makes?|affects?|why|keep|getting)\b/i.test(text);
+  const namesAFigure =
+    form === "weekday" || form === "count" || form === "effect" || (isFigure && !asksForAReading);
+  const isForOneHabit = track && ABOUT_ALL_HABITS.includes(request);
+  return !hasOwnSubject && !namesAFigure && !isForOneHabit && !(marks && request !== "patterns");
+}
+
+/** How a plan went, if there is a plan for the message to be about. */
+function outcomeOf({ meant, history }: Situation, ranked: Intent[]): Move | null {
+  const stated = /^I (kept|partly|missed)(?: kept)? my plan\b/.exec(meant)?.[1];
+  if (stated) return stated as Move;
+  if (duePlans(history.journal.plans, history.today).length === 0) return null;
+  const best = ranked.find(({ item }) => item === "success" || OUTCOMES.includes(item as Move))!;
+  if (best.score < LIKELY || best.score < ranked[0]!.score - 0.1) return null;
+  if (best.item === "success" && !/\b(?:it|plan)\b/i.test(meant)) return null;
+  // The embeddings hardly tell "did it" from "didn't".
+  const isKept = best.item === "kept" || best.item === "success";
+  if (/\b(?:sort of|kind of|kinda|half|partly|a bit|only)\b/i.test(meant)) return "partly";
+  return isKept ? (DENIES.test(meant) ? "missed" : "kept") : (best.item as Move);
+}
+
+/** What the message asks for, if that is anything but a guided conversation. */
+export function requestOf(situation: Situation, ranked: Intent[], library: Library): Move | null {
+  const { meant: text, question, conversation } = situation;
+  const { item, score } = ranked[0]!;
+  const request = typeof item === "string" && score >= LIKELY ? item : null;
+  if (addressesTheCoach(text)) return "off-topic";
+  if (NAMES_A_STOIC.test(text) && !/\bI (?:\w+ )?(?:writ|wrote|mention)/i.test(text)) {
+    const isAboutTheSchool =
+      (request === "stoicism" || request === "attribution") && score >= CLEAR;
+    return isAboutTheSchool ? request : "passage";
+  }
+  const isPersonal = ABOUT_THEMSELVES.test(text.replace(/\b(?:tell|give|write|show) me\b/i, ""));
+  const isForTheRecord = question.track
+    ? question.form || score < CLEAR + 0.1
+    : question.form && question.aboutWriting;
+  if (request === "off-topic" && !isForTheRecord && (score >= UNMISTAKABLE || !isPersonal))
+    return request;
+  if (DOUBTS.test(text)) return "dispute";
+  if (question.form) {
+    const yields = request && overThePast(situation, request, score, library.requests[request]);
+    return yields ? request : "past";
+  }
+  const outcome =
+    text.includes("?") && !/\bmy plan\b/.test(text) ? null : outcomeOf(situation, ranked);
+  if (outcome) return outcome;
+  if (asksForAdvice(text)) return "advice";
+  const soundsGood = (request === "success" || request === "kept") && score >= LIKELY + 0.05;
+  const didAHabit =
+    question.track?.habit.kind === "do" && /^(?:I |just |finally )*(\w+)/i.exec(text)?.[1];
+  if ((soundsGood || (didAHabit && isPastForm(didAHabit))) && isGoodNews(text)) return "success";
+  if (boasts(text)) return "success";
+  if (!request || request === "off-topic" || request === "success" || OUTCOMES.includes(request))
+    return null;
+  if (request === "progress" && question.track) return isAsked(text) ? "past" : null;
+  if (REACTS_TO_A_REPLY.includes(request))
+    return score >= (conversation.lastReply ? LIKELY + 0.08 : CLEAR) ? request : null;
+  if (isShortMove(request) && request !== "vent") {
+    const isBare = wordCount(text) <= MOST_WORDS_IN_A_SHORT_MOVE && !cueIn(text) && !actionIn(text);
+    const flips = request === "accept" && DENIES.test(text);
+    return isBare && !flips && score >= LIKE_A_SHORT_MOVE ? request : null;
+  }
+  return score >= (isAsked(text) && isPersonal ? LIKELY : CLEAR) ? request : null;
+}

@@ -1,0 +1,206 @@
+import { statusOn } from "@habit-coach/core/habits/track";
+import { contentWords, wordsOf } from "@habit-coach/core/words";
+
+import { duePlanFacts, openGoal } from "../../gather/commitment-facts";
+import { explanations, weakWeekday } from "../../gather/diagnosis";
+import { present } from "../../gather/fact";
+import { datesFact } from "../../gather/habit-answer";
+import { keptShare, missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
+import { recordFact } from "../../gather/habit-facts";
+import * as scores from "../../gather/score-facts";
+import { boasts } from "../../choose/short-moves";
+import { isAsked } from "../../gather/question-forms";
+import { activeTracks } from "../../history";
+import { saidBack } from "../../language/answers/second-person";
+import { excerptOf } from "../../language/excerpt";
+import { nounOf } from "../../language/habit-wording";
+import { plainVerb } from "../../language/verbs";
+import type { Turn } from "../../turn";
+import { advise, adviseOnSubject } from "./advice";
+import type { Composer } from "./composer";
+import { relatedExcerpts, show, showRecord } from "./exhibits";
+import { offer, prescribe } from "./guidance";
+import { describeProgress, NOTHING_YET } from "./overviews";
+import { goalPlan } from "./plans";
+
+export function celebrate(turn: Turn, out: Composer): void {
+  const { history, focus, text } = turn;
+  if (boasts(text) && !focus) return describeProgress(turn, out);
+  if (boasts(text) && focus && missesIn(recentDays(focus, history.today)).length > 0) {
+    show(["record"], turn, out);
+    return void out.say(`Shall we make a plan for ${nounOf(focus)}?`);
+  }
+  out.insist("Well done. That one is yours.", "Good. That counts.");
+  const isUnlogged =
+    focus &&
+    /\b(?:today|this morning|just)\b/i.test(text) &&
+    statusOn(focus, history.today, history.today) === "open";
+  if (isUnlogged) out.say("It isn't in today's log yet, so tick it off and let it count.");
+  else if (focus) out.mention(recordFact(focus, history.today));
+  else if (!out.quote(relatedExcerpts(turn).filter(({ field }) => field !== "goal")))
+    out.mention(duePlanFacts(history).at(-1));
+  if (/\bwhat(?:'s)? (?:now|next)\b/i.test(text)) {
+    out.insist("Let it land before you chase anything, and keep the routine that got you here.");
+    return out.insist("Which part of it did you enjoy enough to want more of?");
+  }
+  if (!isUnlogged) out.say("Put it in tonight's reflection while it is fresh.");
+  out.insist(
+    "What made it work this time that you could repeat?",
+    "Which part of it do you want to keep?",
+  );
+}
+
+/** What the record can honestly be praised for. */
+function showCredit({ history }: Turn, out: Composer): boolean {
+  const { today, entries } = history;
+  const track = weakestFirst(activeTracks(history), today).at(-1);
+  const isSteady = track && keptShare(recentDays(track, today)) >= 0.6;
+  const [best] = scores.extremeEntries(entries.slice(-14), "best").reverse();
+  const credits = [
+    isSteady && out.mention(recordFact(track, today)),
+    out.quote([best && excerptOf(best, ["win"])]),
+  ];
+  return credits.some(Boolean);
+}
+
+export function praise(turn: Turn, out: Composer): void {
+  if (turn.history.entries.length === 0)
+    return out.insist(`I only praise what I can see. ${NOTHING_YET}`);
+  out.insist(
+    "I won't flatter you, but I can show you what is true.",
+    "I'll stick to what you have earned.",
+  );
+  if (showCredit(turn, out)) out.insist("You did that, and it is worth more than my saying so.");
+  out.insist(
+    "What would make you proud of today?",
+    "What is the next thing you want to be able to point to?",
+  );
+}
+
+export function motivate(turn: Turn, out: Composer): void {
+  const { history, focus } = turn;
+  if (focus) out.mention(recordFact(focus, history.today));
+  else showCredit(turn, out);
+  out.insist(
+    "Motivation tends to arrive after you start, so don't wait for it: promise yourself five minutes, with permission to stop.",
+  );
+  if (focus) return prescribe(turn, out, focus);
+  const goal = openGoal(history);
+  if (goal && out.quote([goal])) return offer(out, goalPlan(history, goal.text));
+  out.insist("What is the thing you want to get moving on?");
+}
+
+/** The user doubts a figure, so show the days that it was counted from. */
+export function showWorking({ history, focus, previous }: Turn, out: Composer): void {
+  const { today } = history;
+  const track = focus ?? previous?.track;
+  const days = track ? recentDays(track, today) : [];
+  if (!track || days.length === 0) {
+    return out.insist(
+      "You may be right: I count only what is in your entries and logs, and I can misread a question. Name the habit or subject and the dates, and I'll look again.",
+    );
+  }
+  const period = previous?.periods[0] ?? { first: days[0]!.day, last: today, label: "" };
+  out.insist("I can only count what was logged, so here it is.");
+  const facts = present([
+    datesFact(track, true, period, today) ?? datesFact(track, false, period, today),
+  ]);
+  (facts.length > 0 ? facts : [recordFact(track, today)]).forEach(out.answer);
+  out.insist(
+    "If a day is wrong, I believe you. You can correct the last 7 days in the habit's log, and my figures will follow.",
+  );
+}
+
+export function apologise(turn: Turn, out: Composer): void {
+  out.insist(
+    "Sorry, that wasn't useful. Here is something concrete.",
+    "You're right, and I'm sorry.",
+  );
+  advise(
+    { ...turn, text: "", obstacle: undefined, question: { ...turn.question, terms: [] } },
+    out,
+  );
+}
+
+/** "Why?" after a figure: what they wrote at the time. */
+function explainFigure({ history, previous }: Turn, out: Composer): boolean {
+  const { track, periods: [period] = [] } = previous ?? {};
+  const inPeriod = (day: string): boolean => !period || (day >= period.first && day <= period.last);
+  if (track) out.mention(weakWeekday(track, history.today)?.facts.at(-1));
+  const extreme = previous?.form === "best" ? "best" : "worst";
+  const excerpts = track
+    ? explanations(history, track).sort(
+        (a, b) => Number(inPeriod(b.entry.date)) - Number(inPeriod(a.entry.date)),
+      )
+    : scores.tellingExcerpts(period ? scores.entriesIn(history, period) : [], extreme);
+  out.quote(excerpts);
+  out.quote(excerpts);
+  if (out.draft.pieces.length === 0) return false;
+  out.insist("That is what the record shows, and you know the rest better than I do.");
+  out.insist(
+    track ? `Shall we make a plan for ${nounOf(track)}?` : "What do you think was behind it?",
+  );
+  return true;
+}
+
+export function explain(turn: Turn, out: Composer): void {
+  const { conversation, guided, focus, history, previous, text } = turn;
+  const { lastReply } = conversation;
+  const stage = guided?.playbook.stages[guided.stage];
+  if (stage)
+    return out.insist(
+      `I ask because a plan in your own words is likelier to hold than one of mine. A rough answer will do. ${stage.ask.at(-1)}`,
+    );
+  if (!lastReply) return out.insist("Tell me a little more. What is on your mind?");
+  if (lastReply.passageId) {
+    out.insist("A passage is only worth what you do with it, so try it on one thing today.");
+    return advise({ ...turn, text: "today" }, out);
+  }
+  if (lastReply.plan) {
+    if (focus) out.mention(weakWeekday(focus, history.today)?.facts.at(-1));
+    out.draft.plan = lastReply.plan;
+    return out.insist(
+      "An if-then plan works by making the choice now, while it is easy, so that the moment itself prompts you. If this one is wrong for you, name a better time or step.",
+    );
+  }
+  if (previous?.form && !/sure|know|really/i.test(text) && explainFigure(turn, out)) return;
+  out.insist(
+    "The figures are counted from your own logs and scores, so I'm sure of those. The reasons behind them are only my reading, and you know those better than I do.",
+  );
+}
+
+/** A remark that asks for nothing, and that no method fits. */
+export function listen(turn: Turn, out: Composer): void {
+  const { focus, obstacle, text } = turn;
+  if (obstacle) out.say(obstacle.hears);
+  if (focus) {
+    showRecord(turn, out, focus);
+    return obstacle
+      ? prescribe(turn, out, focus)
+      : void out.insist(`Shall we make a plan for ${nounOf(focus)}?`);
+  }
+  if (obstacle) return adviseOnSubject(turn, out);
+  if (isAsked(text)) {
+    out.quote(relatedExcerpts(turn));
+    return out.insist(
+      "I'm not sure what you're asking. I can look up a date, a count or a period in your journal, or help you plan a step. Which would help?",
+      "I didn't follow that. Could you put it another way?",
+    );
+  }
+  if (contentWords(text).length === wordsOf(text).length && !wordsOf(text).some(plainVerb)) {
+    const language = /[^\p{ASCII}\P{L}]/u.test(text)
+      ? " With no model set, I read only English."
+      : "";
+    return out.insist(
+      `I didn't quite follow that.${language} Could you tell me a little more?`,
+      "Tell me more, in a sentence or two.",
+    );
+  }
+  const echo = saidBack(text);
+  out.insist(...present([echo && `So ${echo}.`, !echo && "I'm listening.", !echo && "Go on."]));
+  out.quote(relatedExcerpts(turn));
+  out.insist(
+    "Is that something you want to change, or just to get off your chest?",
+    "What is one small thing you could do about it?",
+  );
+}
