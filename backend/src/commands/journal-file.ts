@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { type Journal, journalSchema } from "@habit-coach/core/schemas/journal";
+import { wordsOf } from "@habit-coach/core/words";
 import { unzipSync } from "fflate";
 
 import { UsageError } from "../errors";
@@ -30,6 +31,24 @@ function textOf(bytes: Uint8Array): string {
   }
 }
 
+/** A log of no habit counts for nothing, which must not pass unsaid. */
+function checkHabitIds({ habits, habitLogs }: Journal): void {
+  const ids = new Set(habits.map(({ id }) => id));
+  const byWords = new Map([...ids].map((id) => [wordsOf(id).join(), JSON.stringify(id)]));
+  const strays = habitLogs.filter(({ habitId }) => !ids.has(habitId));
+  for (const log of strays) {
+    const meant = byWords.get(wordsOf(log.habitId).join());
+    if (!meant) continue;
+    const place = `habitLogs.${habitLogs.indexOf(log)}.habitId`;
+    throw new Error(`${place} is ${JSON.stringify(log.habitId)}, but the habit's id is ${meant}`);
+  }
+  if (!strays[0]) return;
+  const example = JSON.stringify(strays[0].habitId);
+  console.error(
+    `Logs left out, as no habit has their habitId: ${strays.length}, such as ${example}.`,
+  );
+}
+
 function parsed(text: string): Journal {
   if (text.trim() === "") throw new Error("it is empty");
   const result = journalSchema.safeParse(JSON.parse(text));
@@ -44,7 +63,11 @@ function parsed(text: string): Journal {
 export function readJournalFile(path: string): Journal {
   try {
     const bytes = readFileSync(path);
-    return parsed(textOf(bytes.toString("latin1", 0, 2) === "PK" ? unzipped(bytes) : bytes));
+    const journal = parsed(
+      textOf(bytes.toString("latin1", 0, 2) === "PK" ? unzipped(bytes) : bytes),
+    );
+    checkHabitIds(journal);
+    return journal;
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     const cause =
