@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import type { Day } from "@habit-coach/core/day";
 import type { Journal } from "@habit-coach/core/schemas/journal";
 
@@ -39,6 +41,13 @@ export interface Coach {
   warm(): Promise<unknown>;
 }
 
+// V8 compiles a pattern to machine code on its second use, and again for text beyond Latin-1.
+const REHEARSALS = [
+  "I slept badly on Friday 3 March 2000",
+  "I gave up last week",
+  "I don’t know why",
+];
+
 export function createCoach({ models = null, ...parts }: CoachParts): Coach {
   const library = loadLibrary();
   const engine: Engine = { ...parts, library, chooser: createChooser(library, models) };
@@ -47,9 +56,12 @@ export function createCoach({ models = null, ...parts }: CoachParts): Coach {
     brief: (...request) => brief(engine, ...request),
     recap: (...request) => recap(engine, ...request),
     patterns: (...request) => narrative(engine, ...request),
-    warm() {
-      // The date parser compiles its patterns on first use.
-      periodsIn("on Friday 3 March 2000, last week", "2001-01-01");
+    async warm() {
+      for (const text of REHEARSALS) {
+        periodsIn(text, "2001-01-01");
+        await engine.screen(text);
+        await nextTurn();
+      }
       return engine.chooser.warm();
     },
   };
