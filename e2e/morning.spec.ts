@@ -127,3 +127,48 @@ for (const [signal, lesson, day, withheld] of [
     await expect(page.getByText("A model-written rendering")).toHaveCount(withheld ? 0 : 1);
   });
 }
+
+test("a note from another device is kept beside this one, and can be added to it", async ({
+  page,
+  newAccount,
+}) => {
+  const account = await newAccount({ subscriber: true });
+  const fromTablet = (text) =>
+    account.push("PassageNote", [{ id: "note", date: "2026-03-03", passageId: PASSAGE.id, text }]);
+  const stored = () =>
+    expect.poll(async () =>
+      (await account.pull("PassageNote")).flatMap((note) =>
+        [note, ...(note.conflictCopies ?? [])].map(({ text }) => text),
+      ),
+    );
+  await setClock(page, "2026-03-03T08:00Z");
+  await signIn(page, account);
+  await goOffline(page);
+  await passageCard(page).click();
+  await page.getByLabel("Your note").fill("From the phone");
+  await button(page, "Save note").click();
+  await fromTablet("From the tablet");
+  await page.context().setOffline(false);
+
+  await expect(page.getByLabel("Your note")).toHaveValue("From the tablet");
+  await expect(page.getByText("From the phone")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Add it to this note").click();
+  await stored().toEqual(["From the tablet\n\nFrom the phone"]);
+  await expect(page.getByText("Another version")).toHaveCount(0);
+
+  // An edit that arrives under an open draft is never seen, so it must not be replaced.
+  await page.clock.pauseAt("2026-03-03T09:00Z");
+  await page.getByLabel("Your note").fill("Still typing");
+  await fromTablet("Edited meanwhile");
+  const pulled = page.waitForResponse(async (answer) =>
+    (await answer.text()).includes("meanwhile"),
+  );
+  await page.evaluate(() => window.dispatchEvent(new Event("online")));
+  await (await pulled).finished();
+  await page.clock.resume();
+  await stored().toEqual(["Still typing", "Edited meanwhile"]);
+  await button(page, "Discard it").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Discard" }).click();
+  await stored().toEqual(["Still typing"]);
+});

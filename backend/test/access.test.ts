@@ -118,3 +118,12 @@ test("no route shows or changes another account's data", async () => {
     expect(await ownersData(), name).toEqual(before);
   }
 });
+
+test("only a session's own key signs it out", async () => {
+  const other = await server.signIn();
+  for (const key of [owner.profile.id, other.signOutKey]) {
+    expect((await server.call("POST", "/auth/sign-out", { key })).status).toBe(204);
+  }
+  const statuses = [owner, other].map(async ({ call }) => (await call("GET", "/sync")).status);
+  expect(await Promise.all(statuses)).toEqual([200, 401]);
+});

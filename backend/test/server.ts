@@ -24,6 +24,7 @@ export type Call = (
 
 export interface TestUser {
   token: string;
+  signOutKey: string;
   profile: Profile;
   call: Call;
 }
