@@ -86,6 +86,9 @@ const obstacleSchema = z.object({
 const setRequest = z.enum([
   "about",
   "app",
+  "tone",
+  "habit-science",
+  "remark",
   "stoicism",
   "attribution",
   "off-topic",

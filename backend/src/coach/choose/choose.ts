@@ -9,7 +9,7 @@ import type { Library, Obstacle, Playbook, Request } from "../library";
 import type { Models } from "../search/models";
 import { focusOf, habitByMeaning } from "./focus";
 import { type Guided, skipping } from "./guided";
-import { CLEAR, createMatcher, LIKELY, type Match, remembering } from "./matcher";
+import { CLEAR, createMatcher, FAIR, LIKELY, type Match, remembering } from "./matcher";
 import { NAMES_A_STOIC } from "./requests";
 import { route } from "./route";
 import { shortMoveOf } from "./short-moves";
@@ -44,8 +44,6 @@ export interface Chooser extends Reader {
 }
 
 const FAINT = 0.3;
-/** A wrong obstacle gets wrong sympathy and wrong advice, so this is above the bar for a method. */
-const AN_OBSTACLE = 0.47;
 const ASKS_FOR_A_PASSAGE = new RegExp(
   `${NAMES_A_STOIC.source}|\\b(?:what|would|does|did|give me|any|another(?: one)?|say|think|do|make of|quote|passage|wisdom|advice|from|about|this|that|it|on|an?|the|he|then)\\b|[?.,!]`,
   "gi",
@@ -74,10 +72,10 @@ export function createChooser(library: Library, models: Models | null): Chooser 
   async function nearestObstacle(text: string): Promise<Match<Obstacle>> {
     const reason = /\b(?:but|because)\b (.+)/i.exec(text)?.[1];
     const [inReason] = reason ? await obstacles.rank(reason) : [];
-    return inReason && inReason.score >= AN_OBSTACLE ? inReason : (await obstacles.rank(text))[0]!;
+    return inReason && inReason.score >= FAIR ? inReason : (await obstacles.rank(text))[0]!;
   }
 
-  async function obstacleIn(text = "", least = AN_OBSTACLE): Promise<Obstacle | undefined> {
+  async function obstacleIn(text = "", least = FAIR): Promise<Obstacle | undefined> {
     const nearest = shortMoveOf(text) ? undefined : await nearestObstacle(text);
     return nearest && nearest.score >= least ? nearest.item : undefined;
   }
@@ -115,7 +113,7 @@ export function createChooser(library: Library, models: Models | null): Chooser 
         (await obstacleIn(told)) ??
         (await obstacleIn(
           aim ?? (isReport ? meant.replace(/\bplan: If .*/, "") : meant),
-          move === "advice" ? LIKELY : AN_OBSTACLE,
+          move === "advice" ? LIKELY : FAIR,
         )) ??
         (focus?.habit.kind === "dont" && move !== "revise"
           ? await obstacleIn(focus.habit.name)

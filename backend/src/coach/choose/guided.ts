@@ -92,7 +92,7 @@ export function skipping(guided: Guided, slot: Slot): Guided {
 export function advance(
   { playbook, stage, answers, isRetry }: Guided,
   text: string,
-  { isBlank = false, knowsTheStep = false },
+  { isBlank = false, knowsTheStep = false }: { isBlank?: boolean; knowsTheStep?: boolean },
 ): Guided {
   const answered = playbook.stages[stage]?.slot ?? null;
   const updated = isBlank ? answers : withAnswer(playbook, answers, answered ?? undefined, text);

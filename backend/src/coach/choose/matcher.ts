@@ -22,6 +22,7 @@ type Likeness = (text: string) => Promise<number[]>;
 export type Embed = Pick<Models, "embed"> & { embedOne(text: string): Promise<Float32Array> };
 
 export const LIKELY = 0.42;
+export const FAIR = 0.48;
 export const CLEAR = 0.55;
 export const UNMISTAKABLE = 0.72;
 

@@ -9,7 +9,7 @@ import { isPastForm } from "../language/verbs";
 import { wordCount } from "../language/wording";
 import type { Library, Playbook, Request } from "../library";
 import type { Move, Situation } from "./choose";
-import { CLEAR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
+import { CLEAR, FAIR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
 import { asksForAdvice, boasts, isShortMove } from "./short-moves";
 
 export type Intent = Match<Request | Playbook>;
@@ -21,7 +21,7 @@ const OUTCOMES: readonly Move[] = ["kept", "partly", "missed"];
 const REACTS_TO_A_REPLY: readonly Move[] = ["dispute", "complaint"];
 const DENIES = /\b(?:not|never|no)\b|n't/i;
 const DOUBTS =
-  /^(?:no,? |but |I think )?(?:that's|that is|you're|you are|this is) (?:not (?:right|true|correct)|wrong|incorrect)|\bdon't think (?:that's|that is) (?:right|true)/i;
+  /^you (?:said|say) I\b.*\bbut\b|^(?:no,? |but |I think )?(?:that's|that is|you're|you are|this is) (?:not (?:right|true|correct)|wrong|incorrect)|\bdon't think (?:that's|that is) (?:right|true)/i;
 const MOST_WORDS_IN_A_SHORT_MOVE = 9;
 const LIKE_A_SHORT_MOVE = 0.62;
 
@@ -94,7 +94,7 @@ export function requestOf(situation: Situation, ranked: Intent[], library: Libra
     text.includes("?") && !/\bmy plan\b/.test(text) ? null : outcomeOf(situation, ranked);
   if (outcome) return outcome;
   if (asksForAdvice(text)) return "advice";
-  const soundsGood = (request === "success" || request === "kept") && score >= LIKELY + 0.05;
+  const soundsGood = (request === "success" || request === "kept") && score >= FAIR;
   const didAHabit =
     question.track?.habit.kind === "do" && /^(?:I |just |finally )*(\w+)/i.exec(text)?.[1];
   if ((soundsGood || (didAHabit && isPastForm(didAHabit))) && isGoodNews(text)) return "success";
@@ -103,7 +103,7 @@ export function requestOf(situation: Situation, ranked: Intent[], library: Libra
     return null;
   if (request === "progress" && question.track) return isAsked(text) ? "past" : null;
   if (REACTS_TO_A_REPLY.includes(request))
-    return score >= (conversation.lastReply ? LIKELY + 0.08 : CLEAR) ? request : null;
+    return score >= (conversation.lastReply ? FAIR : CLEAR) ? request : null;
   if (isShortMove(request) && request !== "vent") {
     const isBare = wordCount(text) <= MOST_WORDS_IN_A_SHORT_MOVE && !cueIn(text) && !actionIn(text);
     const flips = request === "accept" && DENIES.test(text);

@@ -11,7 +11,7 @@ import { wordCount } from "../language/wording";
 import type { Library, Obstacle, Playbook } from "../library";
 import type { Choice, Move, Situation } from "./choose";
 import { advance, begin, type Guided, isClosing, underWay } from "./guided";
-import { CLEAR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
+import { CLEAR, FAIR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
 import { ABOUT_THEMSELVES, type Intent, requestOf } from "./requests";
 import { isShortMove, shortMoveOf } from "./short-moves";
 
@@ -25,7 +25,7 @@ const ABOUT_THE_METHOD =
   check true bad trouble big track`);
 const TELLS_OF_A_LAPSE =
   /\b(?:skip|miss|slip|fail|forg[eo]t|cave|gave in|blew|broke|bail|didn't|haven't|again\b)/i;
-const RECURS = /\b(?:keep|always|every|never|constantly|can't)\b/i;
+const RECURS = /\b(?:keep|always|every|never|constantly|can't stop)\b/i;
 const ASKS_FOR_MORE = /^(?:(?:give me|and|ok,?) )?(?:another|one more|more|a different)\b/i;
 const ENDS_A_METHOD: readonly Move[] = ["leave", "vent", "thanks", "accept"];
 const BREAKS_IN: readonly Move[] = ["passage", "dispute", "kept", "partly", "missed"];
@@ -75,7 +75,7 @@ function opening(
   const isExplained = isThwarted && obstacleScore >= CLEAR && !obstacle.isATopic;
   if (
     (isExplained && nearest.item.id !== "motivational-interviewing") ||
-    (obstacle.excuses && obstacleScore >= LIKELY + 0.08)
+    (obstacle.excuses && obstacleScore >= FAIR)
   )
     return { move: "open", guided: null };
   const isPast = text.split(/\W+/).some(isPastForm);
@@ -83,7 +83,7 @@ function opening(
     const isTorn = nearest.item.id === "motivational-interviewing" && nearest.score >= CLEAR;
     if (!isTorn) return start(playbooks[RECURS.test(text) ? "woop" : "lapse-recovery"]);
   }
-  if (nearest.score >= CLEAR || (nearest.score >= LIKELY && nearest.score > obstacleScore - 0.03))
+  if (nearest.score >= CLEAR || (nearest.score >= FAIR && nearest.score > obstacleScore - 0.03))
     return start(nearest.item);
   const wants = /\bI(?: really| just)?(?: want| need| would like|'d like| wish| hope)\b/i.test(
     text,
@@ -91,7 +91,7 @@ function opening(
   if (wants && obstacleScore < CLEAR) return start(playbooks.grow);
   if (actionIn(text) && !isAsked(text) && obstacleScore < CLEAR) return start(playbooks["if-then"]);
   const isForSomeoneElse =
-    text.includes("?") && !track && !ABOUT_THEMSELVES.test(text) && obstacleScore < LIKELY;
+    isAsked(text) && !track && !ABOUT_THEMSELVES.test(text) && obstacleScore < LIKELY;
   return { move: isForSomeoneElse && wordCount(text) > 3 ? "off-topic" : "open", guided: null };
 }
 
@@ -157,7 +157,9 @@ export function route(
     request && (isQuestion || !asking || BREAKS_IN.includes(request) || addressesTheCoach(text));
   if (interrupts && !answersThePlan) return { move: request, guided: asking };
   if (asking && !changesSubject)
-    return guiding(advance(asking, text, { knowsTheStep: subject?.habit.kind === "do" }));
+    return guiding(
+      advance(asking, text, { knowsTheStep: (subject ?? question.track)?.habit.kind === "do" }),
+    );
   if (
     lastReply?.plan &&
     !changesSubject &&

@@ -2,12 +2,13 @@ import { wordsOf } from "@habit-coach/core/words";
 
 import type { Conversation } from "../conversation";
 import { inContext } from "../gather/follow-up";
-import { type Question, readParts, respelled } from "../gather/question";
+import { hasASubject, type Question, readParts, respelled } from "../gather/question";
 import { asksAboutThePast, isTerse } from "../gather/question-forms";
 import { isWrittenOf } from "../gather/topic-facts";
 import type { History } from "../history";
 import { habitKeywords } from "../language/habit-names";
 import { stemOf } from "../language/stems";
+import { wordCount } from "../language/wording";
 import type { Library } from "../library";
 import { withoutPeriods } from "../search/period";
 import { createMatcher, type Embed } from "./matcher";
@@ -49,7 +50,8 @@ export function createReader({ questions: examples }: Library, embed: Embed | nu
   async function byMeaning(question: Question, history: History): Promise<Question> {
     const { form, text, terms, track, periods } = question;
     const mayAsk = asksAboutThePast(text) || (isTerse(text) && (track || periods.length > 0));
-    if (!mayAsk || !VAGUE_FORMS.includes(form)) return question;
+    const isAFragment = !track && periods.length === 0 && wordCount(text) <= 3;
+    if (!mayAsk || isAFragment || !VAGUE_FORMS.includes(form)) return question;
     if (form && terms.length > 0 && isWrittenOf(history, question)) return question;
     const { item, score } = (await forms.rank(skeletonOf(question, history)))[0]!;
     if (item === "other" || score < SAME_QUESTION) return question;
@@ -67,7 +69,7 @@ export function createReader({ questions: examples }: Library, embed: Embed | nu
     let context = previous;
     const parts = read.map((one) => {
       const part = inContext(one, context);
-      if (part.form || part.track || part.terms.length > 0) context = part;
+      if (part.form || hasASubject(part)) context = part;
       return part;
     });
     const [first = parts.at(-1)!, ...rest] = parts.filter(({ form }) => form);
@@ -85,7 +87,7 @@ export function createReader({ questions: examples }: Library, embed: Embed | nu
       const earlier = messages.filter(({ role }) => role === "user").slice(-MESSAGES_OF_CONTEXT);
       for (const { text } of earlier) {
         const last = (await understand(text, history, previous)).questions.at(-1)!;
-        if (last.form || last.track || last.terms.length > 0) previous = last;
+        if (last.form || hasASubject(last)) previous = last;
       }
       return understand(message, history, previous);
     },

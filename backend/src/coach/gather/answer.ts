@@ -2,6 +2,7 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { activeTracks, type History } from "../history";
 import { excerptOf, type Field, FIELDS } from "../language/excerpt";
+import { habitsIn } from "../language/habit-names";
 import { nounOf } from "../language/habit-wording";
 import { stemOf, stemSet } from "../language/stems";
 import { capitalised, during, entriesCounted, listed, sayDay } from "../language/wording";
@@ -146,7 +147,9 @@ function withHabit(history: History, question: Question, found: Found): Fact[] {
   const isFigure = ["streak", "weekday", "mean", "effect"].includes(form!);
   if (isFigure || (terms.length === 0 && !aboutWriting)) return log();
   const isWritten = aboutWriting || isWrittenOf(history, narrowed);
-  if (!isWritten && !namesAThing(narrowed)) return log();
+  // "When did I run a marathon?" is not one for the log, but "On how many occasions did I run?" is.
+  const afterTheHabit = question.text.slice(habitsIn(question.text, [track!])[0]?.at ?? Infinity);
+  if (!isWritten && !namesAThing({ ...narrowed, text: afterTheHabit })) return log();
   const topic = topicFacts(history, narrowed, found);
   const isOneForTheLog = form === "count" || form === "last";
   return isOneForTheLog && !aboutWriting
@@ -170,7 +173,7 @@ export function answerFacts(history: History, question: Question, found: Found):
   // A word that no entry holds is likelier a turn of phrase than the subject.
   const hasATopic = terms.length > 0 && (isWrittenOf(history, question) || namesAThing(question));
   if (form === "best" || form === "worst") {
-    const stretch = scores.stretchAskedIn(text);
+    const { stretch } = question;
     if (stretch) return scores.extremeStretchFacts(history, period, form, stretch);
     if (/\b(?:two|three|four|five|[2-5]|top|\w+st) (?:\w+st )?days\b/i.test(text))
       return scores.rankedDayFacts(history, period, form);

@@ -1,6 +1,6 @@
 import { wordCount } from "../language/wording";
 import type { Period } from "../search/calendar";
-import type { Question } from "./question";
+import { hasASubject, type Question } from "./question";
 import { formOf } from "./question-forms";
 import { periodAfter, periodBefore } from "./score-facts";
 
@@ -19,6 +19,7 @@ function steppedFrom(text: string, [period]: readonly Period[]): Period | undefi
 
 function formInFragment({ text }: Question, previous: Question): Question["form"] {
   const bare = text.replace(FOLLOWS_ON, "").replace(/^\W*(?:the |my )?/i, "");
+  if (/^(?:which|what) (?:days|dates|ones)\W*$/i.test(bare)) return "when";
   const form = formOf(bare);
   if (previous.form === "streak" && /best|longest|current/i.test(bare)) return "streak";
   return form === "recall" ? null : form;
@@ -28,7 +29,7 @@ function formInFragment({ text }: Question, previous: Question): Question["form"
 export function inContext(question: Question, previous: Question | undefined): Question {
   if (!previous) return question;
   const { text, form, track, terms } = question;
-  const hasSubject = Boolean(track) || terms.length > 0;
+  const hasSubject = hasASubject(question);
   const stepped = steppedFrom(text, previous.periods);
   const periods = stepped ? [stepped] : question.periods;
   const isShort = wordCount(text) <= MOST_WORDS_IN_A_FRAGMENT;
@@ -49,6 +50,7 @@ export function inContext(question: Question, previous: Question | undefined): Q
         form: asked ?? previous.form,
         track: subject.track,
         terms: subject.terms,
+        stretch: question.stretch ?? (/\bday\b/i.test(text) ? undefined : previous.stretch),
         missed: track && !isSameKind ? question.missed : previous.missed,
         periods: periods.length > 0 ? periods : previous.periods,
         compares: periods.length > 0 ? question.compares : previous.compares,
@@ -60,7 +62,7 @@ export function inContext(question: Question, previous: Question | undefined): Q
   if (!form || hasSubject || question.marks) return question;
   const isAboutScores = /\b(?:scores?|average|entry|entries|habits?)\b/i.test(text);
   const leavesItOut =
-    /^(?:and )?(?:how (?:many times|often|long ago)|which days|when(?: was the (?:first|last|latest|most recent)(?: time)?)?)\W*$/i.test(
+    /^(?:and )?(?:(?:have|did) I(?: ever)?|how (?:many times|often|long ago)|which days|when(?: was the (?:first|last|latest|most recent)(?: time)?)?)\W*$/i.test(
       text,
     );
   if (isAboutScores || !(REFERS_BACK.test(text) || leavesItOut)) return { ...question, periods };

@@ -20,7 +20,7 @@ import { patternFacts } from "./standing";
 
 type Answer = (history: History, question: Question, track: ReportedTrack) => Fact[];
 
-const MOST_DATES = 8;
+const MOST_DATES = 14;
 const FEWEST_TO_COMPARE = 3;
 
 const within = (day: Day, period?: Period): boolean =>
@@ -86,7 +86,7 @@ const occasion: Answer = ({ today, entryOn }, { form, missed, periods: [period] 
 
 const extreme: Answer = (history, question, track) => {
   const { today } = history;
-  const stretch = scores.stretchAskedIn(question.text);
+  const { stretch } = question;
   if (!stretch)
     return /\bday\b/i.test(question.text)
       ? weekday(history, question, track)
@@ -143,7 +143,7 @@ const tally: Answer = ({ today }, { form, missed, periods, compares }, track) =>
     return present([
       ...periods.slice(0, 2).map((one) => habits.habitPeriodFact(track, one, today)),
       compares && verdict(track, periods, today),
-      !other && (isShort || form === "ever") && datesFact(track, missed, period, today),
+      !other && isShort && datesFact(track, missed, period, today),
     ]);
   }
   const record = habits.recordFact(track, today);

@@ -2,13 +2,13 @@ import { WEEKDAYS, wordCount } from "../language/wording";
 import { isPastForm } from "../language/verbs";
 import { MONTH_NAMES } from "../search/calendar";
 
-const NOT_A_PERIOD = `(?! (?:week|month|year|night|weekend|spring|summer|autumn|winter|\\d|${[...MONTH_NAMES, ...WEEKDAYS].join("|")}))`;
+const NOT_A_PERIOD = `(?! (?:week|month|year|night|fortnight|quarter|spring|summer|autumn|fall|winter|christmas|few|couple|\\w+ (?:days|weeks|months|years)|\\d|${[...MONTH_NAMES, ...WEEKDAYS].join("|")}))`;
 
 /** The grammar of a question says which figure answers it. The first that fits is taken. */
 const FORMS = [
   [
     "streak",
-    /\bstreaks?\b|\bin a row\b|\bconsecutive|\bunbroken\b|\bback.to.back\b|\bdays (?:straight|running)\b|\b(?:record|longest) (?:run|stretch|spell|chain|for|I)\b/i,
+    /\bstreaks?\b|\bin a row\b|\bconsecutive|\bunbroken\b|\bwithout (?:a |any )?(?:gap|break|miss|missing|skipping|fail|stopping)\b|\bback.to.back\b|\bdays (?:straight|running)\b|\b(?:record|longest) (?:run|stretch|spell|chain|for|I)\b/i,
   ],
   [
     "weekday",
@@ -16,12 +16,12 @@ const FORMS = [
   ],
   [
     "first",
-    /\bfirst (?:time|mention|entry|reflection|one)\b|\b(?:earliest|oldest)\b|\bhow far back\b|\b(?:when|what (?:day|date))\b.*\b(?:first|start|started|begin|began)\b|^first\b/i,
+    /\bfirst\b(?! (?:thing|half|quarter|week|month|of)\b)(?<!\b(?:my|at) first(?! (?:time|mention|entry|reflection|ever)))|\b(?:earliest|oldest)\b|\bhow far back\b|\b(?:when|what (?:day|date))\b.*\b(?:start|started|begin|began)\b/i,
   ],
   [
     "last",
     new RegExp(
-      `\\blast (?:time|mention|entry|one|day (?:I|that))\\b|\\bmost recent|\\b(?:latest|newest)\\b|\\bhow (?:recently|(?:long|many days) (?:ago|since|has it|is it))|\\bdays since I\\b|(?:^|\\b(?:when|(?:what|which) (?:day|date))\\b.*)\\blast\\b${NOT_A_PERIOD}`,
+      `\\bmost recent|\\b(?:latest|newest)\\b|\\bhow (?:recently|(?:long|many days) (?:ago|since|has it|is it))|\\bdays since I\\b|(?<!\\b(?:than|vs|versus|to|with|before|at|and|or) )\\blast\\b${NOT_A_PERIOD}`,
       "i",
     ),
   ],
@@ -31,11 +31,11 @@ const FORMS = [
   ],
   [
     "best",
-    /\b(?:best|highest|happiest|strongest|greatest|top|peak|high point|highlight|most consistent)\b(?! (?:friend|mate|man))/i,
+    /\b(?:best|highest|happiest|strongest|greatest|top|peak|high point|highlight|most consistent|(?:all.time|record) high|scored? (?:the )?most)\b(?! (?:friend|mate|man))/i,
   ],
   [
     "worst",
-    /\b(?:worst|lowest|hardest|toughest|roughest|darkest|unhappiest|saddest|weakest|low point|rock bottom|least consistent)\b|\b(?:miss|skip|slip|struggl)\w*\b.*\bmost\b/i,
+    /\b(?:worst|lowest|hardest|toughest|roughest|darkest|unhappiest|saddest|weakest|low point|rock bottom|(?:all.time|record) low|(?<!at )least)\b|\b(?:miss|skip|slip|struggl)\w*\b.*\bmost\b/i,
   ],
   [
     "mean",
@@ -43,7 +43,7 @@ const FORMS = [
   ],
   [
     "when",
-    /^when\b(?! I\b)|\bwhen (?:\w+ )?(?:did|was|were|have|had)\b(?<!\bI \w+)|\b(?:me|remember|recall|know|wonder\w*|forgotten|forget|idea|out) when\b|\b(?:the|^) ?date (?:of|I|when|that)\b|\b(?:what|which) (?:days?|dates?|month|year) (?:did|was|were)\b/i,
+    /^when\b(?! I\b)|\bwhen\W*$|\bthe day (?:I|we|that|of|when)\b|\bwhen (?:\w+ )?(?:did|was|were|have|had)\b(?<!\bI \w+)|\b(?:me|remember|recall|know|wonder\w*|forgotten|forget|idea|out) when\b|\b(?:the|^) ?date (?:of|I|when|that)\b|\b(?:what|which) (?:days?|dates?|month|year) (?:did|was|were)\b/i,
   ],
   [
     "ever",
@@ -64,7 +64,7 @@ export const formOf = (text: string): Form | null =>
   FORMS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 
 const OPENS_A_QUESTION =
-  /\?|\bI(?:'m| am| was)? (?:wonder\w*|forget|curious|trying to (?:remember|recall|work out)|can't (?:remember|recall)|(?:want|need|would like|would love) to know) (?:when|how|what|which|if|whether)|I'd (?:like|love) to (?:know|see)|^(?:(?:so|and|ok|okay|hey|please|just|roughly|about),? )*(?:when(?! (?:I|I'm|my|the|it|he|she|they)\b)|what(?! an?\b)|which|who|where|why|how|(?:have|did|do|am|was|had) (?:I|we)|has |does |was |were |is |are |any |can you|could you|do you|(?:tell|remind|show|give|read) me|quote|find|search|look up|pull up|dig out|count|tally|add up|work out my|(?:on|in) (?:what|which|how)|list|compare|summari[sz]e|recap)/i;
+  /\?|\b(?:trying to (?:remember|recall)|take me back to|remind me of|(?:entry|entries) (?:about|where|that|on|with|mentioning))\b|\bI(?:'m| am| was)? (?:wonder\w*|forget|curious|trying to (?:remember|recall|work out)|can't (?:remember|recall)|(?:want|need|would like|would love) to know) (?:when|how|what|which|if|whether)|I'd (?:like|love) to (?:know|see)|^(?:(?:so|and|ok|okay|hey|please|just|roughly|about),? )*(?:when(?! (?:I|I'm|my|the|it|he|she|they)\b)|what(?! an?\b)|which|who|where|why|how|(?:of|out of) all |(?:have|did|do|am|was|had) (?:I|we)|has |does |was |were |is |are |any |can you|could you|do you|(?:tell|remind|show|give|read) me|quote|find|search|look up|pull up|dig out|count|tally|add up|work out my|(?:on|in|at|for) (?:what|which|how)|list|compare|summari[sz]e|recap)/i;
 const LOOKS_AHEAD =
   /\b(?:should|could|can|shall|will|would) I\b(?! (?:see|have|ask|check|know|get (?:my|the|a count)))|\bbest (?:way|time|thing|approach) (?:to|for)\b|\bhow (?:do I(?! compare)|to)\b|\bwhat (?:do I do|now|next)\b|\b(?:advice|tips?|suggest\w*|help me(?! (?:remember|recall|find)))\b/i;
 

@@ -32,6 +32,11 @@ const PART_OF_A_YEAR = new RegExp(
 );
 const FEAST =
   /(?<=\bon )(?:christmas(?: eve| day)?|boxing day|new year'?s (?:eve|day)|valentine'?s day|halloween)\b/gi;
+const A_MONTH = `(?:${MONTH_NAMES.join("|")})`;
+const BARE_RANGE = new RegExp(
+  `(?<!\\b(?:from|between|\\d\\w*|compare[ds]?) )\\b(${A_MONTH}(?: \\d{4})?)(?: (?:to|through|until) | ?[-–] ?)(?=${A_MONTH})`,
+  "gi",
+);
 const IN_DIGITS = /\b(\d{1,2})[/.](\d{1,2})[/.](\d{4}|\d\d)\b/g;
 const BARE_DATE = /(?<=\bon )the (\d{1,2})(?:st|nd|rd|th)(?=\W*$)/gi;
 const BARE_YEAR = new RegExp(
@@ -51,6 +56,10 @@ export const withPlainDates = (text: string, today: Day): string =>
       return `${date} ${monthPeriod(month).label}`;
     })
     .replace(/\b(?:these|those) (?:last |past )?(?=\w+ (?:days|weeks|months))/gi, "the last ")
+    .replace(/\b(?:jan|mar|jun)\b(?= (?:to|and|-|\d))/gi, (short) =>
+      MONTH_NAMES.find((name) => name.toLowerCase().startsWith(short.toLowerCase()))!,
+    )
+    .replace(BARE_RANGE, "from $1 to ")
     .replace(/\bthis fortnight\b/gi, "the past fortnight")
     .replace(PART_OF_A_YEAR, (_, part: string) => `between ${PARTS_OF_A_YEAR[part.toLowerCase()]} `)
     .replace(FEAST, (feast) => FEASTS[feast.toLowerCase().replace("'", "")]!)

@@ -13,6 +13,7 @@ import { withoutPeriods } from "../search/period";
 import { type Marks, marksIn } from "./marks";
 import { asksAboutThePast, type Form, formOf, isAsked, isTerse } from "./question-forms";
 import { compares, periodsAsked, withPlainDates } from "./question-periods";
+import { type Stretch, stretchAskedIn } from "./score-facts";
 
 /** What a message asks of the record. */
 export interface Question {
@@ -28,6 +29,8 @@ export interface Question {
   missed: boolean;
   aboutWriting: boolean;
   weekdays: number[];
+  /** The "month" of "my best month". */
+  stretch: Stretch | undefined;
   marks: Marks | null;
   /** The words that name its subject, other than a habit. */
   terms: string[];
@@ -38,6 +41,7 @@ const ABOUT_KEEPING =
   /\b(?:keep|kept|avoid|stick|stuck|manage|resist|without|free|clean|sober|stay|not\b|succe)/i;
 const ABOUT_WRITING =
   /\b(?:writ|wrote|mention|talk(?:ed)? about|sa(?:y|id) |entr(?:y|ies)|(?:comes?|came|crops?|brought|bring|shows?) up|appear|journal|diary)/i;
+const NAMES_THE_JOURNAL = /\b(?:my (?:journal|diary)|entry|entries|mention|wrote|written)/i;
 const ABOUT_AN_EFFECT =
   /\b(?:better|worse|happier|higher|lower|scores?|average|mood)\b.*\b(?:when|if|after|days(?: that)?) I\b|\b(?:affect|effect|impact|difference|mood|help(?:s|ing)?(?: me)?\W*$|\b(?:does|do|is)\b.*\bmak(?:es?|ing) (?:me|my)|cause)/i;
 
@@ -56,7 +60,8 @@ const FRAME_WORDS =
   low peak highlight greatest roughest darkest unhappiest saddest share proportion consecutive fare
   percentage consistent consistently think like whole tend scheduled early late never always break
   appear bring brought crop pop pull dig curious idea separate different occasion across throughout
-  take within now right quick question mood happier less improve used usual anywhere somewhere else
+  take course feature figure turn whereabouts whether mind able possible moment least
+  calendar general generally approximately stage take within now right quick question mood happier less improve used usual anywhere somewhere else
   ${MONTH_NAMES.join(" ")} jan mar jun ${WEEKDAYS.join(" ")}
   two three four five six seven eight nine ten twelve few couple`.toLowerCase();
 const FRAME = stemSet(FRAME_WORDS);
@@ -88,7 +93,8 @@ function formFor(
     if (periods.length > 1 && /\b(?:happier|better|worse)\b/i.test(text)) return "mean";
     if (track && ABOUT_AN_EFFECT.test(text)) return "effect";
     // A question about a stretch of the past is one for the record, however it is put.
-    return worded ?? (isAStretch && !/\bthis week\b/i.test(text) ? "recall" : null);
+    const looksBack = (isAStretch && !/\bthis week\b/i.test(text)) || NAMES_THE_JOURNAL.test(text);
+    return worded ?? (looksBack ? "recall" : null);
   }
   if (!isTerse(text)) return null;
   const namesAFigure =
@@ -124,6 +130,7 @@ function readPart(part: string, { tracks, today }: History): Question {
         : ABOUT_MISSES.test(text),
     aboutWriting: ABOUT_WRITING.test(text),
     weekdays: /\bweekends\b/i.test(text) ? [6, 0] : weekdaysIn(text),
+    stretch: stretchAskedIn(text),
     marks,
     terms: [...new Set(contentWords(undated))].filter((word) => !isOfTheFrame(word)),
   };
@@ -133,6 +140,9 @@ const NEW_QUESTION =
   /(?:[,;:]| -| —|,? (?:and|also|but|plus)) (?=(?:how|when|what|which|did|have|can you|could you|do you)\b(?! I\b(?<!(?:did|have) I)))/i;
 const MOST_PARTS = 8;
 
+export const hasASubject = ({ track, terms }: Question): boolean =>
+  Boolean(track) || terms.length > 0;
+
 /** The message part by part, so that a preamble or a second question does not blur the first. */
 export function readParts(message: string, history: History): Question[] {
   const parts = sentencesOf(message.replace(/(?<=\p{Ll}{3}[.!]) (?=\p{Ll})/gu, "\n"))
@@ -140,12 +150,14 @@ export function readParts(message: string, history: History): Question[] {
     .slice(-MOST_PARTS)
     .map((part) => readPart(part, history));
   if (parts.length === 1) return parts;
-  // "How often did I run? In February." is one question, and so is "On average, how did I do?"
-  const isTrailing = ({ form, periods, text }: Question, at: number): boolean =>
-    !form && periods.length > 0 && wordCount(text) <= 4 && Boolean(parts[at - 1]?.form);
-  const isLeading = ({ form, text }: Question): boolean =>
-    form !== null && !isAsked(text) && parts.some((one) => one.form && isAsked(one.text));
-  return parts.some(({ form }) => form) && !parts.some(isTrailing) && !parts.some(isLeading)
-    ? parts
-    : [readPart(message, history)];
+  const asking = parts.filter(({ form, text }) => form && isAsked(text));
+  const [only] = asking;
+  // "In November, which day scored least?" and "Chess: how often?" are single questions.
+  const completesIt = (part: Question): boolean =>
+    !asking.includes(part) &&
+    ((only!.periods.length === 0 && part.periods.some(({ first }) => first < history.today)) ||
+      (!hasASubject(only!) && (part.track !== undefined || part.form !== null)));
+  if (only && (asking.length > 1 || !parts.some(completesIt))) return parts;
+  const whole = readPart(message, history);
+  return [{ ...whole, form: whole.form ?? (only ? formOf(whole.text) : null) }];
 }

@@ -130,7 +130,8 @@ function closestFacts(history: History, question: Question, topic: Topic, found:
     .slice(0, 2)
     .map((excerpt) => quoteFact(excerpt, today));
   if (quotes.length === 0) return [nothing];
-  const lacking = topic.name === "that" ? "in those words" : `that names ${topic.name}`;
+  const isNamed = topic.name !== "that" && topic.stems.size === 1;
+  const lacking = isNamed ? `that names ${topic.name}` : "in those words";
   const text = `I find no entry ${period ? `${when} ` : ""}${lacking}. The nearest may be about something else.`;
   return [{ text }, ...quotes];
 }

@@ -17,6 +17,7 @@ const SYNONYMS = [
   "snack biscuits crisps",
   "study revise revision",
   "cycle bike",
+  "swim pool",
 ].map(stemSet);
 const OPENING_WORDS = 14;
 const SOFT_DRINK = /\b(?:water|coffee|tea|juice|milk|cola|soda)\b/i;

@@ -31,14 +31,20 @@ export function writtenOut(text: string): string {
     .replace(/ {2,}/g, " ");
 }
 
-/** Two letters swapped, or one added or left out. A changed letter too often makes another word. */
+/** Two letters swapped, one added or left out, or a wrong vowel. A wrong consonant too often makes another word. */
 function isSlipFor(typed: string, meant: string): boolean {
   const at = [...typed, ""].findIndex((letter, index) => letter !== meant[index]);
   const [rest, meantRest] = [typed.slice(at), meant.slice(at)];
   if (rest.length > 1 && rest[1]! + rest[0]! + rest.slice(2) === meantRest) return true;
   const isInside = at > 0 && rest.length > 0 && meantRest.length > 0;
   const isLongEnough = meant.length >= 6;
-  return isInside && isLongEnough && (rest.slice(1) === meantRest || rest === meantRest.slice(1));
+  const swapsAVowel =
+    /^[aeiou]{2}$/.test(`${rest[0]}${meantRest[0]}`) && rest.slice(1) === meantRest.slice(1);
+  return (
+    isInside &&
+    isLongEnough &&
+    (swapsAVowel || rest.slice(1) === meantRest || rest === meantRest.slice(1))
+  );
 }
 
 /** Mends each word that is not `isKnown` and is one slip away from a word of `expected`. */

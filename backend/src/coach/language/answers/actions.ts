@@ -6,7 +6,7 @@ import { EVENT, HAS_A_SUBJECT, TIME } from "./cues";
 const INTENDS =
   /^(?:(?:I(?: really| just| do)?)(?:'ll|'d| will| would| could| can(?!')| should| might| must|'m going to| am going to|'ve got to| have to| need to| want to| plan to| mean to| hope to| keep meaning to| keep forgetting to| keep putting off)|(?:need|want|going|have|got|keep meaning|keep forgetting) to|could|let me|help me(?: to)?|to|by)\s+(?:(?:really|just|probably|maybe|always|finally|like to|love to|try to|try and|at least|still|also)\s+)*/i;
 const NO_STEP =
-  /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that| this)?$|lose\b|skip\b|thank you|help(?: me)?$|tell me|give me|remind me|let's|see$|look$)/i;
+  /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that| this)?$|lose\b|(?:stop|quit) \w+ing$|restart$|skip\b|thank you|help(?: me)?$|tell me|give me|remind me|let's|see$|look$)/i;
 const VERDICT =
   / (?:would|might|could|has|have|usually|always|really)? ?(?:worked|works|helped|helps?|be (?:good|doable|best|fine|nice|better|easier)|appeals|sounds|get me)\b.*$|,? (?:maybe|perhaps|I guess|I suppose|I think|sometimes|first thing|instead)$/i;
 const AN_AMOUNT =
@@ -31,6 +31,8 @@ function stepOf(intent: string, asked: boolean, isHedged: boolean): string | nul
   const isProposed = asked || isMeant || isHedged || phrase !== tidy(bare);
   if (verb && (isPlain ? isMeant || !HAS_A_SUBJECT.test(phrase) : isProposed && !isPastForm(first)))
     return ["I", verb, ...rest].join(" ").replace(/ (?:and|at|on|by|instead)$/, "");
+  if ((asked || isMeant) && /^have (?:an?|some|one) /.test(phrase) && !/^I have/.test(intent))
+    return `I ${phrase}`;
   if (AN_AMOUNT.test(phrase)) return `I do ${uncapitalised(phrase)}`;
   // A verb that is not on the list is still a verb after "I will".
   const isPromised = /^I(?:'ll| will| could| can)\s/i.test(intent) && rest.length > 0;

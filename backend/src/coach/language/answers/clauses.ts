@@ -3,7 +3,7 @@ import { writtenOut } from "../spelling";
 import { wordCount } from "../wording";
 
 export const HEDGE =
-  /^(?:(?:ok(?:ay)?|yes|yeah|no|well|so|and|but|then|maybe|perhaps|probably|honestly|actually|mostly|usually|just|really|also|instead|hmm+|um+|dunno|idk|i (?:think|guess|suppose|reckon)(?: that)?|how about|what about|because|it's that|say)\b[\s,.:]*)+/i;
+  /^(?:(?:ok(?:ay)?|yes|yeah|no(?=[,.]| I\b|$)|well|so|and|but|then|maybe|perhaps|probably|honestly|actually|mostly|usually|just|really|also|instead|hmm+|um+|dunno|idk|i (?:think|guess|suppose|reckon)(?: that)?|how about|what about|because|it's that|say)\b[\s,.:]*)+/i;
 const LONGEST_PART = 20;
 
 export const tidy = (text: string): string =>
@@ -15,6 +15,7 @@ export const tidy = (text: string): string =>
 export const clausesOf = (text: string): string[] =>
   sentencesOf(
     writtenOut(text)
+      .replace(/(?<=\b(?:on|to|missing) )“[^”]*”/g, "it")
       .replace(/^.{0,70}\b(?:plan|goal|it): /i, "")
       .replace(/(?<=\p{L}{3}[.!]) (?=\p{Ll})/gu, "\n"),
   ).map((sentence) => tidy(tidy(sentence).replace(HEDGE, "")));

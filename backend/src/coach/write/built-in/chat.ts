@@ -87,20 +87,16 @@ function offerPassage(turn: Turn, out: Composer): void {
   out.insist(passage.question);
 }
 
-const inSetWords =
-  (move: keyof Library["replies"]) =>
-  ({ library }: Turn, out: Composer): void =>
-    out.insist(...library.replies[move]);
-
-const WRITERS: Record<Move, (turn: Turn, out: Composer) => void> = {
+const WRITERS: Record<
+  Exclude<Move, keyof Library["replies"]>,
+  (turn: Turn, out: Composer) => void
+> = {
   greeting: greet,
   thanks: thank,
   accept,
   decline,
   unsure: (turn, out) =>
     turn.conversation.lastReply?.plan ? shrink(turn, out) : advise(turn, out),
-  leave: inSetWords("leave"),
-  vent: inSetWords("vent"),
   smaller: shrink,
   explain: reactions.explain,
   past: overviews.answerPast,
@@ -118,19 +114,19 @@ const WRITERS: Record<Move, (turn: Turn, out: Composer) => void> = {
   kept: followUp,
   partly: followUp,
   missed: followUp,
-  about: inSetWords("about"),
-  app: inSetWords("app"),
-  stoicism: inSetWords("stoicism"),
-  attribution: inSetWords("attribution"),
-  "off-topic": inSetWords("off-topic"),
   guide: (turn, out) => guide(turn, turn.guided!, out),
   revise: (turn, out) => revise(turn, turn.conversation.lastReply!.plan!, out),
   open: reactions.listen,
 };
 
+const hasSetWords = (move: Move, { replies }: Library): move is keyof typeof replies =>
+  move in replies;
+
 export function writeChat(turn: Turn): Draft {
   const out = createComposer(turn.history, turn.conversation.replies, CHAT_EVIDENCE_WORDS);
-  WRITERS[turn.move]({ ...turn, text: turn.meant }, out);
+  const { move, library } = turn;
+  if (hasSetWords(move, library)) out.insist(...library.replies[move]);
+  else WRITERS[move]({ ...turn, text: turn.meant }, out);
   if (out.draft.pieces.length === 0)
     out.insist("I have nothing to add to what I said. What would you like to do with it?");
   const { plan } = out.draft;

@@ -202,6 +202,7 @@ const EXHIBITS: Record<Exhibit, (turn: Turn, out: Composer) => unknown> = {
   },
   strength: showStrength,
   comeback: ({ focus, history }, out) =>
+    out.draft.entries.length === 0 &&
     out.mention(
       focus ? comebackFact(focus, history.today) : commitments.duePlanFacts(history).at(-1),
     ),

@@ -140,8 +140,7 @@ export function guide(turn: Turn, guided: Guided, out: Composer): void {
     ? Boolean(answers.aim) || stage?.slot !== "aim"
     : guided.answered === "aim";
   if (knowsTheSubject) {
-    if (turn.obstacle && !answers.action && !(focus && SELF_BLAME.test(text)))
-      out.say(turn.obstacle.hears);
+    if (turn.obstacle && !answers.action && !SELF_BLAME.test(text)) out.say(turn.obstacle.hears);
     show(playbook.opens, turn, out);
     recallNote(turn, out);
     if (focus && offersAtOnce(turn)) {

@@ -10,7 +10,7 @@ import { recordFact } from "../../gather/habit-facts";
 import * as scores from "../../gather/score-facts";
 import { boasts } from "../../choose/short-moves";
 import { isAsked } from "../../gather/question-forms";
-import { activeTracks } from "../../history";
+import { activeTracks, entriesBetween } from "../../history";
 import { saidBack } from "../../language/answers/second-person";
 import { excerptOf } from "../../language/excerpt";
 import { nounOf } from "../../language/habit-wording";
@@ -124,15 +124,21 @@ export function apologise(turn: Turn, out: Composer): void {
 
 /** "Why?" after a figure: what they wrote at the time. */
 function explainFigure({ history, previous }: Turn, out: Composer): boolean {
-  const { track, periods: [period] = [] } = previous ?? {};
+  const { track, stretch, periods: [asked] = [] } = previous ?? {};
+  const extreme = previous?.form === "best" ? "best" : "worst";
+  const period = stretch
+    ? scores.extremeStretchFacts(history, asked ?? null, extreme, stretch)[0]!.span
+    : asked;
   const inPeriod = (day: string): boolean => !period || (day >= period.first && day <= period.last);
   if (track) out.mention(weakWeekday(track, history.today)?.facts.at(-1));
-  const extreme = previous?.form === "best" ? "best" : "worst";
   const excerpts = track
     ? explanations(history, track).sort(
         (a, b) => Number(inPeriod(b.entry.date)) - Number(inPeriod(a.entry.date)),
       )
-    : scores.tellingExcerpts(period ? scores.entriesIn(history, period) : [], extreme);
+    : scores.tellingExcerpts(
+        period ? entriesBetween(history, period.first, period.last) : [],
+        extreme,
+      );
   out.quote(excerpts);
   out.quote(excerpts);
   if (out.draft.pieces.length === 0) return false;
