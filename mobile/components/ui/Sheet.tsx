@@ -1,85 +1,34 @@
-import X from "lucide-react-native/icons/x";
-import { createContext, type ReactElement, type ReactNode, use } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { type ReactElement, useId } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { corner, gap, palette, size } from "@/constants/theme";
-import { t } from "@/locales";
+import { QuestionPanel, useOpenQuestion } from "./confirm";
+import { SheetPanel, type SheetProps } from "./SheetPanel";
+import { SheetWindow, useOpenWindows } from "./SheetWindow";
+import { Veil } from "./Veil";
 
-import { Row } from "./Flex";
-import { KeyboardRoom } from "./KeyboardRoom";
-import { RoundButton } from "./RoundButton";
-import { Words } from "./Words";
-
-/** A modal draws over everything, so the app lock hides sheets through this. */
-export const SheetsHidden = createContext(false);
-
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-  /** Stays in view below content that scrolls. */
-  footer?: ReactNode;
-}
-
-/** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
+/** A bottom sheet, open for as long as it is mounted. A `confirm` takes its place until answered. */
+export function Sheet(panel: SheetProps): ReactElement {
+  const id = useId();
+  const topmost = useOpenWindows(({ ids }) => ids.at(-1) === id);
+  const question = useOpenQuestion(({ open }) => (topmost ? open : undefined));
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={!use(SheetsHidden)}
-      aria-label={title}
-      onRequestClose={onClose}
+    <SheetWindow
+      id={id}
+      label={(question ?? panel).title}
+      onClose={question ? () => question.answer(false) : panel.onClose}
     >
-      <KeyboardRoom>
-        <View style={[styles.scrim, { paddingTop: insets.top + gap.xl }]}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-            <Row style={styles.header}>
-              <Words level={2} kind="heading" style={styles.title}>
-                {title}
-              </Words>
-              <RoundButton icon={X} label={t("common.close")} onPress={onClose} />
-            </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={styles.fill}>
+        <Veil hidden={!!question}>
+          <SheetPanel {...panel} />
+        </Veil>
+        {question && (
+          <View style={StyleSheet.absoluteFill}>
+            <QuestionPanel open={question} />
           </View>
-        </View>
-      </KeyboardRoom>
-    </Modal>
+        )}
+      </View>
+    </SheetWindow>
   );
 }
 
-const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    justifyContent: "flex-end",
-    alignItems: "center",
-    backgroundColor: palette.scrim,
-  },
-  sheet: {
-    flexShrink: 1,
-    width: "100%",
-    maxWidth: size.column,
-    borderTopLeftRadius: corner.xl,
-    borderTopRightRadius: corner.xl,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: palette.track,
-    backgroundColor: palette.ground,
-  },
-  header: { padding: gap.md },
-  footer: { padding: gap.md, paddingTop: gap.sm },
-  title: { flex: 1 },
-  content: { padding: gap.md, paddingTop: 0, gap: gap.md },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

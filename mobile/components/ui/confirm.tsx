@@ -5,7 +5,8 @@ import { t } from "@/locales";
 
 import { Button } from "./Button";
 import { Column } from "./Flex";
-import { Sheet } from "./Sheet";
+import { SheetPanel } from "./SheetPanel";
+import { SheetWindow, useOpenWindows } from "./SheetWindow";
 import { Words } from "./Words";
 
 interface Question {
@@ -16,9 +17,11 @@ interface Question {
   danger?: boolean;
 }
 
-const useOpenQuestion = create<{ open?: Question & { answer: (agreed: boolean) => void } }>(
-  () => ({}),
-);
+type OpenQuestion = Question & { answer: (agreed: boolean) => void };
+
+const OWN_WINDOW = "question";
+
+export const useOpenQuestion = create<{ open?: OpenQuestion }>(() => ({}));
 
 /** Asks in a sheet. Unlike `Alert`, it works in a browser and stays under the app lock. */
 export function confirm(question: Question): Promise<boolean> {
@@ -32,12 +35,12 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-export function ConfirmHost(): ReactElement | null {
-  const { open } = useOpenQuestion();
-  if (!open) return null;
+export function QuestionPanel({ open }: { open: OpenQuestion }): ReactElement {
   return (
-    <Sheet title={open.title} onClose={() => open.answer(false)}>
-      <Words tone="soft">{open.body}</Words>
+    <SheetPanel title={open.title} onClose={() => open.answer(false)}>
+      <Words role="alert" tone="soft">
+        {open.body}
+      </Words>
       <Column>
         <Button
           kind={open.danger ? "danger" : "main"}
@@ -50,6 +53,18 @@ export function ConfirmHost(): ReactElement | null {
           onPress={() => open.answer(false)}
         />
       </Column>
-    </Sheet>
+    </SheetPanel>
+  );
+}
+
+/** Asks when no sheet is open. An open one asks in its own window: iOS refuses a second modal. */
+export function ConfirmHost(): ReactElement | null {
+  const { open } = useOpenQuestion();
+  const inSheet = useOpenWindows(({ ids }) => ids.some((id) => id !== OWN_WINDOW));
+  if (!open || inSheet) return null;
+  return (
+    <SheetWindow id={OWN_WINDOW} label={open.title} onClose={() => open.answer(false)}>
+      <QuestionPanel open={open} />
+    </SheetWindow>
   );
 }

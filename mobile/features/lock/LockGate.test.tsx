@@ -1,15 +1,17 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import { authenticateAsync, getEnrolledLevelAsync } from "expo-local-authentication";
 import * as capture from "expo-screen-capture";
 import { Modal, Platform, TextInput } from "react-native";
 
 import { Sheet } from "@/components/ui/Sheet";
+import { Veil } from "@/components/ui/Veil";
 import { deviceLock } from "@/lib/device/lock";
 import { getProfile } from "@/lib/store/records";
 import { followAppState, settled, signInAfresh } from "@/test/memoryDevice";
 
 import { appLock, setAppLock } from "./appLock";
 import { LockGate } from "./LockGate";
+import { LockScreen } from "./LockScreen";
 
 jest.mock("@/lib/session/device", () => jest.requireActual("@/test/memoryDevice"));
 jest.mock("expo-screen-capture");
@@ -84,16 +86,37 @@ test("the switcher sees nothing, 60 s asks nothing, and longer asks again", asyn
   expect(diary()).toBe(field);
 });
 
-test("an open sheet goes under the lock", async () => {
-  await launch(
-    <Sheet title="Secret" onClose={() => {}}>
-      {null}
-    </Sheet>,
-  );
-  expect(screen.getByText("Secret")).toBeOnTheScreen();
+const sheet = (
+  <Sheet title="Secret" onClose={() => {}}>
+    <TextInput aria-label="Diary" />
+  </Sheet>
+);
+
+test("an open sheet is covered from inside, and never closed under a system picker", async () => {
+  await launch(sheet);
+  const [field, modal] = [diary(), screen.UNSAFE_getByType(Modal)];
+  // On a phone a modal is its own window, which the veil around the app does not reach.
+  const veiled = () => within(modal).UNSAFE_getAllByType(Veil)[0].props.hidden;
+  await goTo("inactive");
+  expect(veiled()).toBe(true);
   recognises(false);
   await leaveFor(120_000);
-  expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+  expect(veiled()).toBe(true);
+  expect(modal.props.visible).not.toBe(false);
+
+  recognises(true);
+  await act(within(modal).UNSAFE_getByType(LockScreen).props.onAsk);
+  expect(diary()).toBe(field);
+});
+
+test("a sheet that closes under the lock leaves it in place, without a second prompt", async () => {
+  await launch(sheet);
+  recognises(false);
+  await leaveFor(120_000);
+  screen.rerender(<LockGate>{null}</LockGate>);
+  await settled();
+  expect(screen.getByText("Unlock")).toBeVisible();
+  expect(authenticateAsync).toHaveBeenCalledTimes(2);
 });
 
 test("with the lock off nothing is asked, and turning it on does not ask twice", async () => {

@@ -1,5 +1,5 @@
 import ScanFace from "lucide-react-native/icons/scan-face";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { BackHandler, Keyboard, Platform } from "react-native";
 
 import { Centred } from "@/components/states/Centred";
@@ -9,29 +9,12 @@ import { FieldError } from "@/components/ui/FieldError";
 import { deviceLock } from "@/lib/device/lock";
 import { t } from "@/locales";
 
-import { opensLock, recognise } from "./appLock";
-
 interface LockScreenProps {
-  inFront: boolean;
-  onUnlock: () => void;
+  refused: boolean;
+  onAsk: () => void;
 }
 
-export function LockScreen({ inFront, onUnlock }: LockScreenProps): ReactElement {
-  const [refused, setRefused] = useState(false);
-  // A simulated prompt would pass unseen, so it waits for the button.
-  const asked = useRef(deviceLock.simulated);
-
-  async function ask(): Promise<void> {
-    if (opensLock(await recognise())) onUnlock();
-    else setRefused(true);
-  }
-
-  useEffect(() => {
-    if (!inFront || asked.current) return;
-    asked.current = true;
-    void ask();
-  });
-
+export function LockScreen({ refused, onAsk }: LockScreenProps): ReactElement {
   useEffect(() => {
     // The keyboard's suggestions give away what was being typed.
     Keyboard.dismiss();
@@ -51,7 +34,7 @@ export function LockScreen({ inFront, onUnlock }: LockScreenProps): ReactElement
         body={t(deviceLock.simulated ? "lock.simulated" : "lock.body")}
       >
         <FieldError message={refused ? t("lock.refused") : null} />
-        <Button label={t("lock.unlock")} onPress={ask} />
+        <Button label={t("lock.unlock")} onPress={onAsk} />
       </StateCard>
     </Centred>
   );

@@ -1,17 +1,19 @@
-import { useEffect, useReducer } from "react";
+import { useEffect, useReducer, useRef, useState } from "react";
 import { AppState } from "react-native";
 
 import { deviceLock } from "@/lib/device/lock";
 
-import { appLock } from "./appLock";
-import { type LockState, type Moment, nextLockState } from "./lockState";
+import { appLock, opensLock, recognise } from "./appLock";
+import { type Moment, nextLockState } from "./lockState";
 
 const now = (): Moment => ({ wall: Date.now(), steady: performance.now() });
 
-interface Lock extends Omit<LockState, "leftAt"> {
+interface Lock {
+  locked: boolean;
   /** Locked, or out of sight with the lock on. */
   covered: boolean;
-  unlock: () => void;
+  refused: boolean;
+  ask: () => void;
 }
 
 export function useLock(): Lock {
@@ -41,10 +43,27 @@ export function useLock(): Lock {
     return () => void deviceLock.hidePreviews(false);
   }, [on]);
 
+  const locked = on && state.locked;
+  const askedInRound = useRef<number>(null);
+  const [refusedInRound, setRefusedInRound] = useState<number>();
+
+  async function ask(): Promise<void> {
+    if (opensLock(await recognise())) dispatch({ type: "recognised", at: now() });
+    else setRefusedInRound(state.round);
+  }
+
+  useEffect(() => {
+    // A simulated prompt would pass unseen, so it waits for the button.
+    if (deviceLock.simulated || !locked || !state.inFront) return;
+    if (askedInRound.current === state.round) return;
+    askedInRound.current = state.round;
+    void ask();
+  });
+
   return {
-    ...state,
-    locked: on && state.locked,
-    covered: on && (state.locked || !state.inFront),
-    unlock: () => dispatch({ type: "recognised", at: now() }),
+    locked,
+    covered: locked || (on && !state.inFront),
+    refused: refusedInRound === state.round,
+    ask,
   };
 }

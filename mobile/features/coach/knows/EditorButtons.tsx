@@ -26,9 +26,9 @@ export function EditorButtons({ save, removal, onClose }: EditorButtonsProps): R
   }
 
   async function askToRemove({ remove, ...wording }: NonNullable<typeof removal>): Promise<void> {
-    // A phone shows one sheet at a time.
+    if (!(await confirm({ ...wording, action: t("common.delete"), danger: true }))) return;
     onClose();
-    if (await confirm({ ...wording, action: t("common.delete"), danger: true })) await remove();
+    await remove();
   }
 
   return (
