@@ -32,7 +32,8 @@ function Playback({ uri }: { uri: string }): ReactElement {
 
   useEffect(() => {
     // Someone who taps Listen expects sound, whatever the ring switch says.
-    void setAudioModeAsync({ playsInSilentMode: true });
+    // Not mixing pauses their music, and makes iOS leave the quiet mode that dictation sets.
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "doNotMix" });
     if (arrivedInView) player.play();
   }, [player, arrivedInView]);
 

@@ -58,15 +58,25 @@ test.each([
   );
 });
 
-test("it is offered until the microphone is refused", async () => {
-  phone("ios", 18, ["en-DE"]);
-  speech.getMicrophonePermissionsAsync
-    .mockResolvedValueOnce({ status: "undetermined" })
-    .mockResolvedValueOnce({ status: "denied" });
-  speech.requestMicrophonePermissionsAsync.mockResolvedValueOnce({ granted: false });
+test("it is offered until the microphone is refused, and again once that is allowed", async () => {
+  phone("android", 34, ["en-DE"]);
+  const holds = (granted: boolean, canAskAgain: boolean) =>
+    speech.getMicrophonePermissionsAsync.mockResolvedValue({
+      status: granted ? "granted" : "denied",
+      granted,
+      canAskAgain,
+    });
+  holds(false, false);
+  expect(await dictation.isOffered()).toBe(false);
+  // As Android reports a one-time grant that has run out.
+  holds(false, true);
   expect(await dictation.isOffered()).toBe(true);
+
+  speech.requestMicrophonePermissionsAsync.mockResolvedValueOnce({ granted: false });
   expect(await dictation.prepare()).toBeNull();
   expect(await dictation.isOffered()).toBe(false);
+  holds(true, true);
+  expect(await dictation.isOffered()).toBe(true);
 });
 
 test("words reach only the field that listened last, and it ends once", () => {

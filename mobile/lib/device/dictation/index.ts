@@ -29,10 +29,13 @@ async function chooseRecogniser(): Promise<Recogniser> {
   return { place: "phone-service", language: closest(locales) ?? languageTag };
 }
 
+let refusedSinceLaunch = false;
+
 export const dictation: Dictation = {
   async isOffered() {
-    const { status } = await speech.getMicrophonePermissionsAsync();
-    return status !== "denied" && speech.isRecognitionAvailable();
+    // Android's "Only this time" also reads as denied once it has run out, so the status won't do.
+    const { granted, canAskAgain } = await speech.getMicrophonePermissionsAsync();
+    return (granted || (canAskAgain && !refusedSinceLaunch)) && speech.isRecognitionAvailable();
   },
 
   async prepare() {
@@ -40,6 +43,7 @@ export const dictation: Dictation = {
     const { granted } = await (recogniser.place === "device"
       ? speech.requestMicrophonePermissionsAsync()
       : speech.requestPermissionsAsync());
+    refusedSinceLaunch = !granted;
     return granted ? recogniser : null;
   },
 
