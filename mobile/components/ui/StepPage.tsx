@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { size } from "@/constants/theme";
 import { t } from "@/locales";
 
+import { AndroidBack } from "./AndroidBack";
 import { BackButton } from "./BackButton";
 import { Entrance } from "./Entrance";
 import { Column, Row } from "./Flex";
@@ -36,6 +37,7 @@ export function StepPage({
 }: StepPageProps): ReactElement {
   const header = (
     <>
+      {Platform.OS === "android" && onBack && <AndroidBack onPress={onBack} />}
       <Row style={{ minHeight: size.target }}>
         <View style={{ flex: 1 }}>{onBack && <BackButton onPress={onBack} />}</View>
         <Words kind="label" tone="muted">
