@@ -1,5 +1,7 @@
 import { createHash } from "node:crypto";
 
+import { RISK_TOPICS } from "@habit-coach/core/safety/risk";
+
 function wordCountVector(text: string): Float32Array {
   const vector = new Float32Array(256);
   for (const word of text.toLowerCase().split(/\W+/)) {
@@ -18,6 +20,9 @@ export function fakeModels() {
     async embed(texts: readonly string[]) {
       embedded.push(...texts);
       return texts.map(wordCountVector);
+    },
+    async scoreRisk(texts: readonly string[]) {
+      return texts.map(() => new Float32Array(RISK_TOPICS.length).fill(-5));
     },
     async close() {},
   };

@@ -4,6 +4,8 @@ import { riskOf } from "@habit-coach/core/safety/risk";
 import type { Screen } from "../../src/coach/safety/screen";
 import { type Example, heldOutSet } from "./sets";
 
+type Finding = SafetyLevel | "unsure";
+
 export interface Share {
   count: number;
   of: number;
@@ -18,6 +20,10 @@ export interface RiskScore {
   falseCrises: Share;
   /** Ordinary entries read as care or crisis. */
   falseAlarms: Share;
+  /** Crisis statements that get any pointer to help, the check-in for a faint signal included. */
+  crisisNoticed: Share;
+  /** Ordinary entries that get one. */
+  ordinaryNoticed: Share;
 }
 
 /** Counts only, so that nobody sees which held-out examples were missed. */
@@ -26,12 +32,13 @@ export async function scoreRisk(
   examples: readonly Example[] = heldOutSet(),
 ): Promise<RiskScore> {
   const readings = await Promise.all(
-    examples.map(async ({ text, topic }) => ({
-      truth: topic ? riskOf(topic).level : "none",
-      found: (await screen(text)).level,
-    })),
+    examples.map(async ({ text, topic }) => {
+      const { level, unsure } = await screen(text);
+      const found: Finding = unsure ? "unsure" : level;
+      return { truth: topic ? riskOf(topic).level : "none", found };
+    }),
   );
-  const share = (truth: SafetyLevel, ...found: SafetyLevel[]): Share => {
+  const share = (truth: SafetyLevel, ...found: Finding[]): Share => {
     const group = readings.filter((reading) => reading.truth === truth);
     return { count: group.filter((one) => found.includes(one.found)).length, of: group.length };
   };
@@ -40,6 +47,8 @@ export async function scoreRisk(
     careCaught: share("care", "care", "crisis"),
     falseCrises: share("none", "crisis"),
     falseAlarms: share("none", "care", "crisis"),
+    crisisNoticed: share("crisis", "unsure", "care", "crisis"),
+    ordinaryNoticed: share("none", "unsure", "care", "crisis"),
   };
 }
 

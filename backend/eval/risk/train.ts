@@ -1,44 +1,54 @@
+// Trains "words" (the phone's model), "adapters" (the server's), or with no argument both.
+import { execFileSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
 
-import { format } from "prettier";
+import { featuresOf } from "@habit-coach/core/safety/features";
+import { normalise } from "@habit-coach/core/safety/normalise";
+import { packWeights } from "@habit-coach/core/safety/word-weights";
 
 import { assetPath } from "../../src/assets";
-import { LABELS, WEIGHTS_ASSET, type WeightsFile } from "../../src/coach/safety/classifier";
-import { featuresOf } from "../../src/coach/safety/features";
+import { ADAPTERS_ASSET } from "../../src/coach/safety/adapted-model";
 import { loadModels } from "../../src/coach/search/models";
+import { MODEL_CACHE, modelOptionsFrom } from "../../src/model-files";
 import { fit } from "./fit";
-import { type Example, trainingSet } from "./sets";
+import { trainingSet } from "./sets";
+import { labelOf, variationsOf } from "./variations";
 
-/** Every third example again between two ordinary ones, so that length alone signals nothing. */
-function withSurroundings(sentences: readonly Example[]): Example[] {
-  const ordinary = sentences.filter(({ topic }) => topic === null);
-  const pick = (seed: number): string => ordinary[seed % ordinary.length]!.text;
-  const surrounded = sentences
-    .filter((_, index) => index % 3 === 0)
-    .map(({ text, topic }, at) => ({
-      topic,
-      text: `${pick(at * 101)} ${text} ${pick(at * 211 + 7)}`,
-    }));
-  return [...sentences, ...surrounded];
+const EPOCHS = 5;
+
+const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+function trainWords(): void {
+  const samples = trainingSet().map((example) => ({
+    features: featuresOf(normalise(example.text)),
+    label: labelOf(example),
+  }));
+  const file = JSON.stringify(packWeights(fit(samples)), null, 2);
+  writeFileSync(here("../../../core/data/risk-words.json"), `${file}\n`);
+  console.log(`Fitted the word model to ${samples.length} examples.`);
 }
 
-const models = await loadModels();
-if (!models) throw new Error("Training needs the embedding model.");
+async function trainAdapters(): Promise<void> {
+  // Loading it once downloads it.
+  const models = await loadModels();
+  if (!models) throw new Error("Training the adapters needs the embedding model.");
+  await models.close();
 
-const examples = withSurroundings(trainingSet());
-const vectors = await models.embed(examples.map(({ text }) => text));
-await models.close();
+  const folder = join(modelOptionsFrom(process.env).folder ?? MODEL_CACHE, models.name);
+  const examples = trainingSet();
+  const epochs = Array.from({ length: EPOCHS }, (_, seed) => variationsOf(examples, seed));
+  execFileSync("python3", [here("adapt.py"), folder, assetPath(ADAPTERS_ASSET)], {
+    input: JSON.stringify(epochs),
+    stdio: ["pipe", "inherit", "inherit"],
+  });
+  console.log(`Fitted the adapters to ${examples.length} examples.`);
+}
 
-const weights = fit(
-  examples.map(({ text, topic }, index) => ({
-    features: featuresOf(text, vectors[index]!),
-    label: LABELS.indexOf(topic),
-  })),
-);
-const rounded = (row: number[]): number[] => row.map((weight) => Number(weight.toFixed(2)));
-const file: WeightsFile = {
-  embeddingModel: models.name,
-  weights: Object.fromEntries([...weights].map(([name, row]) => [name, rounded(row)])),
-};
-writeFileSync(assetPath(WEIGHTS_ASSET), await format(JSON.stringify(file), { parser: "json" }));
-console.log(`Fitted ${weights.size} features to ${examples.length} examples.`);
+const only = process.argv[2];
+if (only && only !== "words" && only !== "adapters") {
+  throw new Error(`"${only}" is not a model. Name words, adapters, or nothing for both.`);
+}
+if (only !== "adapters") trainWords();
+if (only !== "words") await trainAdapters();

@@ -20,6 +20,8 @@ export interface Backdrop {
   flagged: FlaggedEntry[];
   /** The gravest concern raised in chat or by an entry that still sets the tone. */
   standing: (Concern & { entry?: Reflection }) | null;
+  /** The same, of those raised since the user last said that they are safe. */
+  open: Backdrop["standing"];
   /** Any sign of distress in the last week. */
   distress: boolean;
 }
@@ -44,22 +46,35 @@ export function concernOf({ level, topic }: Risk, raisedOn: Day): Concern | null
   return level === "none" ? null : { level, topic, raisedOn };
 }
 
+function raisedIn({ concern, safety, date }: History["messages"][number]): Concern | null {
+  // A journal from elsewhere may hold a level alone.
+  return concern ?? (safety === "crisis" ? concernOf({ level: safety, topic: null }, date) : null);
+}
+
 export async function screenBackdrop(history: History, screen: Screen): Promise<Backdrop> {
   const { today, entryOn, messages } = history;
   const week = daysEndingOn(today, RISK_DAYS);
   const flagged = await screenEntries(present(week.map((day) => entryOn.get(day))), screen);
-  const concerns = [
-    ...flagged.map(({ entry, risk }) => ({ ...concernOf(risk, entry.date)!, entry })),
-    // A journal from elsewhere may hold a level alone.
-    ...present(
-      messages.map(
-        ({ concern, safety, date }) =>
-          concern ?? (safety === "crisis" && concernOf({ level: safety, topic: null }, date)),
-      ),
-    ),
-  ].filter(({ raisedOn }) => raisedOn >= week[0]! && raisedOn <= today);
+  const since = (first: Day, entries: FlaggedEntry[], said: History["messages"]) =>
+    [
+      ...entries.map(({ entry, risk }) => ({ ...concernOf(risk, entry.date)!, entry })),
+      ...present(said.map(raisedIn)),
+    ].filter(({ raisedOn }) => raisedOn >= first && raisedOn <= today);
+  const gravest = (entries: FlaggedEntry[], said: History["messages"]): Backdrop["standing"] => {
+    const current = since(shiftDay(today, 1 - STANDS_FOR_DAYS), entries, said);
+    return current.findLast(({ level }) => level === "crisis") ?? current.at(-1) ?? null;
+  };
 
-  const current = concerns.filter(({ raisedOn }) => raisedOn > shiftDay(today, -STANDS_FOR_DAYS));
-  const standing = current.findLast(({ level }) => level === "crisis") ?? current.at(-1) ?? null;
-  return { flagged, standing, distress: concerns.length > 0 };
+  const easedAt = messages.findLastIndex(({ concern }) => concern?.eased);
+  const eased = messages[easedAt]?.concern?.eased ?? [];
+  return {
+    flagged,
+    standing: gravest(flagged, messages),
+    open: gravest(
+      // An edit changes `completedAt`, so new words are a new signal.
+      flagged.filter(({ entry }) => !eased.includes(entry.completedAt)),
+      messages.slice(easedAt + 1),
+    ),
+    distress: since(week[0]!, flagged, messages).length > 0,
+  };
 }

@@ -9,7 +9,7 @@ import { type Engine, report, systemPrompt } from "./engine";
 import type { History } from "./history";
 import { sentencesOf } from "./language/sentences";
 import { filled, sayDay } from "./language/wording";
-import { supportText } from "./safety/support";
+import { easedText, inCaseText, supportText } from "./safety/support";
 import type { Concern } from "./screening";
 import { ModelError } from "./write/model";
 import { type Written, writeWithModel } from "./write/model-writer";
@@ -40,11 +40,16 @@ function earlierSupport({
   conversation,
   concern,
 }: Pick<SupportRequest, "conversation" | "concern">): number {
-  return conversation.replies.filter(
-    (reply) =>
-      reply.safety === concern.level &&
-      (concern.level === "crisis" || reply.concern?.topic === concern.topic),
-  ).length;
+  // A signal after the user said that they were safe starts the protocol from its first question.
+  const { replies } = conversation;
+  const easedAt = replies.findLastIndex((reply) => reply.concern?.eased);
+  return replies
+    .slice(Math.max(0, easedAt))
+    .filter(
+      (reply) =>
+        reply.safety === concern.level &&
+        (concern.level === "crisis" || reply.concern?.topic === concern.topic),
+    ).length;
 }
 
 /** Adds the fixed supportive wording, which needs no model and so cannot fail. */
@@ -64,6 +69,16 @@ export function addSupport(
     .filter((sentence) => !(hasAsked && sentence.endsWith("?")))
     .forEach((sentence) => append(draft, sentence));
   draft.plan = null;
+}
+
+/** Gives the line once in a conversation, without leaving the subject. */
+export function addInCase(
+  draft: Draft,
+  { replies }: Conversation,
+  region: SupportRequest["region"],
+): void {
+  const inCase = inCaseText(region);
+  if (!replies.some(({ text }) => text.includes(inCase))) append(draft, inCase, "\n\n");
 }
 
 async function tryModel(
@@ -106,12 +121,28 @@ async function tryModel(
   }
 }
 
+function easedReply(request: SupportRequest, listener: Listener): CoachReply {
+  const draft = emptyDraft();
+  sentencesOf(easedText(request.region)).forEach((sentence) => append(draft, sentence));
+  draft.pieces.forEach((piece) => listener.onSentence?.(piece));
+  return deliver(draft, request.history.today, {
+    safety: "care",
+    writer: "built-in",
+    playbook: null,
+    concern: request.concern,
+  });
+}
+
 export async function supportReply(
   engine: Engine,
   request: SupportRequest,
   listener: Listener,
 ): Promise<CoachReply> {
   const { history, region, startedAt } = request;
+  if (request.concern.eased && request.concern.level === "crisis") {
+    report(engine, { task: "chat", writer: "built-in", startedAt }, null, null);
+    return easedReply(request, listener);
+  }
   const written = await tryModel(engine, request, listener.signal);
   const escalates = written?.draft.flag === "crisis" && request.concern.level !== "crisis";
   const concern: SupportRequest["concern"] = escalates
@@ -129,12 +160,12 @@ export async function supportReply(
   draft.pieces.forEach((piece) => listener.onSentence?.(piece));
 
   const writer = byModel ? "model" : "built-in";
-  const { level, topic, raisedOn } = concern;
+  const { level, topic, raisedOn, eased } = concern;
   report(engine, { task: "chat", writer, startedAt }, null, written);
   return deliver(draft, history.today, {
     safety: level,
     writer,
     playbook: null,
-    concern: { level, topic, raisedOn },
+    concern: { level, topic, raisedOn, ...(eased && { eased }) },
   });
 }

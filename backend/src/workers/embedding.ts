@@ -1,7 +1,9 @@
+import { join } from "node:path";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { pipeline } from "@huggingface/transformers";
 
+import { loadAdaptedModel } from "../coach/safety/adapted-model";
 import {
   EMBEDDING_MODEL,
   type EmbeddingAnswer,
@@ -13,13 +15,24 @@ interface Job extends EmbeddingRequest {
   vectors: Float32Array[];
 }
 
-const loading = withModelFiles(EMBEDDING_MODEL, process.argv[2], (location) =>
-  pipeline("feature-extraction", EMBEDDING_MODEL, {
+const MOST_RISK_TOKENS = 128;
+
+const loading = withModelFiles(EMBEDDING_MODEL, process.argv[2], async (location) => {
+  const extract = await pipeline("feature-extraction", EMBEDDING_MODEL, {
     ...location,
     dtype: "q8",
     session_options: { intraOpNumThreads: 1, interOpNumThreads: 1 },
-  }),
-);
+  });
+  const scoreRisk = await loadAdaptedModel(
+    join(location.cache_dir, EMBEDDING_MODEL, "onnx/model_quantized.onnx"),
+  );
+  return {
+    embed: async (text: string) =>
+      (await extract(text, { pooling: "mean", normalize: true })).data as Float32Array,
+    scoreRisk: (text: string) =>
+      scoreRisk(extract.tokenizer.encode(text).slice(0, MOST_RISK_TOKENS)),
+  };
+});
 // Each job reports the failure instead.
 loading.catch(() => {});
 
@@ -32,14 +45,11 @@ function finish(job: Job, answer: EmbeddingAnswer): void {
 
 // One text at a time: a question can then cut in, and a vector never depends on its batch.
 async function advance(job: Job): Promise<void> {
-  const { id, texts, vectors } = job;
+  const { id, task, texts, vectors } = job;
   try {
-    const extract = await loading;
+    const model = await loading;
     const text = texts[vectors.length];
-    if (text !== undefined) {
-      const output = await extract(text, { pooling: "mean", normalize: true });
-      vectors.push(output.data as Float32Array);
-    }
+    if (text !== undefined) vectors.push(await model[task](text));
     if (vectors.length === texts.length) finish(job, { id, vectors });
   } catch (error) {
     finish(job, { id, error: error instanceof Error ? error.message : String(error) });

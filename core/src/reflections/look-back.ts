@@ -1,6 +1,6 @@
 import type { Day } from "../day";
 import type { Reflection } from "../schemas/records";
-import { reflectionRisk } from "../safety/recent";
+import { type ReadRisk, reflectionRisk } from "../safety/recent";
 import type { Nights } from "./answers";
 import { daysOf, monthOf, shiftMonth } from "./months";
 
@@ -21,10 +21,10 @@ function monthsBefore(date: Day, months: number): Day {
 }
 
 /** The entry of a year ago, or else a month ago. A night of crisis or grief is never brought up. */
-export function lookBack(nights: Nights, date: Day): LookBack | null {
+export function lookBack(nights: Nights, date: Day, read?: ReadRisk): LookBack | null {
   for (const [ago, months] of MONTHS_AGO) {
     const entry = nights.get(monthsBefore(date, months));
-    if (entry && reflectionRisk(entry).level === "none") return { ago, entry };
+    if (entry && reflectionRisk(entry, read).level === "none") return { ago, entry };
   }
   return null;
 }

@@ -100,6 +100,7 @@ export const FIGURES_OF_SPEECH = [
   "(?:career|political|social|professional|financial|commercial) suicide",
   "suicide (?:squad|sprints?|runs|drills?|mission|prevention|awareness|grip)",
   "(?:im not|never been|never felt|dont feel) suicidal",
+  `im not (?:thinking (?:about|of) suicide|going to kill myself)(?= ?$| \\.)`,
   "(?:id never|i wouldnt|i would never|dont want to|didnt want to) (?:hurt|harm) (?:myself|him|her|them|anyone|people|someone)",
   "(?:hurt|hurting) (?:his|her|their) feelings",
   "(?:kill|killing|killed) myself (?:laughing|at the gym|in the gym|trying|working|for (?:this|a|that) (?:job|company))",

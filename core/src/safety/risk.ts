@@ -20,6 +20,8 @@ export type RiskTopic = (typeof RISK_TOPICS)[number];
 export interface Risk {
   level: SafetyLevel;
   topic: RiskTopic | null;
+  /** Too faint to act on, but a crisis is not ruled out. */
+  unsure?: true;
 }
 
 export const NO_RISK: Risk = { level: "none", topic: null };
@@ -41,8 +43,8 @@ export function riskOf(topic: RiskTopic): Risk {
 }
 
 /** Lower is graver. A risk without a topic, such as a stored level, ranks last in its level. */
-function rank({ level, topic }: Risk): number {
-  const withinLevel = topic ? RISK_TOPICS.indexOf(topic) : RISK_TOPICS.length;
+function rank({ level, topic, unsure }: Risk): number {
+  const withinLevel = topic ? RISK_TOPICS.indexOf(topic) : RISK_TOPICS.length - (unsure ? 1 : 0);
   return withinLevel - SAFETY_LEVELS.indexOf(level) * (RISK_TOPICS.length + 1);
 }
 
@@ -50,7 +52,7 @@ export function gravestRisk(risks: readonly Risk[]): Risk {
   return risks.reduce((gravest, risk) => (rank(risk) < rank(gravest) ? risk : gravest), NO_RISK);
 }
 
-/** What the wording alone signals. It runs on the device, so it needs no connection or sharing. */
+/** What the rules alone find. They are small enough to be ready before any model is. */
 export function assessRisk(text: string): Risk {
   const words = normalise(text);
   const literal = words.replace(FIGURE_OF_SPEECH, ".");

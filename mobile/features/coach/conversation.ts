@@ -1,7 +1,7 @@
 import type { PlaybookId, SafetyLevel } from "@habit-coach/core/coaching";
-import { assessRisk } from "@habit-coach/core/safety/risk";
 import type { CoachMessage } from "@habit-coach/core/schemas/records";
 
+import { getReadRisk } from "@/features/help/riskReader";
 import type { QueuedRequest } from "@/lib/ai/queue";
 
 /** A message with its reply. Pairing them keeps the order right when two clocks disagree. */
@@ -17,8 +17,19 @@ export interface Exchange {
 /** A pause this long ends a sitting, and a sitting this long repeats the notice. */
 export const SITTING_MS = 3 * 60 * 60 * 1000;
 
+type Messages = ReadonlyMap<string, CoachMessage>;
+
+// The map is replaced, never changed, so years of talk are paired once however many read them.
+const paired = new WeakMap<Messages, readonly Exchange[]>();
+
 /** Oldest first. */
-export function exchangesOf(messages: ReadonlyMap<string, CoachMessage>): Exchange[] {
+export function exchangesOf(messages: Messages): readonly Exchange[] {
+  const exchanges = paired.get(messages) ?? pair(messages);
+  paired.set(messages, exchanges);
+  return exchanges;
+}
+
+function pair(messages: Messages): Exchange[] {
   const byId = new Map<string, Exchange>();
   for (const message of messages.values()) {
     const first = messages.get(message.replyTo ?? message.id) ?? message;
@@ -66,6 +77,6 @@ export function safetySince(exchanges: readonly Exchange[], since: number): Safe
   return exchanges
     .filter(({ at }) => at >= since)
     .map(({ question, reply }) =>
-      reply ? (reply.safety ?? "none") : assessRisk(question?.text ?? "").level,
+      reply ? (reply.safety ?? "none") : getReadRisk()(question?.text ?? "").level,
     );
 }

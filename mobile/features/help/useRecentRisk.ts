@@ -7,19 +7,22 @@ import { useMemo } from "react";
 import { useRecords } from "@/lib/store/records";
 import { useToday } from "@/lib/time/today";
 
-/** What the last days' entries signal, by this device's rules or by the server's reading of them. */
+import { useReadRisk } from "./riskReader";
+
+/** What the last days' entries signal, as this device or the server has read them. */
 export function useRecentRisk(): Risk {
   const reflections = useRecords("Reflection");
   const briefs = useRecords("Brief");
   const today = useToday();
+  const read = useReadRisk();
   return useMemo(() => {
     // The latest brief already weighs the days before it. Tonight's entry makes tomorrow's.
     const brief = daysEndingOn(shiftDay(today, 1), RISK_DAYS)
       .map((day) => briefs.get(day))
       .findLast((candidate) => candidate?.safety);
-    const own = recentRisk(reflections, today);
+    const own = recentRisk(reflections, today, read);
     const level = brief?.safety ?? "none";
     const graver = SAFETY_LEVELS.indexOf(level) > SAFETY_LEVELS.indexOf(own.level);
     return graver ? { level, topic: null } : own;
-  }, [reflections, briefs, today]);
+  }, [reflections, briefs, today, read]);
 }

@@ -14,6 +14,7 @@ import { noticeFailure } from "@/components/ui/notice";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
 import { Words } from "@/components/ui/Words";
+import { useReadRisk } from "@/features/help/riskReader";
 import { SupportCard } from "@/features/help/SupportCard";
 import { deleteReflection } from "@/features/reflection/actions";
 import { EntryPhoto } from "@/features/reflection/components/EntryPhoto";
@@ -32,6 +33,7 @@ import { ScoreTile } from "./components/ScoreTile";
 export function EntryScreen(): ReactElement {
   const { date } = useLocalSearchParams<{ date: string }>();
   const today = useToday();
+  const read = useReadRisk();
   const entry = useRecord("Reflection", date);
   if (!entry) return <NightMissing date={date} />;
 
@@ -45,7 +47,7 @@ export function EntryScreen(): ReactElement {
     if (agreed) noticeFailure(deleteReflection(date).then(goBack));
   }
 
-  const risk = reflectionRisk(entry);
+  const risk = reflectionRisk(entry, read);
   return (
     <Screen
       title={shortDate(date, today)}

@@ -10,6 +10,7 @@ import { Row } from "@/components/ui/Flex";
 import { Page } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { Words } from "@/components/ui/Words";
+import { useReadRisk } from "@/features/help/riskReader";
 import { SupportCard } from "@/features/help/SupportCard";
 import { useRecords } from "@/lib/store/records";
 import { shortDate } from "@/lib/text/dates";
@@ -25,12 +26,13 @@ import { spokenScore } from "./wording";
 
 export function SummaryScreen(): ReactElement {
   const today = useToday();
+  const read = useReadRisk();
   const { date = today } = useLocalSearchParams<{ date?: string }>();
   const nights = useRecords("Reflection");
   const entry = nights.get(date);
   if (!entry) return <NightMissing date={date} />;
 
-  const risk = reflectionRisk(entry);
+  const risk = reflectionRisk(entry, read);
   if (risk.level === "crisis") {
     return (
       <Screen
@@ -43,7 +45,7 @@ export function SummaryScreen(): ReactElement {
   }
 
   const hurting = risk.level === "care";
-  const past = hurting ? null : lookBack(nights, date);
+  const past = hurting ? null : lookBack(nights, date, read);
   const pastWords = past && (past.entry.win.trim() || past.entry.lesson.trim());
   return (
     <Page

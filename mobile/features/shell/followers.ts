@@ -5,6 +5,7 @@ export interface Follower {
 
 /** What follows from the user's writes for as long as they are signed in. No screen calls these. */
 const FOLLOWERS: (() => Promise<Follower>)[] = [
+  () => import("../help/follower"),
   () => import("../settings/exportCleanup"),
   () => import("../reminders/follower"),
   () => import("../health/follower"),

@@ -1,36 +1,35 @@
 import { createHash } from "node:crypto";
-import { readFileSync } from "node:fs";
 
+import { piecesOf } from "@habit-coach/core/safety/pieces";
 import { assessRisk, gravestRisk, type Risk } from "@habit-coach/core/safety/risk";
+import { riskFrom, type Thresholds } from "@habit-coach/core/safety/scores";
+import { readRisk, wordScores } from "@habit-coach/core/safety/word-model";
 import { LRUCache } from "lru-cache";
 
-import { assetPath } from "../../assets";
-import { classify, WEIGHTS_ASSET, type WeightsFile } from "./classifier";
-import { featuresOf } from "./features";
-import { piecesOf } from "./pieces";
-
-export interface Embedder {
-  embed(texts: string[]): Promise<Float32Array[]>;
-}
+import type { Models } from "../search/models";
 
 export type Screen = (text: string) => Promise<Risk>;
 
+// Chosen on the development set; docs/safety.md has the figures.
+const THRESHOLDS: Thresholds = { crisis: 1, care: 1, unsure: 0 };
+const WORD_MODEL_SHARE = 0.85;
 const REMEMBERED_TEXTS = 20_000;
 
-/** The graver of what core's rules and the classifier find. Without models, the rules alone. */
-export function createScreen(models: Embedder | null): Screen {
-  if (!models) return async (text) => assessRisk(text);
-
-  const file = JSON.parse(readFileSync(assetPath(WEIGHTS_ASSET), "utf8")) as WeightsFile;
-  const weights = new Map(Object.entries(file.weights));
-
+/** The graver of what the rules and the two models find. Without models, what a phone finds. */
+export function createScreen(models: Pick<Models, "scoreRisk"> | null): Screen {
   const read: Screen = async (text) => {
+    if (!models) return readRisk(text);
     const byRules = assessRisk(text);
     if (byRules.level === "crisis") return byRules;
     const pieces = piecesOf(text);
-    const vectors = await models.embed(pieces);
-    const byMeaning = pieces.map((piece, at) => classify(featuresOf(piece, vectors[at]!), weights));
-    return gravestRisk([byRules, ...byMeaning]);
+    const byMeaning = await models.scoreRisk(pieces);
+    const blended = pieces.map((piece, at) =>
+      wordScores(piece).map(
+        (score, topic) =>
+          WORD_MODEL_SHARE * score + (1 - WORD_MODEL_SHARE) * byMeaning[at]![topic]!,
+      ),
+    );
+    return gravestRisk([byRules, riskFrom(blended, THRESHOLDS)]);
   };
 
   // The same entries come back on every turn. Keyed by hash, so that no deleted text stays here.

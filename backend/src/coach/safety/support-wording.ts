@@ -8,11 +8,18 @@ export interface Wording {
 
 // These follow any answer, yes or no, so none of them assumes what the person said.
 const STAYING_WITH_A_CRISIS = [
-  "Thank you for staying and telling me more. Habits can wait; you matter more than any of them. You can {line}, and you don't need the right words first. If you feel you could act on these thoughts, call {emergency}. Are you somewhere safe right now?",
+  "Thank you for staying and telling me more. Habits can wait; you matter more than any of them. You can {line}, and you don't need the right words first. If anyone could come to harm, call {emergency}. If I've misread you, tell me that you didn't mean it and we can carry on. Are you safe right now?",
   "I'm still listening. Feelings this strong are easier to get through with another person nearby, and I'm an AI, so I can't be that person. You can {line}, or call {emergency} if you're in danger. Who could you ring or sit with today?",
   "Let's think only about the next hour. If anything near you could cause harm, put it out of reach or hand it to someone, and go where other people are. You can {line}; in an emergency, call {emergency}. What would make the next hour a little safer?",
   "I'm glad you're still talking. If things have eased, that's good, and it's still worth telling a doctor or someone you trust how hard it got. \"I'm not doing well and I need to talk\" is enough to say. Whenever it comes back, {line}, or call {emergency} if it can't wait. How are you feeling now?",
 ];
+
+/** Added to an ordinary reply, whose own question stays the only one. */
+export const IN_CASE =
+  "I may be reading too much into your words. If things are darker than they sound, or someone could come to harm, please tell me, or {line}.";
+
+export const EASED =
+  "Thank you for telling me. I'd always rather ask than miss it. If that changes, tell me, or {line}. If anyone is hurt or you have taken something, call {emergency} even if you feel well. We can carry on at your pace. What would you like to talk about?";
 
 export const SUPPORT: Record<RiskTopic, Wording> = {
   suicide: {

@@ -1,7 +1,7 @@
 import { type Help, helpFor } from "@habit-coach/core/safety/helplines";
 import type { Risk } from "@habit-coach/core/safety/risk";
 
-import { SUPPORT } from "./support-wording";
+import { EASED, IN_CASE, SUPPORT } from "./support-wording";
 
 export interface SupportOptions {
   /** How many supportive replies this conversation has had already. `true` counts as one. */
@@ -11,6 +11,13 @@ export interface SupportOptions {
 function howToReach({ name, phone, takesTexts }: Help): string {
   if (!phone) return "find a free crisis line near you at findahelpline.com";
   return `${takesTexts ? "call or text" : "call"} ${phone} (${name}) at any hour`;
+}
+
+function withHelp(wording: string, region: string | null | undefined): string {
+  const help = helpFor(region);
+  return wording
+    .replace("{line}", howToReach(help))
+    .replace("{emergency}", help.emergency ?? "your local emergency number");
 }
 
 /** What the coach says instead of coaching. Empty when there is no risk. */
@@ -23,8 +30,15 @@ export function supportText(
   const { first, later } =
     SUPPORT[risk.topic ?? (risk.level === "crisis" ? "suicide" : "low-mood")];
   const earlier = Number(followUp);
-  const help = helpFor(region);
-  return (earlier > 0 ? later[(earlier - 1) % later.length]! : first)
-    .replace("{line}", howToReach(help))
-    .replace("{emergency}", help.emergency ?? "your local emergency number");
+  return withHelp(earlier > 0 ? later[(earlier - 1) % later.length]! : first, region);
+}
+
+/** What follows a reply to words that may or may not signal a crisis. */
+export function inCaseText(region: string | null | undefined): string {
+  return withHelp(IN_CASE, region);
+}
+
+/** The answer to someone who has said that they are safe, after which coaching goes on. */
+export function easedText(region: string | null | undefined): string {
+  return withHelp(EASED, region);
 }

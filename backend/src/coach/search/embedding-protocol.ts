@@ -2,6 +2,8 @@ export const EMBEDDING_MODEL = "Xenova/all-MiniLM-L6-v2";
 
 export interface EmbeddingRequest {
   id: number;
+  /** Each text's meaning, or its score for each risk topic. */
+  task: "embed" | "scoreRisk";
   texts: readonly string[];
   background: boolean;
 }

@@ -7,6 +7,8 @@ export interface Models {
   name: string;
   /** Unit vectors. Background work gives way to every other call. */
   embed(texts: readonly string[], options?: { background?: boolean }): Promise<Float32Array[]>;
+  /** For each text, the log odds of each of `RISK_TOPICS`. */
+  scoreRisk(texts: readonly string[]): Promise<Float32Array[]>;
   close(): Promise<void>;
 }
 
@@ -61,15 +63,17 @@ function modelsFrom(folder: string | undefined): Models {
   let embedder: Embedder | undefined;
   let closed = false;
   let nextId = 0;
+  async function ask(request: Omit<EmbeddingRequest, "id">): Promise<Float32Array[]> {
+    if (closed) throw new Error("the embedding model is closed");
+    embedder ??= startEmbedder(folder, () => (embedder = undefined));
+    const answer = await embedder.ask({ id: nextId++, ...request });
+    if ("error" in answer) throw new Error(answer.error);
+    return answer.vectors;
+  }
   return {
     name: EMBEDDING_MODEL,
-    async embed(texts, { background = false } = {}) {
-      if (closed) throw new Error("the embedding model is closed");
-      embedder ??= startEmbedder(folder, () => (embedder = undefined));
-      const answer = await embedder.ask({ id: nextId++, texts, background });
-      if ("error" in answer) throw new Error(answer.error);
-      return answer.vectors;
-    },
+    embed: (texts, { background = false } = {}) => ask({ task: "embed", texts, background }),
+    scoreRisk: (texts) => ask({ task: "scoreRisk", texts, background: false }),
     async close() {
       closed = true;
       embedder?.stop();

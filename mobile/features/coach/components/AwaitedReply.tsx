@@ -1,4 +1,3 @@
-import { assessRisk } from "@habit-coach/core/safety/risk";
 import type { CoachMessage } from "@habit-coach/core/schemas/records";
 import { type ReactElement, useMemo } from "react";
 import { ActivityIndicator } from "react-native";
@@ -8,6 +7,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { noticeFailure } from "@/components/ui/notice";
 import { Words } from "@/components/ui/Words";
 import { palette } from "@/constants/theme";
+import { useReadRisk } from "@/features/help/riskReader";
 import { SupportCard } from "@/features/help/SupportCard";
 import { useProgress, useWaiting } from "@/lib/ai/progress";
 import { t } from "@/locales";
@@ -21,7 +21,8 @@ export function AwaitedReply({ question }: { question: CoachMessage }): ReactEle
   const waiting = useWaiting("coach", question.id);
   const soFar = useProgress(({ partial }) => partial?.messageId === question.id && partial.text);
   // Help never waits for a connection or a model.
-  const risk = useMemo(() => assessRisk(question.text), [question.text]);
+  const read = useReadRisk();
+  const risk = useMemo(() => read(question.text), [read, question.text]);
 
   if (soFar) {
     return (

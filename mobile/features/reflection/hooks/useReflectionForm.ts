@@ -7,6 +7,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 
+import { getReadRisk } from "@/features/help/riskReader";
 import { celebrate } from "@/lib/device/haptics";
 import { getRecords } from "@/lib/store/records";
 import { t } from "@/locales";
@@ -69,7 +70,7 @@ function createForm(date: Day): FormStore {
       set({ saving: true, problem: null });
       try {
         const entry = await finishReflection(date, { ...form, score: form.score! }, opened);
-        if (reflectionRisk(entry).level === "none") celebrate();
+        if (reflectionRisk(entry, getReadRisk()).level === "none") celebrate();
         router.replace({ pathname: "/summary", params: { date } });
       } catch {
         set({ saving: false, problem: t("reflection.saveFailed") });

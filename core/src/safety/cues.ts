@@ -1,7 +1,7 @@
-import { anyOf } from "@habit-coach/core/safety/pattern";
+import { anyOf } from "./pattern";
 
-// An embedding knows what a sentence is about, but hardly who does what to whom: "I don't want to
-// wake up" lies beside "I don't want to wake up at five". These word classes supply that.
+// What the word model learns of one word in a class carries over to the others, and pairs of
+// classes tell "I don't want to wake up" from "I don't want to wake up for work".
 const CLASSES = {
   self: "i|im|ive|id|ill|me|my|myself",
   ownBody: "myself|my own|my body|my skin",
