@@ -79,7 +79,7 @@ const config: ExpoConfig = {
         background: false,
       },
     ],
-    "react-native-health-connect",
+    ["./plugins/privacy-policy", { url: idFrom(process.env, "EXPO_PUBLIC_PRIVACY_URL") }],
     ["expo-notifications", { icon: "./assets/notification.png", color: ORANGE }],
     [
       "expo-speech-recognition",

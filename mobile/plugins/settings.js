@@ -4,6 +4,7 @@ const PLACEHOLDERS = {
   APPLE_TEAM_ID: "XXXXXXXXXX",
   PLAY_PACKAGE_NAME: "com.example.habitcoach",
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: "placeholder.apps.googleusercontent.com",
+  EXPO_PUBLIC_PRIVACY_URL: "https://example.com/privacy",
 };
 
 /** @typedef {Record<string, string | undefined>} Env */

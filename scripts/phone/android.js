@@ -1,12 +1,10 @@
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
-import { createRequire } from "node:module";
 import { join } from "node:path";
 
 import configPlugins from "expo/config-plugins.js";
 
-import { MOBILE } from "./expo.js";
+import { linkedModules, SETTINGS } from "./expo.js";
 
 const PERMISSIONS = [
   "health.READ_SLEEP",
@@ -21,17 +19,21 @@ const PERMISSIONS = [
 ].map((name) => `android.permission.${name}`);
 
 const RESTRICTED_BY_PLAY = /QUERY_ALL_PACKAGES|READ_MEDIA_|USE_EXACT_ALARM|MEDIA_PLAYBACK/;
+// How Health Connect opens the privacy policy, before and from Android 14.
+const PRIVACY_LINKS = /SHOW_PERMISSIONS_RATIONALE|action\.VIEW_PERMISSION_USAGE/g;
 
 /** @type {(element: { $: Record<string, string> }) => string} */
 const nameOf = (element) => element.$["android:name"];
 
 /** @type {(folder: string, appId: string) => Promise<void>} */
 export async function checkAndroid(folder, appId) {
-  const [app, blocker] = await Promise.all(
-    ["android/app", "modules/app-blocker/android"].map(async (part) => {
-      const path = join(folder, part, "src/main/AndroidManifest.xml");
-      return (await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest;
-    }),
+  const [app, blocker, privacy] = await Promise.all(
+    ["android/app", "modules/app-blocker/android", "modules/health-privacy/android"].map(
+      async (part) => {
+        const path = join(folder, part, "src/main/AndroidManifest.xml");
+        return (await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest;
+      },
+    ),
   );
 
   const asked = [...app["uses-permission"], ...blocker["uses-permission"]]
@@ -44,7 +46,10 @@ export async function checkAndroid(folder, appId) {
 
   const [application] = app.application;
   assert.equal(application.$["android:allowBackup"], "false", "Android would back up the diary.");
-  assert(application["activity-alias"].map(nameOf).includes("ViewPermissionUsageActivity"));
+  assert.doesNotMatch(JSON.stringify(application), PRIVACY_LINKS, "The link would open the app.");
+  assert.equal(JSON.stringify(privacy).match(PRIVACY_LINKS).length, 2);
+  const policy = application["meta-data"].find((one) => nameOf(one).endsWith(".POLICY_URL"));
+  assert.equal(policy.$["android:value"], SETTINGS.EXPO_PUBLIC_PRIVACY_URL);
   const receivers = application.receiver.map(nameOf).join(" ");
   assert.match(receivers, /widget\.Streak\b/);
   assert.match(receivers, /widget\.Habits\b/);
@@ -57,15 +62,10 @@ export async function checkAndroid(folder, appId) {
   assert.match(read("gradle.properties"), /^AsyncStorage_db_size_in_MB=\d{3,}$/m);
 }
 
-/** Asks Expo which native modules Gradle would build. @type {() => void} */
+/** @type {() => void} */
 export function checkAndroidModules() {
-  const linker = createRequire(import.meta.url).resolve("expo/bin/autolinking");
-  const answer = execFileSync(process.execPath, [linker, "resolve", "-p", "android", "--json"], {
-    cwd: MOBILE,
-    encoding: "utf8",
-  });
-  const linked = JSON.parse(answer).modules.map(({ packageName }) => packageName);
-  for (const name of ["app-blocker", "home-screen"]) {
+  const linked = linkedModules("android").map(({ packageName }) => packageName);
+  for (const name of ["app-blocker", "health-privacy", "home-screen"]) {
     assert(linked.includes(name), `Android does not link modules/${name}.`);
   }
   // Its WorkManager and react-native-android-widget's hold the same classes, which fails the build.

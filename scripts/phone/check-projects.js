@@ -4,7 +4,7 @@ import { join } from "node:path";
 
 import { checkAndroid, checkAndroidModules } from "./android.js";
 import { APP_ID, MOBILE, runExpo, SCRATCH } from "./expo.js";
-import { checkIos } from "./ios.js";
+import { checkIos, checkIosModules } from "./ios.js";
 
 // In a copy, since prebuild rewrites package.json and would replace a developer's own projects.
 const copy = join(SCRATCH, "projects");
@@ -17,6 +17,7 @@ console.log("Generating the iOS and Android projects…");
 runExpo(copy, ["prebuild", "--no-install"]);
 
 checkIos(copy, APP_ID);
+checkIosModules();
 await checkAndroid(copy, APP_ID);
 checkAndroidModules();
 console.log("The entitlements, extensions and permissions are in place.");

@@ -1,4 +1,6 @@
+import { execFileSync } from "node:child_process";
 import { mkdirSync } from "node:fs";
+import { createRequire } from "node:module";
 import { join } from "node:path";
 
 import { ROOT, runTool } from "../run.js";
@@ -46,4 +48,17 @@ export function runExpo(folder, args) {
       ...SETTINGS,
     },
   });
+}
+
+/**
+ * Asks Expo which native modules a build would link.
+ * @type {(platform: "apple" | "android") => { packageName: string, appDelegateSubscribers?: string[] }[]}
+ */
+export function linkedModules(platform) {
+  const linker = createRequire(import.meta.url).resolve("expo/bin/autolinking");
+  const answer = execFileSync(process.execPath, [linker, "resolve", "-p", platform, "--json"], {
+    cwd: MOBILE,
+    encoding: "utf8",
+  });
+  return JSON.parse(answer).modules;
 }

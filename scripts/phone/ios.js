@@ -5,6 +5,8 @@ import { dirname, join } from "node:path";
 import plist from "@expo/plist";
 import configPlugins from "expo/config-plugins.js";
 
+import { linkedModules } from "./expo.js";
+
 const GROUPS = "com.apple.security.application-groups";
 const SCREEN_TIME = "com.apple.developer.family-controls";
 const WIDGETS = "com.apple.widgetkit-extension";
@@ -86,4 +88,10 @@ export function checkIos(folder, appId) {
     assert(info.REACT_NATIVE_DEVICE_ACTIVITY_APP_GROUP, `${id} is not told the group's name.`);
     assert(files.includes("Shared.swift"), `${id} lacks its sources.`);
   }
+}
+
+/** @type {() => void} */
+export function checkIosModules() {
+  const atLaunch = linkedModules("apple").flatMap((one) => one.appDelegateSubscribers ?? []);
+  assert(atLaunch.includes("PrivatePhotosSubscriber"), "iCloud would back up the photos.");
 }
