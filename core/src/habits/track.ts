@@ -15,11 +15,23 @@ export interface Track {
 /** `off` is a day that does not count; `open` is today, for a do-habit not yet done. */
 export type DayStatus = "complete" | "missed" | "open" | "off";
 
-export function trackOf(habit: Habit, logs: ReadonlyMap<Day, Tally>): Track {
-  let start = habit.createdOn ?? habit.createdAt.slice(0, 10);
-  for (const [day, { count, slipped }] of logs) {
-    // An undone log leaves an empty tally behind, which is no history.
-    if (day < start && (count > 0 || slipped)) start = day;
+export function creationDay(habit: Habit): Day {
+  return habit.createdOn ?? habit.createdAt.slice(0, 10);
+}
+
+/** `early` must hold every log from before the creation day. It spares reading the others. */
+export function trackOf(
+  habit: Habit,
+  logs: ReadonlyMap<Day, Tally>,
+  early: readonly ReadonlyMap<Day, Tally>[] = [logs],
+): Track {
+  let start = creationDay(habit);
+  for (const part of early) {
+    part.forEach((_, day) => {
+      const tally = day < start && logs.get(day);
+      // An undone log leaves an empty tally behind, which is no history.
+      if (tally && (tally.count > 0 || tally.slipped)) start = day;
+    });
   }
   return { habit, logs, start };
 }

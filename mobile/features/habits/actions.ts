@@ -1,11 +1,9 @@
 import type { Day } from "@habit-coach/core/day";
 import { withTerms } from "@habit-coach/core/habits/terms";
-import type { Tally } from "@habit-coach/core/habits/track";
 import type { Habit } from "@habit-coach/core/schemas/records";
-import { logKey } from "@habit-coach/core/sync/keys";
 
 import { getRecords } from "@/lib/store/records";
-import { deleteRecord, saveRecord, updateRecord } from "@/lib/store/write";
+import { changeLog, deleteRecord, saveRecord } from "@/lib/store/write";
 import { getToday } from "@/lib/time/today";
 
 export interface HabitForm extends Pick<Habit, "name" | "kind" | "scheduleDays" | "targetCount"> {
@@ -38,17 +36,6 @@ export async function setArchived(habit: Habit, archived: boolean): Promise<void
 
 export function deleteHabit(habit: Habit): Promise<void> {
   return deleteRecord("Habit", habit.id);
-}
-
-async function changeLog(
-  habitId: string,
-  date: Day,
-  change: (tally: Tally) => Partial<Tally>,
-): Promise<void> {
-  await updateRecord("HabitLog", logKey(habitId, date), (log) => {
-    const tally = { count: log?.count ?? 0, slipped: log?.slipped ?? false };
-    return { habitId, date, ...tally, ...change(tally) };
-  });
 }
 
 export function addToCount(habitId: string, date: Day, step: number): Promise<void> {

@@ -1,6 +1,7 @@
-import type { Day } from "@habit-coach/core/day";
+import { type Day, dayAt } from "@habit-coach/core/day";
+import type { Tally } from "@habit-coach/core/habits/track";
 import type { Entity, Preferences, RecordOf } from "@habit-coach/core/schemas/records";
-import { type ListedEntity, liveOnly } from "@habit-coach/core/sync/keys";
+import { type ListedEntity, liveOnly, logKey } from "@habit-coach/core/sync/keys";
 
 import { receiveAnswer } from "../sync/incoming";
 import { type Commit, type Database, openDatabase } from "./database";
@@ -14,6 +15,8 @@ import { Views } from "./views";
 
 export type Updater<E extends ListedEntity> = (current: RecordOf<E> | undefined) => Fields<E>;
 
+export type TallyChange = (tally: Tally) => Partial<Tally>;
+
 /** One profile's data on this device. */
 export interface Store extends Pick<Database, "transact" | "close"> {
   profileId: string;
@@ -23,6 +26,8 @@ export interface Store extends Pick<Database, "transact" | "close"> {
   onCommit(listener: (commit: Commit) => void): () => void;
   save<E extends ListedEntity>(entity: E, fields: Fields<E>): Promise<RecordOf<E>>;
   update<E extends ListedEntity>(entity: E, key: string, change: Updater<E>): Promise<RecordOf<E>>;
+  /** Shows in the tracks at once, and goes back if storage fails. */
+  changeLog(habitId: string, date: Day, change: TallyChange): Promise<void>;
   remove(entity: ListedEntity, keys: readonly string[]): Promise<void>;
   clearChat(): Promise<void>;
   markHealthWritten(date: Day): Promise<void>;
@@ -36,7 +41,7 @@ const WIPED: Ledger = { ...newLedger(""), signedOut: true };
 export async function openStore(storage: Storage, author: Author): Promise<Store> {
   const commits = createListeners<Commit>();
   const database = await openDatabase(storage, author.randomId(), (commit) => {
-    views.invalidate(commit.rows);
+    views.follow(commit);
     commits.emit(commit);
   });
   const { snapshot, transact, close } = database;
@@ -44,12 +49,35 @@ export async function openStore(storage: Storage, author: Author): Promise<Store
   const ledger = (): Ledger => snapshot.ledger ?? WIPED;
   try {
     ledger();
-    views.tracks();
+    const today = dayAt(new Date(author.now()));
+    for (const { logs } of views.tracks()) logs.get(today);
     views.records("Reflection");
     await transact("server", (on) => delete on.ledger.signedOut);
   } catch (error) {
     await close();
     throw error;
+  }
+
+  const update: Store["update"] = (entity, key, change) =>
+    transact("local", (on) => save(on, author, entity, change(liveOnly(on.get(entity, key)))));
+
+  async function changeLog(habitId: string, date: Day, change: TallyChange): Promise<void> {
+    function changed(log?: Tally): Tally {
+      const tally = { count: log?.count ?? 0, slipped: log?.slipped ?? false };
+      return { ...tally, ...change(tally) };
+    }
+    const redraw = (): void => commits.emit({ rows: [], records: [] });
+    const settle = views.showLogEarly(habitId, date, changed);
+    redraw();
+    try {
+      await update("HabitLog", logKey(habitId, date), (log) => ({
+        habitId,
+        date,
+        ...changed(log),
+      }));
+    } finally {
+      if (settle()) redraw();
+    }
   }
 
   return {
@@ -61,8 +89,8 @@ export async function openStore(storage: Storage, author: Author): Promise<Store
     close,
     onCommit: commits.add,
     save: (entity, fields) => transact("local", (on) => save(on, author, entity, fields)),
-    update: (entity, key, change) =>
-      transact("local", (on) => save(on, author, entity, change(liveOnly(on.get(entity, key))))),
+    update,
+    changeLog,
     remove: (entity, keys) =>
       transact("local", (on) => keys.forEach((key) => remove(on, entity, key, author.now()))),
     clearChat: () => transact("local", (on) => removeChat(on, author.now())),

@@ -76,11 +76,13 @@ export function decodeShard(name: string, text: string): Shard {
 const tallies: Tally[] = [];
 
 /** Reads only what streaks need, which spares start-up the ids and stamps of every log. */
-export function readTallies(text: string, into: Map<Day, Tally>): void {
+export function readTallies(text: string): Map<Day, Tally> {
+  const byDay = new Map<Day, Tally>();
   for (const log of JSON.parse(text) as PackedLog[]) {
     const count = log[1];
     if (count < 0) continue;
     const tally = (tallies[count * 2 + log[2]] ??= { count, slipped: log[2] === 1 });
-    into.set(dayFromNumber(log[0]), tally);
+    byDay.set(dayFromNumber(log[0]), tally);
   }
+  return byDay;
 }

@@ -1,68 +1,75 @@
 import type { Day } from "@habit-coach/core/day";
-import { type Tally, type Track, trackOf } from "@habit-coach/core/habits/track";
-import type { Entity, Habit, RecordOf } from "@habit-coach/core/schemas/records";
-import { isMarker } from "@habit-coach/core/sync/keys";
+import type { Tally, Track } from "@habit-coach/core/habits/track";
+import type { Entity, RecordOf } from "@habit-coach/core/schemas/records";
+import { liveOnly } from "@habit-coach/core/sync/keys";
 
-import { entityOfRow, logShardPrefix, readTallies } from "./shards";
+import type { Commit } from "./database";
+import { amended, type RecordList, sortedList } from "./recordList";
+import { entityOfRow, shardNameOf } from "./shards";
 import type { Snapshot } from "./snapshot";
-
-type Keyed = [key: string, record: object];
-
-const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-const createdAt = ([, record]: Keyed): string =>
-  "createdAt" in record ? String(record.createdAt) : "";
-const oldestFirst = (a: Keyed, b: Keyed): number =>
-  compare(createdAt(a), createdAt(b)) || compare(a[0], b[0]);
+import { Tracks } from "./tracks";
 
 /** What screens read. Each value keeps its identity until a row that it came from changes. */
 export class Views {
-  private readonly lists = new Map<Entity, ReadonlyMap<string, unknown>>();
-  /** By the prefix of the habit's log rows. */
-  private readonly tracksByPrefix = new Map<string, Track>();
+  private readonly lists = new Map<Entity, RecordList>();
+  private readonly byHabit: Tracks;
   private trackList: readonly Track[] | undefined;
 
-  constructor(private readonly snapshot: Snapshot) {}
+  constructor(private readonly snapshot: Snapshot) {
+    this.byHabit = new Tracks(snapshot);
+  }
 
   /** Live records by key, in order of creation or else of key. */
   records<E extends Entity>(entity: E): ReadonlyMap<string, RecordOf<E>> {
-    if (!this.lists.has(entity)) {
-      const entries = this.snapshot
-        .names(`${entity}/`)
-        .flatMap((name) => [...this.snapshot.shard(name)])
-        .filter(([, record]) => !isMarker(record));
-      this.lists.set(entity, new Map(entries.sort(oldestFirst)));
+    let list = this.lists.get(entity);
+    if (!list) {
+      const names = this.snapshot.names(`${entity}/`).sort();
+      list = sortedList(names.map((name) => this.snapshot.shard(name)));
+      this.lists.set(entity, list);
     }
-    return this.lists.get(entity) as ReadonlyMap<string, RecordOf<E>>;
+    return list.records as ReadonlyMap<string, RecordOf<E>>;
   }
 
   tracks(): readonly Track[] {
-    this.trackList ??= Array.from(this.records("Habit").values(), (habit) => this.track(habit));
+    this.trackList ??= Array.from(this.records("Habit").values(), (habit) =>
+      this.byHabit.of(habit),
+    );
     return this.trackList;
   }
 
-  invalidate(rows: readonly string[]): void {
+  /** See `Tracks.showEarly`. */
+  showLogEarly(habitId: string, day: Day, change: (tally?: Tally) => Tally): () => boolean {
+    const settle = this.byHabit.showEarly(habitId, day, change);
+    this.trackList = undefined;
+    return () => {
+      const changed = settle();
+      if (changed) this.trackList = undefined;
+      return changed;
+    };
+  }
+
+  follow({ rows, records }: Commit): void {
+    const entities = new Set<Entity>();
     for (const name of rows) {
       const entity = entityOfRow(name);
-      if (entity) this.lists.delete(entity);
-      if (entity === "Habit" || entity === "HabitLog") this.trackList = undefined;
-      if (entity === "HabitLog") this.tracksByPrefix.delete(name.replace(/[^/]*$/, ""));
+      if (entity) entities.add(entity);
+      if (entity === "HabitLog") this.byHabit.readRow(name);
     }
-  }
+    if (entities.has("Habit") || entities.has("HabitLog")) this.trackList = undefined;
 
-  private track(habit: Habit): Track {
-    const prefix = logShardPrefix(habit.id);
-    const known = this.tracksByPrefix.get(prefix);
-    if (known?.habit === habit) return known;
-    const track = trackOf(habit, known?.logs ?? this.tallies(prefix));
-    this.tracksByPrefix.set(prefix, track);
-    return track;
-  }
-
-  private tallies(prefix: string): Map<Day, Tally> {
-    const tallies = new Map<Day, Tally>();
-    for (const name of this.snapshot.names(prefix)) {
-      readTallies(this.snapshot.rows.get(name) ?? "[]", tallies);
+    for (const entity of entities) {
+      const list = this.lists.get(entity);
+      if (!list) continue;
+      const changes = records
+        .filter((change) => change.entity === entity)
+        .map(({ key }) => {
+          const stored = this.snapshot.shard(shardNameOf(entity, key)).get(key);
+          return [key, liveOnly(stored)] as const;
+        });
+      // A wipe names no records.
+      const next = changes.length > 0 && amended(list, changes);
+      if (next) this.lists.set(entity, next);
+      else this.lists.delete(entity);
     }
-    return tallies;
   }
 }

@@ -5,7 +5,7 @@ import type { ListedEntity } from "@habit-coach/core/sync/keys";
 import { device } from "../session/device";
 import type { RecordChange } from "./database";
 import type { Fields } from "./edits";
-import type { Store, Updater } from "./openStore";
+import type { Store, TallyChange, Updater } from "./openStore";
 
 export type { RecordChange } from "./database";
 export type { Fields } from "./edits";
@@ -31,6 +31,11 @@ export async function updateRecord<E extends ListedEntity>(
   change: Updater<E>,
 ): Promise<RecordOf<E>> {
   return signedInStore().update(entity, key, change);
+}
+
+/** Shows in the tracks at once. If it rejects, the earlier tally comes back. */
+export async function changeLog(habitId: string, date: Day, change: TallyChange): Promise<void> {
+  return signedInStore().changeLog(habitId, date, change);
 }
 
 /** A habit takes its logs with it, and a reflection what was made from it. */

@@ -1,0 +1,68 @@
+import type { Day } from "@habit-coach/core/day";
+import { creationDay, type Tally, type Track, trackOf } from "@habit-coach/core/habits/track";
+import type { Habit } from "@habit-coach/core/schemas/records";
+
+import { logShardPrefix } from "./shards";
+import type { Snapshot } from "./snapshot";
+import { LogYear, YearlyTallies } from "./yearlyTallies";
+
+interface History {
+  years: Map<string, LogYear>;
+  unsaved: Map<Day, Tally>;
+  track?: Track;
+}
+
+/** Each habit's track. One keeps its identity until its habit or logs change. */
+export class Tracks {
+  /** By the prefix of the habit's log rows. */
+  private readonly histories = new Map<string, History>();
+
+  constructor(private readonly snapshot: Snapshot) {
+    for (const name of snapshot.names("HabitLog/")) this.readRow(name);
+  }
+
+  of(habit: Habit): Track {
+    const history = this.history(logShardPrefix(habit.id));
+    if (history.track?.habit !== habit) {
+      const logs = new YearlyTallies(new Map(history.years), new Map(history.unsaved));
+      history.track = trackOf(habit, logs, logs.throughYearOf(creationDay(habit)));
+    }
+    return history.track;
+  }
+
+  readRow(name: string): void {
+    const year = name.slice(-4);
+    const history = this.history(name.slice(0, -year.length));
+    const text = this.snapshot.rows.get(name);
+    if (text === undefined) history.years.delete(year);
+    else history.years.set(year, new LogYear(text));
+    history.track = undefined;
+  }
+
+  /**
+   * Shows a change ahead of storage, until the returned function is called. That says whether
+   * the track has changed again, as it does when the write has failed.
+   */
+  showEarly(habitId: string, day: Day, change: (tally?: Tally) => Tally): () => boolean {
+    const history = this.history(logShardPrefix(habitId));
+    const stored = (): Tally | undefined => history.years.get(day.slice(0, 4))?.tallies.get(day);
+    const shown = change(history.unsaved.get(day) ?? stored());
+    history.unsaved.set(day, shown);
+    history.track = undefined;
+
+    return () => {
+      if (history.unsaved.get(day) !== shown) return false;
+      history.unsaved.delete(day);
+      const kept = stored();
+      if (kept?.count === shown.count && kept.slipped === shown.slipped) return false;
+      history.track = undefined;
+      return true;
+    };
+  }
+
+  private history(prefix: string): History {
+    const history = this.histories.get(prefix) ?? { years: new Map(), unsaved: new Map() };
+    this.histories.set(prefix, history);
+    return history;
+  }
+}
