@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, useEffect, useState } from "react";
+import { type ComponentType, memo, type ReactElement, useEffect, useState } from "react";
 
 import { t } from "@/locales";
 
@@ -47,5 +47,6 @@ export function deferred<Props extends object>(
     );
   }
 
-  return Object.assign(Loader, { preload });
+  // The router draws a route again on every navigation.
+  return Object.assign(memo(Loader), { preload });
 }

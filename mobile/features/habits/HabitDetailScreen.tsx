@@ -8,6 +8,7 @@ import Flame from "lucide-react-native/icons/flame";
 import { type ReactElement, useState } from "react";
 
 import { goBack } from "@/components/ui/BackButton";
+import { useDrawn } from "@/components/ui/BelowFold";
 import { Card } from "@/components/ui/Card";
 import { FigureBox } from "@/components/ui/FigureBox";
 import { Column, Row } from "@/components/ui/Flex";
@@ -31,6 +32,7 @@ export function HabitDetailScreen(): ReactElement {
   const today = useToday();
   const track = useTrack(useLocalSearchParams<{ id: string }>().id);
   const [menuOpen, setMenuOpen] = useState(false);
+  const drawn = useDrawn();
   if (!track) return <MissingHabit />;
 
   const { habit } = track;
@@ -79,7 +81,7 @@ export function HabitDetailScreen(): ReactElement {
           {t("habits.detail.chartNote")}
         </Words>
       </Card>
-      {!habit.archived && (
+      {drawn && !habit.archived && (
         <Column>
           <Words level={2} kind="subheading">
             {t("habits.detail.past")}

@@ -2,7 +2,7 @@ import { EVERY_WEEKDAY } from "@habit-coach/core/day";
 import { hasHistory } from "@habit-coach/core/habits/stats";
 import { LIMITS } from "@habit-coach/core/limits";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
@@ -12,6 +12,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { ControlRow, RowGroup } from "@/components/ui/ListRows";
 import { Screen } from "@/components/ui/Screen";
 import { Stepper } from "@/components/ui/Stepper";
+import { useDiscardGuard } from "@/components/ui/useDiscardGuard";
 import { WeekdayPicker } from "@/components/ui/WeekdayPicker";
 import { Words } from "@/components/ui/Words";
 import { useTrack } from "@/lib/store/records";
@@ -22,6 +23,15 @@ import type { HabitForm } from "./actions";
 import { CollectionPicker } from "./components/CollectionPicker";
 import { MissingHabit } from "./components/MissingHabit";
 import { useHabitForm } from "./hooks/useHabitForm";
+
+// Its own component, because the guard draws its caller a second time.
+function Leaving({ changed, saved }: { changed: boolean; saved: boolean }): null {
+  const leave = useEffectEvent(useDiscardGuard(changed));
+  useEffect(() => {
+    if (saved) leave();
+  }, [saved]);
+  return null;
+}
 
 export function HabitEditorScreen(): ReactElement {
   const params = useLocalSearchParams<{ id?: string; kind?: string; name?: string }>();
@@ -35,7 +45,10 @@ export function HabitEditorScreen(): ReactElement {
     ...track?.habit,
     collectionId: track?.habit.collectionId ?? null,
   };
-  const { form, errors, saving, change, save } = useHabitForm(initial, track?.habit);
+  const { form, errors, changed, saving, saved, change, save } = useHabitForm(
+    initial,
+    track?.habit,
+  );
   const kindFixed = !!track && hasHistory(track, today);
   if (params.id && !track) return <MissingHabit />;
 
@@ -47,6 +60,7 @@ export function HabitEditorScreen(): ReactElement {
   );
   return (
     <Screen title={t(track ? "habits.editor.edit" : "habits.editor.new")} footer={footer}>
+      <Leaving changed={changed} saved={saved} />
       <Field
         label={t("habits.editor.name")}
         placeholder={t(`habits.editor.placeholder.${form.kind}`)}

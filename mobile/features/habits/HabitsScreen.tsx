@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { StateCard } from "@/components/states/StateCard";
+import { useDrawn } from "@/components/ui/BelowFold";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Flex";
@@ -22,12 +23,16 @@ import { HabitCard } from "./components/HabitCard";
 import { HabitMenu } from "./components/HabitMenu";
 import { groupByCollection } from "./groups";
 
+// By default the list lays itself out again for every two cards.
+const ONE_SCREENFUL = { initialDrawBatchSize: 10 };
+
 export function HabitsScreen(): ReactElement {
   const today = useToday();
   const [kind, setKind] = useState<Habit["kind"]>("do");
   const [menuFor, setMenuFor] = useState<Habit>();
   const tracks = useTracks().filter(({ habit }) => habit.kind === kind);
   const items = groupByCollection(tracks, useRecords("Collection"));
+  const drawn = useDrawn();
   const add = (): void => router.push({ pathname: "/habit/edit", params: { kind } });
 
   return (
@@ -51,6 +56,8 @@ export function HabitsScreen(): ReactElement {
       <FlashList
         key={kind}
         data={items}
+        overrideProps={ONE_SCREENFUL}
+        drawDistance={drawn ? 250 : 0}
         keyExtractor={(item) => item.key}
         getItemType={(item) => ("track" in item ? "habit" : "heading")}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -20,9 +20,10 @@ import { useToday } from "@/lib/time/today";
 import { t } from "@/locales";
 
 import { DraftRows } from "./components/DraftRows";
-import { JournalList } from "./components/JournalList";
+import { JournalList, SCREENFUL } from "./components/JournalList";
 import { MonthCalendar } from "./components/MonthCalendar";
-import { matching, newestFirst, underMonths, type Written } from "./items";
+import { usePaused } from "./hooks/usePaused";
+import { matching, newestFirst, prepareSearch, underMonths, type Written } from "./items";
 
 function ByMonth({ all, hidden }: { all: Written[]; hidden: boolean }): ReactElement {
   const today = useToday();
@@ -65,12 +66,15 @@ function ByMonth({ all, hidden }: { all: Written[]; hidden: boolean }): ReactEle
   );
 }
 
+/** Rows out of view wait for a pause in the typing, or they would hold up the next key. */
 function Results({ all, terms }: { all: Written[]; terms: string[] }): ReactElement {
   const found = matching(all, terms);
+  const query = terms.join(" ");
+  const paused = usePaused(query);
   return (
     <JournalList
-      items={underMonths(found)}
-      terms={terms.join(" ")}
+      items={underMonths(paused ? found : found.slice(0, SCREENFUL))}
+      terms={query}
       header={
         <View role="status" aria-live="polite">
           {found.length === 0 ? (
@@ -103,6 +107,7 @@ function Searchable({ all }: { all: Written[] }): ReactElement {
             placeholder={t("journal.search")}
             value={query}
             onChangeText={setQuery}
+            onFocus={() => prepareSearch(all)}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"

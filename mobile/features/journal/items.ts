@@ -37,6 +37,11 @@ function searchable(written: Written): string {
   return text;
 }
 
+/** Done when the field is focused, so that the first key does not wait for it. */
+export function prepareSearch(all: readonly Written[]): void {
+  all.forEach(searchable);
+}
+
 export function matching(all: readonly Written[], terms: readonly string[]): Written[] {
   return all.filter((written) => holdsAll(searchable(written), terms));
 }

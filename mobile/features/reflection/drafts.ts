@@ -2,12 +2,18 @@ import type { Day } from "@habit-coach/core/day";
 import { type Draft, sameContent } from "@habit-coach/core/reflections/form";
 
 import { localValue } from "@/lib/store/local";
+import { useStored } from "@/lib/store/useStored";
 
 /** Unfinished reflections by date. One stays until it is finished or discarded. */
 export const drafts = localValue<Readonly<Record<Day, Draft>>>("reflection.drafts", {});
 
 // A draft that storage refused is still on the screen, and its photo must stay.
 const latestPhotos = new Map<Day, string | null>();
+
+/** Unlike `drafts.use`, it does not redraw for each keystroke. */
+export function useHasDraft(date: Day): boolean {
+  return useStored(() => date in drafts.get());
+}
 
 export function draftPhotos(): string[] {
   const stored = Object.values(drafts.get()).map(({ form }) => form.photoPath);

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { BelowFold } from "@/components/ui/BelowFold";
 import { confirm } from "@/components/ui/confirm";
 import { LinkRow, RowGroup } from "@/components/ui/ListRows";
 import { noticeFailure } from "@/components/ui/notice";
@@ -44,27 +45,29 @@ export function SettingsScreen(): ReactElement {
         <WidgetNamesRow />
       </RowGroup>
       <SharingRows />
-      <RowGroup title={t("settings.groups.account")}>
-        <SubscriptionRow />
-        <SyncRow />
-        <LinkRow
-          label={t("settings.help.label")}
-          detail={t("settings.help.detail")}
-          onPress={() => router.push("/help")}
-        />
-        <LinkRow
-          label={t("settings.signOut.label")}
-          onPress={() => noticeFailure(signOutWithWarning())}
-        />
-      </RowGroup>
-      <RowGroup title={t("settings.groups.data")}>
-        <ExportRow />
-        <LinkRow
-          label={t("settings.delete.label")}
-          tone="danger"
-          onPress={() => setDeleting(true)}
-        />
-      </RowGroup>
+      <BelowFold>
+        <RowGroup title={t("settings.groups.account")}>
+          <SubscriptionRow />
+          <SyncRow />
+          <LinkRow
+            label={t("settings.help.label")}
+            detail={t("settings.help.detail")}
+            onPress={() => router.push("/help")}
+          />
+          <LinkRow
+            label={t("settings.signOut.label")}
+            onPress={() => noticeFailure(signOutWithWarning())}
+          />
+        </RowGroup>
+        <RowGroup title={t("settings.groups.data")}>
+          <ExportRow />
+          <LinkRow
+            label={t("settings.delete.label")}
+            tone="danger"
+            onPress={() => setDeleting(true)}
+          />
+        </RowGroup>
+      </BelowFold>
       {deleting && <DeleteAllSheet onClose={() => setDeleting(false)} />}
     </Screen>
   );

@@ -4,7 +4,7 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Sun from "lucide-react-native/icons/sun";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/states/OfflineBanner";
@@ -21,30 +21,35 @@ const TABS = [
   { name: "insights", Icon: ChartColumn },
 ] as const;
 
+type TabProps = (typeof TABS)[number] & Pick<BottomTabBarProps, "navigation"> & { active: boolean };
+
+// The bar is drawn again for every navigation, which changes two tabs at most.
+const Tab = memo(function Tab({ name, Icon, active, navigation }: TabProps) {
+  return (
+    <Touch
+      role="tab"
+      aria-selected={active}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.dot, active && styles.activeDot]} />
+      <Icon size={size.icon} color={active ? palette.action : palette.muted} />
+      <Words kind="caption" tone={active ? "action" : "muted"} maxFontSizeMultiplier={1.2}>
+        {t(`common.tabs.${name}`)}
+      </Words>
+    </Touch>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const current = state.routes[state.index]?.name;
   return (
     <View role="navigation">
       <OfflineBanner />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {TABS.map(({ name, Icon }) => {
-          const active = name === current;
-          return (
-            <Touch
-              key={name}
-              role="tab"
-              aria-selected={active}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.dot, active && styles.activeDot]} />
-              <Icon size={size.icon} color={active ? palette.action : palette.muted} />
-              <Words kind="caption" tone={active ? "action" : "muted"} maxFontSizeMultiplier={1.2}>
-                {t(`common.tabs.${name}`)}
-              </Words>
-            </Touch>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.name} {...tab} active={tab.name === current} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

@@ -1,7 +1,6 @@
-import { useSyncExternalStore } from "react";
-
 import { device } from "../session/device";
 import { localRow } from "./localValues";
+import { useStored } from "./useStored";
 import { signedInStore } from "./write";
 
 export interface LocalValue<T> {
@@ -33,7 +32,7 @@ export function localValue<T>(name: string, initial: T): LocalValue<T> {
   }
 
   function useValue(): T {
-    return useSyncExternalStore(subscribe, get, get);
+    return useStored(get);
   }
 
   return { get, use: useValue, set: (value) => update(() => value), update, subscribe };

@@ -1,7 +1,7 @@
 import type { PlaybookId } from "@habit-coach/core/coaching";
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
-import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -34,8 +34,7 @@ const PAGE = 20;
 
 export function Chat(): ReactElement {
   const today = useToday();
-  const messages = useRecords("CoachMessage");
-  const exchanges = useMemo(() => exchangesOf(messages), [messages]);
+  const exchanges = exchangesOf(useRecords("CoachMessage"));
   const { fresh, arrivedAt, safety } = useSitting(exchanges, today);
   const { underWay } = guidanceOf(exchanges, aiQueue.use(), playbookLeftAt.use());
   const { about } = useLocalSearchParams<{ about?: string }>();
@@ -49,10 +48,10 @@ export function Chat(): ReactElement {
   const say = useCallback(
     async (text: string, playbook?: PlaybookId): Promise<void> => {
       await sendMessage(text, playbook);
-      navigation.setParams({ about: undefined });
+      if (about) navigation.setParams({ about: undefined });
       follow();
     },
-    [navigation, follow],
+    [about, navigation, follow],
   );
   const send: Send = useCallback((...message) => noticeFailure(say(...message)), [say]);
 

@@ -2,7 +2,6 @@ import { LIMITS } from "@habit-coach/core/limits";
 import { collectionSchema, type Habit, habitSchema } from "@habit-coach/core/schemas/records";
 import { useState } from "react";
 
-import { useDiscardGuard } from "@/components/ui/useDiscardGuard";
 import { getRecords } from "@/lib/store/records";
 import { t } from "@/locales";
 
@@ -17,7 +16,9 @@ type Errors = Partial<Record<keyof HabitForm | "save", string>>;
 interface HabitFormState {
   form: HabitForm;
   errors: Errors;
+  changed: boolean;
   saving: boolean;
+  saved: boolean;
   change: (fields: Partial<HabitForm>) => void;
   save: () => Promise<void>;
 }
@@ -34,7 +35,8 @@ export function useHabitForm(initial: HabitForm, existing?: Habit): HabitFormSta
   const [edits, setEdits] = useState<Partial<HabitForm>>({});
   const [errors, setErrors] = useState<Errors>();
   const [saving, setSaving] = useState(false);
-  const leave = useDiscardGuard(Object.keys(edits).length > 0);
+  const [saved, setSaved] = useState(false);
+  const changed = Object.keys(edits).length > 0;
   const form = { ...initial, ...edits };
 
   function change(fields: Partial<HabitForm>): void {
@@ -50,12 +52,12 @@ export function useHabitForm(initial: HabitForm, existing?: Habit): HabitFormSta
     setSaving(true);
     try {
       await saveHabit(form, existing);
-      leave();
+      setSaved(true);
     } catch {
       setErrors({ save: t("common.saveFailed") });
       setSaving(false);
     }
   }
 
-  return { form, errors: errors ?? {}, saving, change, save };
+  return { form, errors: errors ?? {}, changed, saving, saved, change, save };
 }

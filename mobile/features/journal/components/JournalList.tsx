@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { Words } from "@/components/ui/Words";
@@ -9,6 +9,8 @@ import { useToday } from "@/lib/time/today";
 import { type Item, keyOf } from "../items";
 import { WrittenRow } from "./WrittenRow";
 
+export const SCREENFUL = 6;
+
 interface JournalListProps {
   items: readonly Item[];
   header: ReactElement;
@@ -18,14 +20,19 @@ interface JournalListProps {
 
 export function JournalList({ items, header, terms }: JournalListProps): ReactElement {
   const today = useToday();
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    if (terms) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [terms]);
+
   return (
     <FlatList
-      // A new search starts from the top, with one screenful of rows.
-      key={terms}
+      ref={list}
       tabIndex={0}
       data={items}
-      keyExtractor={keyOf}
-      initialNumToRender={6}
+      // Each key of a search fills the same rows again, which costs less than making new ones.
+      keyExtractor={terms ? (_, index) => String(index) : keyOf}
+      initialNumToRender={SCREENFUL + 1}
       maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import { LIMITS } from "@habit-coach/core/limits";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
+import { BelowFold } from "@/components/ui/BelowFold";
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { Column, Row } from "@/components/ui/Flex";
@@ -56,7 +57,9 @@ export function DayRecall({ store, today }: DayRecallProps): ReactElement {
           <Words level={2} kind="eyebrow" tone="muted">
             {t("reflection.habits")}
           </Words>
-          <HabitChecklist day={date} />
+          <BelowFold>
+            <HabitChecklist day={date} />
+          </BelowFold>
         </Column>
       )}
     </>

@@ -1,9 +1,8 @@
 import { type Day, shiftDay } from "@habit-coach/core/day";
 import { QUESTIONS } from "@habit-coach/core/reflections/answers";
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { type ReactElement, useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
 import { useStore } from "zustand";
 
 import { goBack } from "@/components/ui/BackButton";
@@ -71,16 +70,7 @@ export function Steps({ date }: { date: Day }): ReactElement {
   const back = useCallback(() => {
     if (step > 1) store.getState().goTo(step - 1);
     else goBack();
-    return true;
   }, [step, store]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS === "android") {
-        return BackHandler.addEventListener("hardwareBackPress", back).remove;
-      }
-    }, [back]),
-  );
 
   return (
     <StepPage

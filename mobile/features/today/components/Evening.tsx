@@ -12,7 +12,7 @@ import { DayDots } from "@/components/ui/DayDots";
 import { FigureBox } from "@/components/ui/FigureBox";
 import { Row } from "@/components/ui/Flex";
 import { NO_FIGURE } from "@/features/habits/format";
-import { drafts } from "@/features/reflection/drafts";
+import { useHasDraft } from "@/features/reflection/drafts";
 import { useRecords } from "@/lib/store/records";
 import { getToday } from "@/lib/time/today";
 import { t } from "@/locales";
@@ -20,7 +20,7 @@ import { t } from "@/locales";
 /** The way into tonight's reflection, and how the last seven went. */
 export function Evening({ today }: { today: Day }): ReactElement {
   const reflections = useRecords("Reflection");
-  const begun = today in drafts.use();
+  const begun = useHasDraft(today);
   const streak = reflectionStreak(reflections, today);
   const week = daysEndingOn(today, 7);
   const nights = week.flatMap((day) => reflections.get(day) ?? []);
