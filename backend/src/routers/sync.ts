@@ -4,11 +4,9 @@ import { SERVER_RESTORED } from "@habit-coach/core/sync/wire";
 import * as z from "zod";
 
 import type { Context } from "../context";
-import { holdsCommit } from "../db/commits";
-import { ApiError } from "../errors";
 import type { Api } from "../http/api";
 import { changeSchema } from "../services/sync/parse-change";
-import { pageAsJson, pullPage } from "../services/sync/pull";
+import { pageAsJson, pullPage, requireCommit } from "../services/sync/pull";
 import { pushChanges } from "../services/sync/push";
 
 const CURSOR_HINT = "Use 0, or the cursor of the last answer.";
@@ -57,12 +55,6 @@ const pushAnswer = z.object({
 });
 
 export function syncRoutes(api: Api, context: Context): void {
-  async function requireCommit(profileId: string, head: number | undefined): Promise<void> {
-    if (await holdsCommit(context.db, profileId, head)) return;
-    const message = "The server was restored from a backup. Pull from 0, and send what it lacks.";
-    throw new ApiError(409, SERVER_RESTORED, message);
-  }
-
   api.get(
     "/sync",
     {
@@ -73,7 +65,7 @@ export function syncRoutes(api: Api, context: Context): void {
       },
     },
     async ({ account, query }, reply) => {
-      await requireCommit(account.profileId, query.head);
+      await requireCommit(context.db, account.profileId, query.head);
       const page = await pullPage(context.db, account.profileId, query.since, query.limit);
       // Fastify sends a string as it is.
       return reply.type("application/json").send(pageAsJson(page) as never);
@@ -90,7 +82,7 @@ export function syncRoutes(api: Api, context: Context): void {
       },
     },
     async ({ account, body }) => {
-      await requireCommit(account.profileId, body.head);
+      await requireCommit(context.db, account.profileId, body.head);
       return pushChanges(context, account.profileId, body);
     },
   );

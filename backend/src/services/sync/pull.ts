@@ -1,5 +1,9 @@
+import { SERVER_RESTORED } from "@habit-coach/core/sync/wire";
+
+import { holdsCommit } from "../../db/commits";
 import type { Database } from "../../db/database";
 import { type RawChange, selectChanges, selectHead } from "../../db/records";
+import { ApiError } from "../../errors";
 
 export interface Page {
   changes: RawChange[];
@@ -11,6 +15,13 @@ export interface Page {
 // Small enough to arrive within the app's timeout on a slow connection.
 const PAGE_CHARACTERS = 500_000;
 const ROWS_PER_QUERY = 500;
+
+/** Refuses a client whose cursor and versions come from a history that the server has lost. */
+export async function requireCommit(db: Database, profileId: string, head?: number): Promise<void> {
+  if (await holdsCommit(db, profileId, head)) return;
+  const message = "The server was restored from a backup. Pull from 0, and send what it lacks.";
+  throw new ApiError(409, SERVER_RESTORED, message);
+}
 
 /**
  * An account's writes commit in sequence order, so nothing can later appear at or below the
