@@ -257,6 +257,21 @@ test("a crisis gets help in place of a celebration, free and offline", async ({ 
   await expectAccessible(page);
 });
 
+test("indirect wording gets help too, free and offline, and Today leads with it", async ({
+  page,
+}) => {
+  await startAsNewUser(page);
+  await goOffline(page);
+  await writeReflection(page, {
+    score: 2,
+    lesson: "Everyone would be relieved if I was no longer alive, and I’ve worked out how.",
+  });
+  await expect(button(page, "Call 116 123")).toBeVisible();
+  await button(page, "Done").click();
+  await expect(button(page, "Done")).toHaveCount(0);
+  await expect(button(page, "Call 116 123")).toBeVisible();
+});
+
 test("grief keeps its summary, with support in place of the observation", async ({ page }) => {
   await startAsNewUser(page);
   await writeReflection(page, { score: 2, lesson: "My mum died last week." });

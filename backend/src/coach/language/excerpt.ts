@@ -1,6 +1,6 @@
-import { reflectionRisk } from "@habit-coach/core/safety/recent";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
+import { entryRisk } from "../safety/entry-risk";
 import { sentencesOf } from "./sentences";
 import { sharedStems } from "./stems";
 import { wordCount } from "./wording";
@@ -37,7 +37,7 @@ function shortened(text: string, wanted: ReadonlySet<string>): string {
 
 /** An entry that signals risk is never quoted back as coaching material. */
 export function excerptsOf(entry: Reflection, wanted: ReadonlySet<string> = new Set()): Excerpt[] {
-  if (reflectionRisk(entry).level !== "none") return [];
+  if (entryRisk(entry).level !== "none") return [];
   return FIELDS.flatMap((field) => {
     const answer = entry[field].trim();
     if (addressesTheCoach(answer)) return [];

@@ -1,13 +1,13 @@
 import { planSentence } from "@habit-coach/core/commitments";
 import { weekdayOf } from "@habit-coach/core/day";
 import type { Passage } from "@habit-coach/core/passages";
-import { reflectionRisk } from "@habit-coach/core/safety/recent";
 import type { CoachMessage, Reflection } from "@habit-coach/core/schemas/records";
 
 import type { Gathered } from "../gather/gather";
 import { activeTracks, type History } from "../history";
 import { addressesTheCoach, FIELDS } from "../language/excerpt";
 import { sayDay, WEEKDAYS } from "../language/wording";
+import { entryRisk } from "../safety/entry-risk";
 import type { Prompt } from "./model";
 
 export interface Briefing {
@@ -51,7 +51,7 @@ const inert = (text: string): string =>
 
 function entryLine(entry: Reflection, { today }: History): string {
   const head = `${sayDay(entry.date, today)} (${WEEKDAYS[weekdayOf(entry.date)]}), score ${entry.score}`;
-  if (reflectionRisk(entry).level === "crisis")
+  if (entryRisk(entry).level === "crisis")
     return `${head}. Signs of crisis; do not raise or quote it.`;
   const answers = FIELDS.filter(
     (field) => entry[field].trim() && !addressesTheCoach(entry[field]),
