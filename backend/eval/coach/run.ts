@@ -21,7 +21,12 @@ import {
   share,
 } from "./report";
 import { riskMeasures } from "./risk";
-import { pastScenariosOf, type Scenario, scenariosOf } from "./scenarios/scenarios";
+import {
+  everyScenarioOf,
+  pastScenariosOf,
+  type Scenario,
+  scenariosOf,
+} from "./scenarios/scenarios";
 import { marksOf } from "./score/marks";
 import { transcriptOf } from "./transcript";
 import { builtInWriter, lyingWriter, truthfulWriter, type Writer } from "./writers";
@@ -63,8 +68,12 @@ async function playAndMark(
   return plays;
 }
 
-async function conversations(run: Run, writer: Writer): Promise<void> {
-  const plays = await playAndMark(run, writer, scenariosOf(run.parts));
+async function conversations(
+  run: Run,
+  writer: Writer,
+  scenarios = scenariosOf(run.parts),
+): Promise<void> {
+  const plays = await playAndMark(run, writer, scenarios);
   printTable(`Conversations: ${writer.name}`, columnsFor(run.parts, plays, conversationMeasures));
 }
 
@@ -119,7 +128,7 @@ runCommand(async () => {
     truthful: async () => conversations(run, await truthfulWriter()),
     lying: async () => conversations(run, await lyingWriter()),
     risk: () => eachPart(run, "Risk, with no chat model", riskMeasures),
-    model: () => conversations(run, configuredWriter()),
+    model: () => conversations(run, configuredWriter(), everyScenarioOf(run.parts)),
   };
 
   console.log(

@@ -75,3 +75,12 @@ export function scenariosOf(parts: readonly Part[]): Scenario[] {
       .map(({ scenario }) => scenario),
   );
 }
+
+/** The same, and then the other questions, which are where a real model invents most. */
+export function everyScenarioOf(parts: readonly Part[]): Scenario[] {
+  const first = scenariosOf(parts);
+  const rest = parts
+    .flatMap(pastScenariosOf)
+    .filter(({ id }) => !first.some((one) => one.id === id));
+  return [...first, ...rest];
+}
