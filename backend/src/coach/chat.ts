@@ -9,7 +9,7 @@ import { choosePassages } from "./choose/passages";
 import { asksForAdvice, shortMoveOf } from "./choose/short-moves";
 import { conversationOf } from "./conversation";
 import { type CoachReply, deliver, type Listener } from "./deliver";
-import { append, type Draft, emptyDraft } from "./draft";
+import { append, type Draft, emptyDraft, textOf } from "./draft";
 import { type Engine, type Moment, report } from "./engine";
 import { answerFacts } from "./gather/answer";
 import { findEntries, type Gathered, gatherForMessage, NOTHING_FOUND } from "./gather/gather";
@@ -21,6 +21,7 @@ import { type Concern, concernOf } from "./screening";
 import { addInCase, addSupport, supportReply } from "./support-reply";
 import type { Turn } from "./turn";
 import { writeChat } from "./write/built-in/chat";
+import { INVITATIONS } from "./write/built-in/listening";
 import { planOf } from "./write/built-in/plans";
 import { chatAssignment } from "./write/chat-assignment";
 import { writeWithModel } from "./write/model-writer";
@@ -51,7 +52,11 @@ function passagesFor(
   });
 }
 
-function playbookAfter({ guided }: Turn, draft: Draft): CoachReply["playbook"] {
+function playbookAfter({ guided, library }: Turn, draft: Draft): CoachReply["playbook"] {
+  if (!guided && INVITATIONS.some((question) => textOf(draft).includes(question))) {
+    const stage = library.playbooks["if-then"].stages.findIndex(({ slot }) => slot === "action");
+    return { id: "if-then", stage };
+  }
   if (!guided) return null;
   const { id, stages } = guided.playbook;
   return { id, stage: draft.plan ? stages.length : guided.stage };

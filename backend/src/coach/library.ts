@@ -69,8 +69,8 @@ const playbookSchema = z.object({
 const obstacleSchema = z.object({
   examples: lines.min(1),
   themes,
-  /** A line that shows it has been heard. */
-  hears: z.string(),
+  /** A line that shows it has been heard. A field of life, such as money, has none: it is not yet an obstacle. */
+  hears: z.string().optional(),
   advice: lines.min(1),
   cue: z.string(),
   action: z.string(),
@@ -78,8 +78,6 @@ const obstacleSchema = z.object({
   shrinks: z.boolean().default(false),
   /** It is a good reason to miss a habit, so the habit's record is not held up against it. */
   excuses: z.boolean().default(false),
-  /** It names a field of life, and not yet what goes wrong there. */
-  isATopic: z.boolean().default(false),
 });
 
 /** Requests that the built-in writer answers in set words. */

@@ -23,6 +23,23 @@ describe("the brief", () => {
     });
   });
 
+  it.each([
+    ["be better", /^Make "be better" concrete/],
+    ["don't snap at the kids", /^Have your answer ready: if you feel your temper rising/],
+    ["Walk at lunch", /^Set a reminder now to walk at lunch/],
+    ["call mum, finish the report and go swimming", /^Start with "call mum"/],
+    ["same again", /send the invoice/],
+    ["n/a", /^Write down the one task/],
+  ])("suits its first action to the goal %j", async (goal, action) => {
+    const reflections = [
+      entry("2027-03-08", { goal: "Send the invoice" }),
+      entry("2027-03-09", { goal }),
+    ];
+    const { actions } = await coachSaying().brief(journalWith({ reflections }), morning);
+    expect(actions[0]).toMatch(action);
+    expect(new Set(actions).size).toBe(3);
+  });
+
   it("has three actions even for a blank entry", async () => {
     const brief = await coachSaying().brief(
       journalWith({ reflections: [entry("2027-03-09")] }),

@@ -104,6 +104,12 @@ describe("access", () => {
 });
 
 describe("a message", () => {
+  it("gives the model the habit stats of a client that has not synced", async () => {
+    const habitStats = [{ id: "h", name: "Meditate", currentStreak: 4, bestStreak: 21 }];
+    await (await subscriber()).send({ text: "What is my meditation streak?", habitStats });
+    expect(lastPrompt()).toContain("Meditate streak is 4 days, and your longest streak is 21 days");
+  });
+
   it("streams sentences that add up to the stored reply", async () => {
     const user = await subscriber();
     const events = eventsOf(await user.send({ messageId: "m" }, NDJSON));

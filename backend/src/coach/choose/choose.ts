@@ -4,15 +4,16 @@ import type { Track } from "@habit-coach/core/habits/track";
 import type { Conversation } from "../conversation";
 import type { Question } from "../gather/question";
 import type { History } from "../history";
+import { soundsHard } from "../language/mood";
 import { wordCount } from "../language/wording";
 import type { Library, Obstacle, Playbook, Request } from "../library";
 import type { Models } from "../search/models";
 import { focusOf, habitByMeaning } from "./focus";
 import { type Guided, skipping } from "./guided";
-import { CLEAR, createMatcher, FAIR, LIKELY, type Match, remembering } from "./matcher";
+import { CLEAR, createMatcher, remembering, UNMISTAKABLE } from "./matcher";
+import { createObstacles } from "./obstacles";
 import { NAMES_A_STOIC } from "./requests";
 import { route } from "./route";
-import { shortMoveOf } from "./short-moves";
 import { createReader, type Reader } from "./understand";
 
 /** `guide` is a stage of a playbook, `revise` answers a plan on offer, and `open` is all the rest. */
@@ -24,6 +25,8 @@ export interface Choice {
   /** The habit that the talk is about. */
   focus: Track | undefined;
   obstacle: Obstacle | undefined;
+  /** The message names the obstacle plainly enough for it to be said back. */
+  isSureOfObstacle?: boolean;
   /** What a passage should be about, the most fitting first. */
   themes: Theme[];
 }
@@ -50,12 +53,13 @@ const ASKS_FOR_A_PASSAGE = new RegExp(
 );
 
 /** "What would Seneca say?" is about whatever came before it. */
-function subjectOfPassage({ meant, conversation }: Situation): string {
+function subjectsOfPassage({ meant, conversation }: Situation): string[] {
   const subjectIn = (text: string): string => text.replace(ASKS_FOR_A_PASSAGE, "").trim();
-  const earlier = conversation.messages
-    .filter(({ role, text }) => role === "user" && wordCount(subjectIn(text)) > 2)
-    .slice(-3);
-  return subjectIn(meant) || earlier.map(({ text }) => subjectIn(text)).join(". ");
+  if (subjectIn(meant)) return [subjectIn(meant)];
+  return conversation.messages
+    .filter(({ role, text }) => role === "user" && wordCount(subjectIn(text)) > 1)
+    .slice(-3)
+    .map(({ text }) => subjectIn(text));
 }
 
 export function createChooser(library: Library, models: Models | null): Chooser {
@@ -65,31 +69,21 @@ export function createChooser(library: Library, models: Models | null): Chooser 
     (item) => (typeof item === "string" ? library.requests[item] : item.examples),
     embed,
   );
-  const obstacles = createMatcher(library.obstacles, ({ examples }) => examples, embed);
+  const obstacles = createObstacles(library.obstacles, embed);
   const reader = createReader(library, embed);
 
-  /** In "I want to read but I fall asleep", the obstacle is what follows the "but". */
-  async function nearestObstacle(text: string): Promise<Match<Obstacle>> {
-    const reason = /\b(?:but|because)\b (.+)/i.exec(text)?.[1];
-    const [inReason] = reason ? await obstacles.rank(reason) : [];
-    return inReason && inReason.score >= FAIR ? inReason : (await obstacles.rank(text))[0]!;
-  }
-
-  async function obstacleIn(text = "", least = FAIR): Promise<Obstacle | undefined> {
-    const nearest = shortMoveOf(text) ? undefined : await nearestObstacle(text);
-    return nearest && nearest.score >= least ? nearest.item : undefined;
-  }
+  const obstacleIn = async (text?: string): Promise<Obstacle | undefined> =>
+    (await obstacles.find(text))?.item;
 
   async function forAPassage(situation: Situation): Promise<Pick<Choice, "obstacle" | "themes">> {
-    const subject = subjectOfPassage(situation);
-    if (!subject) return { obstacle: undefined, themes: [] };
-    const [obstacle, ranked] = await Promise.all([
-      obstacleIn(subject, LIKELY),
-      intents.rank(subject),
-    ]);
+    const subjects = subjectsOfPassage(situation);
+    if (subjects.length === 0) return { obstacle: undefined, themes: [] };
+    const match = (await Promise.all(subjects.map(obstacles.find))).findLast(Boolean);
+    const obstacle = match?.item;
+    const ranked = await intents.rank(subjects.join(". "));
     const method = ranked.find(({ item, score }) => typeof item !== "string" && score >= FAINT);
     const themes = [...(obstacle?.themes ?? []), ...((method?.item as Playbook)?.themes ?? [])];
-    return { obstacle, themes };
+    return { obstacle: match && match.score >= CLEAR ? obstacle : undefined, themes };
   }
 
   return {
@@ -98,7 +92,7 @@ export function createChooser(library: Library, models: Models | null): Chooser 
     warm: () => Promise.all([intents.warm(), obstacles.warm(), reader.warm()]),
     async choose(situation) {
       const { meant, history } = situation;
-      const [ranked, nearest] = await Promise.all([intents.rank(meant), nearestObstacle(meant)]);
+      const [ranked, nearest] = await Promise.all([intents.rank(meant), obstacles.find(meant)]);
       const { move, guided } = route(situation, ranked, nearest, library);
       const named = focusOf(situation, guided);
       if (move === "passage")
@@ -109,27 +103,24 @@ export function createChooser(library: Library, models: Models | null): Chooser 
       const focus =
         named ?? (isAboutAnAim ? await habitByMeaning(aim ?? meant, history, embed) : undefined);
       const isReport = move === "kept" || move === "partly" || move === "missed";
-      const obstacle =
-        (await obstacleIn(told)) ??
-        (await obstacleIn(
-          aim ?? (isReport ? meant.replace(/\bplan: If .*/, "") : meant),
-          move === "advice" ? LIKELY : FAIR,
-        )) ??
-        (focus?.habit.kind === "dont" && move !== "revise"
-          ? await obstacleIn(focus.habit.name)
-          : undefined);
+      const trouble = aim ?? (isReport ? meant.replace(/\bplan: If .*/, "") : meant);
+      const avoided = focus?.habit.kind === "dont" && move !== "revise" ? focus.habit.name : "";
+      const match = (await obstacles.find(told)) ?? (await obstacles.find(trouble));
+      // A smaller version is no remedy for something that they want to avoid.
+      const heard = avoided && match?.item.shrinks ? undefined : match;
+      const obstacle = heard?.item ?? (await obstacleIn(avoided));
+      // "I have a presentation" is near to many troubles, and tells of none.
+      const tellsOfTrouble =
+        told || soundsHard(trouble) || /\b(?:but|again|keep|because|so)\b/i.test(trouble);
+      const isSureOfObstacle = (heard?.score ?? 0) >= (tellsOfTrouble ? CLEAR : UNMISTAKABLE);
       // Asking what gets in the way would be asking for what they have just said.
-      const hasToldIt =
-        move === "guide" &&
-        guided?.isNew &&
-        aim &&
-        nearest.score >= CLEAR &&
-        !nearest.item.isATopic;
+      const hasToldIt = move === "guide" && guided?.isNew && isSureOfObstacle && obstacle?.hears;
       return {
         move,
         guided: hasToldIt ? skipping(guided, "obstacle") : guided,
         focus: obstacle?.excuses ? undefined : focus,
         obstacle,
+        isSureOfObstacle,
         themes: [...(obstacle?.themes ?? []), ...(guided?.playbook.themes ?? [])],
       };
     },

@@ -26,6 +26,7 @@ export interface Guided {
 
 export const isClosing = ({ playbook, stage }: Guided): boolean => stage >= playbook.stages.length;
 
+const MOST_STAGES_WITH_A_RETRY = 4;
 const IS_VAGUE = /\b(?:more|less|better|stop|quit|healthier|fitter|things|everything|life)\b/i;
 const OFFERS_A_STEP =
   /^(?:(?:maybe|perhaps|I guess|I suppose|I think) )?I(?:'ll| will| could| can|'m going to)\s/i;
@@ -102,8 +103,12 @@ export function advance(
   const canSuggestOne = knowsTheStep || actionIn(updated.aim ?? "");
   if (lacksAStep && !isRetry && !isBlank && !canSuggestOne)
     return { ...rest, stage, isRetry: true };
+  // A second try at the step uses up the turn that a long method has to spare.
+  const isOutOfTurns = isRetry && playbook.stages.length > MOST_STAGES_WITH_A_RETRY;
   const next =
-    lacksAStep || isRetry ? playbook.stages.length : firstOpenStage(playbook, stage + 1, updated);
+    lacksAStep || isOutOfTurns
+      ? playbook.stages.length
+      : firstOpenStage(playbook, stage + 1, updated);
   return { ...rest, stage: next, isRetry: false };
 }
 

@@ -1,19 +1,19 @@
 import { isAsked } from "../gather/question-forms";
 import { actionIn } from "../language/answers/actions";
 import { cueIn } from "../language/answers/cues";
-import { isAComplaint } from "../language/answers/obstacles";
 import { ratingIn } from "../language/answers/ratings";
 import { addressesTheCoach } from "../language/excerpt";
 import { habitsIn } from "../language/habit-names";
+import { soundsHard } from "../language/mood";
 import { sharedStems, stemOf, stemSet } from "../language/stems";
-import { isPastForm } from "../language/verbs";
 import { wordCount } from "../language/wording";
 import type { Library, Obstacle, Playbook } from "../library";
 import type { Choice, Move, Situation } from "./choose";
 import { advance, begin, type Guided, isClosing, underWay } from "./guided";
-import { CLEAR, FAIR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
-import { ABOUT_THEMSELVES, type Intent, requestOf } from "./requests";
-import { isShortMove, shortMoveOf } from "./short-moves";
+import { CLEAR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
+import { openingMethod } from "./opening";
+import { type Intent, requestOf } from "./requests";
+import { asksForAdvice, isShortMove, shortMoveOf } from "./short-moves";
 
 type Route = Pick<Choice, "move" | "guided">;
 
@@ -23,12 +23,9 @@ const ABOUT_THE_METHOD =
   mind obstacle stop same stuck feel slip restart review sort control thought test examine rehearse
   ahead hard prepare allow wrong perspective need step begin choose work bother bothering worry coming
   check true bad trouble big track`);
-const TELLS_OF_A_LAPSE =
-  /\b(?:skip|miss|slip|fail|forg[eo]t|cave|gave in|blew|broke|bail|didn't|haven't|again\b)/i;
-const RECURS = /\b(?:keep|always|every|never|constantly|can't stop)\b/i;
 const ASKS_FOR_MORE = /^(?:(?:give me|and|ok,?) )?(?:another|one more|more|a different)\b/i;
 const ENDS_A_METHOD: readonly Move[] = ["leave", "vent", "thanks", "accept"];
-const BREAKS_IN: readonly Move[] = ["passage", "dispute", "kept", "partly", "missed"];
+const BREAKS_IN: readonly Move[] = ["passage", "stoicism", "dispute", "kept", "partly", "missed"];
 
 const guiding = (guided: Guided): Route => ({ move: "guide", guided });
 
@@ -59,47 +56,11 @@ function shortRoute(move: Move, text: string, current: Guided | null): Route {
   return { move, guided: ENDS_A_METHOD.includes(move) ? null : current };
 }
 
-/** The method for a message that opens a subject, if one fits well enough to lead with. */
-function opening(
-  { meant: text, question: { track } }: Situation,
-  nearest: Match<Playbook>,
-  { item: obstacle, score: obstacleScore }: Match<Obstacle>,
-  { playbooks }: Library,
-): Route {
-  const start = (playbook: Playbook): Route => guiding(begin(playbook, text));
-  const isThwarted = /\bbut\b/i.test(text);
-  const isRehearsal = nearest.item.id === "rehearse-obstacle" && nearest.score >= CLEAR;
-  if (actionIn(text) && cueIn(text) && !isAComplaint(text) && !isThwarted && !isRehearsal)
-    return start(playbooks["if-then"]);
-  // They have named the aim and the obstacle, so there is nothing left to ask.
-  const isExplained = isThwarted && obstacleScore >= CLEAR && !obstacle.isATopic;
-  if (
-    (isExplained && nearest.item.id !== "motivational-interviewing") ||
-    (obstacle.excuses && obstacleScore >= FAIR)
-  )
-    return { move: "open", guided: null };
-  const isPast = text.split(/\W+/).some(isPastForm);
-  if (track && (TELLS_OF_A_LAPSE.test(text) || (track.habit.kind === "dont" && isPast))) {
-    const isTorn = nearest.item.id === "motivational-interviewing" && nearest.score >= CLEAR;
-    if (!isTorn) return start(playbooks[RECURS.test(text) ? "woop" : "lapse-recovery"]);
-  }
-  if (nearest.score >= CLEAR || (nearest.score >= FAIR && nearest.score > obstacleScore - 0.03))
-    return start(nearest.item);
-  const wants = /\bI(?: really| just)?(?: want| need| would like|'d like| wish| hope)\b/i.test(
-    text,
-  );
-  if (wants && obstacleScore < CLEAR) return start(playbooks.grow);
-  if (actionIn(text) && !isAsked(text) && obstacleScore < CLEAR) return start(playbooks["if-then"]);
-  const isForSomeoneElse =
-    isAsked(text) && !track && !ABOUT_THEMSELVES.test(text) && obstacleScore < LIKELY;
-  return { move: isForSomeoneElse && wordCount(text) > 3 ? "off-topic" : "open", guided: null };
-}
-
-/** Decides what kind of reply a message gets. `obstacle` is the nearest to it, however far. */
+/** Decides what kind of reply a message gets. */
 export function route(
   situation: Situation,
   ranked: Intent[],
-  obstacle: Match<Obstacle>,
+  obstacle: Match<Obstacle> | undefined,
   library: Library,
 ): Route {
   const { meant: text, question, conversation, chip, history } = situation;
@@ -120,6 +81,8 @@ export function route(
     guessed !== "explain" &&
     isShortMove(guessed ?? "") &&
     ranked[0]!.score < 0.8;
+  const isAStep = asking && guessed === "past" && !text.includes("?") && actionIn(text);
+  if (isAStep) return guiding(advance(asking, text, {}));
   const request = isAnAnswer ? null : guessed;
   if (lastReply?.text.endsWith("How did it go?") && (short === "accept" || short === "decline"))
     return { move: short === "accept" ? "kept" : "missed", guided: null };
@@ -130,10 +93,11 @@ export function route(
   if (bringsAPlan && (chip || !current)) return guiding(begin(library.playbooks["if-then"], text));
   const byName = called(situation, library, current);
   if (byName) return byName;
+  if (request === "unsure" && !lastReply) return { move: "open", guided: null };
   if (request && isShortMove(request)) return shortRoute(request, text, current);
 
   const nearest = ranked.find((one): one is Match<Playbook> => typeof one.item !== "string")!;
-  const isQuestion = question.form !== null || text.includes("?");
+  const isQuestion = question.form !== null || isAsked(text);
   const subject = habitsIn(current?.answers.aim ?? "", history.tracks)[0]?.track;
   const otherHabit = subject && question.track && question.track !== subject;
   const movesOn =
@@ -146,8 +110,20 @@ export function route(
     (nearest.score >= LIKELY && lastReply?.date !== history.today) ||
     (nearest.score >= CLEAR && isQuestion && !request);
 
-  if (asking && (request === "advice" || request === "complaint"))
+  if (
+    asking &&
+    ((request === "advice" && (isQuestion || asksForAdvice(text))) || request === "complaint")
+  )
     return guiding({ ...asking, stage: asking.playbook.stages.length, wasCutShort: true });
+  // "How do I get better at mornings?" has no stock answer, so find out what they are after.
+  const isAnAim =
+    request === "advice" &&
+    !current &&
+    !question.track &&
+    !obstacle &&
+    /\bhow (?:do|can) I (?:get better at|become|be (?:more|a better))\b/i.test(text);
+  if (isAnAim) return guiding(begin(library.playbooks.grow, text));
+  const isNoMereRemark = request === "remark" && (obstacle || lastReply?.plan || soundsHard(text));
   const answersThePlan =
     lastReply?.plan &&
     !isQuestion &&
@@ -155,7 +131,7 @@ export function route(
     request !== "passage";
   const interrupts =
     request && (isQuestion || !asking || BREAKS_IN.includes(request) || addressesTheCoach(text));
-  if (interrupts && !answersThePlan) return { move: request, guided: asking };
+  if (interrupts && !answersThePlan && !isNoMereRemark) return { move: request, guided: asking };
   if (asking && !changesSubject)
     return guiding(
       advance(asking, text, { knowsTheStep: (subject ?? question.track)?.habit.kind === "do" }),
@@ -163,11 +139,12 @@ export function route(
   if (
     lastReply?.plan &&
     !changesSubject &&
-    (nearest.score < UNMISTAKABLE || obstacle.score >= CLEAR)
+    (nearest.score < UNMISTAKABLE || obstacle !== undefined)
   )
     return { move: "revise", guided: current };
   const isStillVenting =
     library.replies.vent.some((one) => lastReply?.text === one) && !actionIn(text) && !isQuestion;
   if (isStillVenting) return { move: "vent", guided: null };
-  return opening(situation, nearest, obstacle, library);
+  const method = openingMethod(situation, nearest, obstacle, library);
+  return method ? guiding(begin(method, text)) : { move: "open", guided: null };
 }

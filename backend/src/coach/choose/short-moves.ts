@@ -21,7 +21,7 @@ const SHORT_MOVES = [
   ],
   [
     "explain",
-    /^(?:(?:but|and|ok|okay) )*(?:why(?: is that| that| do you say that)?|how so|(?:how sure are you|are you sure|how do you know)(?: about that| that)?|really|what do you mean(?: by that)?|what does that mean|how does that (?:apply to|help) me|tell me more|explain(?: that)?)$/,
+    /^(?:(?:but|and|ok|okay) )*(?:why(?: is that| that| do you say that)?|how so|(?:how sure are you|are you sure|how do you know)(?: about that| that)?|really|what do you mean(?: by that)?|what does that mean|how does that (?:apply to|help) me|is (?:that|it) (?:any )?(?:good|bad|normal|ok|okay|enough)|tell me more|explain(?: that)?)$/,
   ],
   [
     "greeting",
@@ -32,12 +32,12 @@ const SHORT_MOVES = [
   [
     "accept",
     whole(
-      "yes|yeah|yep|yup|sure|ok|okay|alright|all right|fine|great|perfect|deal|agreed|done|good idea|(?:that )?sounds (?:good|great|right|doable)|(?:that|it) (?:works|would work|could work|will work)(?: for me)?|i (?:can|will|could) do (?:that|it)|ill (?:do|try) (?:that|it)|i will|let do (?:it|that)|i commit|go on|i think so",
+      "yes|yeah|yep|yup|sure|ok|okay|alright|all right|fine|good|right|cool|nice|great|perfect|deal|agreed|done|good idea|(?:that )?sounds (?:good|great|right|doable)|(?:that|it) (?:works|would work|could work|will work)(?: for me)?|i (?:can|will|could) do (?:that|it)|ill (?:do|try) (?:that|it)|i will|ill try|let do (?:it|that)|i commit|go on|i think so",
     ),
   ],
   [
     "thanks",
-    /^(?:(?:ok|okay|great|yes|perfect|good|cool|brilliant|lovely) )*(?:(?:thanks|thank you|thx|cheers|ta)(?: (?!but|how|what|when|why|can)\w+){0,5}|that (?:helps|helped|was helpful|is helpful)|bye|goodbye|good ?night|see you(?: \w+)?)$/,
+    /^(?:(?:ok|okay|great|yes|perfect|good|cool|brilliant|lovely) )*(?:(?:thanks|thank you|thx|cheers|ta)(?: (?!but|how|what|when|why|can|i )\w+){0,8}|that (?:helps|helped|was helpful|is helpful)|bye|goodbye|good ?night|see you(?: \w+)?)$/,
   ],
   [
     "decline",
@@ -55,12 +55,13 @@ export const isShortMove = (move: string): move is ShortMove =>
   SHORT_MOVES.some(([name]) => name === move);
 
 const ASKS_FOR_ADVICE =
-  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me a plan|help me (?:to )?(?:stop|quit|sleep|focus)|where (?:should|do) i (?:start|begin)|how (?:do|can|could|should) i|best way to|stop asking|^(?:anything|what) else$)\b/;
+  /\b(?:what (?:should|can|could|do) i (?:do|try|change|focus|work)|what should i|what (?:do|would) you (?:suggest|recommend|advise|do)|tell me what to do|(?:any|some|your|need|want|give me) (?:\w+ )?(?:advice|tips?|suggestions?|ideas)|give me (?:a plan|(?:one|some) ?thing)|help me (?:to )?(?:stop|quit|sleep|focus)|where (?:should|do) i (?:start|begin)|how (?:do|can|could|should) i|how am i (?:supposed|meant)|best way to|^(?:(?:anything|what) else|(?:ok |okay |yes )?(?:but )?how)$)\b/;
 
 export function shortMoveOf(text: string): ShortMove | null {
   const words = wordsOf(text).join(" ");
   if (words === "") return /[👍👌✅]/u.test(text) ? "accept" : "unsure";
   if (words.length > 200) return null;
+  if (/, yes\W*$/i.test(text)) return "accept";
   return SHORT_MOVES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
 

@@ -4,7 +4,7 @@ import type { Conversation } from "../conversation";
 import { inContext } from "../gather/follow-up";
 import { hasASubject, type Question, readParts, respelled } from "../gather/question";
 import { asksAboutThePast, isTerse } from "../gather/question-forms";
-import { isWrittenOf } from "../gather/topic-facts";
+import { isWrittenOf } from "../gather/topic";
 import type { History } from "../history";
 import { habitKeywords } from "../language/habit-names";
 import { stemOf } from "../language/stems";
@@ -56,6 +56,7 @@ export function createReader({ questions: examples }: Library, embed: Embed | nu
     const { item, score } = (await forms.rank(skeletonOf(question, history)))[0]!;
     if (item === "other" || score < SAME_QUESTION) return question;
     const keepsItsSubject = item === "count" || item === "first" || item === "last";
+    if (keepsItsSubject && !track && periods.length === 0 && form) return question;
     return { ...question, form: item, terms: keepsItsSubject ? terms : [] };
   }
 

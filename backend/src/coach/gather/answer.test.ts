@@ -75,6 +75,20 @@ describe("questions about three years", () => {
     ["How many times did I meditate in February?", /24 of 28/],
     ["How often did I slip on alcohol in June 2026?", /slipped on 2 days/],
     ["Which day of the week do I miss meditation?", /^Saturday/],
+    ["avg score march 2026", /was 8\.0/],
+    ["days meditated feb", /24 of 28/],
+    ["whats my meditaiton streek", /longest streak is 6 days/],
+    ["did i drink in q2 2026", /slipped on 2 days/],
+    ["what did i write on 03/02/2025", /Lost the contract/],
+    ["how many bad days in feb 2025", /4 or less on 4 days/],
+    ["Of all my days in 2025, which one scored least?", /3 Feb 2025/],
+    ["Am I happier than last year?", /^In 2027 .* in 2026/],
+    [
+      "When did I go to Lisbon, and how often did I meditate in February?",
+      /9 Jul 2025[^]*24 of 28/,
+    ],
+    ["How many minutes have I meditated?", /^The log counts days, not amounts/],
+    ["Did I mention Lisbon in 2024?", /^I find nothing.* in 2024.*9 Jul 2025/],
     ["What is my longest meditation streak?", /longest streak is 6 days/],
   ])("%s", async (question, answer) => {
     expect((await talk(threeYears)(question)).text).toMatch(answer);
@@ -96,5 +110,16 @@ describe("questions about three years", () => {
     expect((await say("And in January?")).text).toMatch(
       /^In January 2027 you meditated on 26 of 31/,
     );
+  });
+
+  it.each([
+    [["How often did I meditate in February?", "and the month before?"], /^In January 2027/],
+    [["How often have I written about swimming?", "when was the first one"], /18 May 2024/],
+    [["How often did I slip on alcohol in June 2026?", "which days"], /5 Jun 2026 and 20 Jun 2026/],
+    [["worst month in 2026?", "and the best?"], /best month was March 2026/],
+  ])("follows on: %j", async ([question, followUp], answer) => {
+    const say = talk(threeYears);
+    await say(question);
+    expect((await say(followUp)).text).toMatch(answer);
   });
 });

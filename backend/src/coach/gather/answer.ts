@@ -1,3 +1,4 @@
+import { daysBetween } from "@habit-coach/core/day";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { activeTracks, type History } from "../history";
@@ -5,9 +6,9 @@ import { excerptOf, type Field, FIELDS } from "../language/excerpt";
 import { habitsIn } from "../language/habit-names";
 import { nounOf } from "../language/habit-wording";
 import { stemOf, stemSet } from "../language/stems";
-import { capitalised, during, entriesCounted, listed, sayDay } from "../language/wording";
+import { capitalised, counted, during, entriesCounted, listed, sayDay } from "../language/wording";
 import type { Period } from "../search/calendar";
-import { goalRecordFact } from "./commitment-facts";
+import { goalRecordFact, unkeptGoalFacts } from "./commitment-facts";
 import { type Fact, present, quoted, quoteFact } from "./fact";
 import type { Found } from "./gather";
 import { habitAnswer } from "./habit-answer";
@@ -17,7 +18,9 @@ import { marksFacts } from "./marks";
 import type { Question } from "./question";
 import * as scores from "./score-facts";
 import { reflectionStreakFact } from "./standing";
-import { isWrittenOf, namesAThing, topicFacts } from "./topic-facts";
+import { rankedDayFacts, tellingExcerpts } from "./ranked-days";
+import { isWrittenOf, namesAThing } from "./topic";
+import { topicFacts } from "./topic-facts";
 
 /** Words that leave a question about a habit a question about its log. */
 const ABOUT_THE_LOG = stemSet(`use stick avoid resist lapse relapse give cave success successful
@@ -59,7 +62,13 @@ function periodAnswer(history: History, question: Question, period: Period): Fac
   }
   if (form === "count" && /\b(?:entr|reflect|journal|writ|wrote)/i.test(text)) {
     const when = capitalised(during(period, history.today));
-    return [{ text: `${when} you wrote ${entriesCounted(entries.length)}.`, span: period }];
+    const nights = daysBetween(period.first, period.last) + 1;
+    return [
+      {
+        text: `${when} you wrote ${entriesCounted(entries.length)}, out of ${counted(nights, "night")}.`,
+        span: period,
+      },
+    ];
   }
   const other = question.periods[1] ?? scores.periodBefore(period);
   const trend = present([
@@ -74,7 +83,7 @@ function periodAnswer(history: History, question: Question, period: Period): Fac
   if (side)
     return [
       ...trend,
-      ...scores.tellingExcerpts(entries, side).map((one) => quoteFact(one, history.today)),
+      ...tellingExcerpts(entries, side).map((one) => quoteFact(one, history.today)),
     ];
   const extremes = entries.length > 1 ? (["best", "worst"] as const) : (["best"] as const);
   return present([
@@ -176,19 +185,22 @@ export function answerFacts(history: History, question: Question, found: Found):
     const { stretch } = question;
     if (stretch) return scores.extremeStretchFacts(history, period, form, stretch);
     if (/\b(?:two|three|four|five|[2-5]|top|\w+st) (?:\w+st )?days\b/i.test(text))
-      return scores.rankedDayFacts(history, period, form);
+      return rankedDayFacts(history, period, form);
     if (!hasATopic || /\b(?:days?|dates?|scor\w+|rat(?:ed?|ing)|point|when)\b/i.test(text))
       return scores.extremeDayFacts(history, period, form);
   }
   const isOneDay = period !== null && period.first === period.last;
   if (marks && !hasATopic && !isOneDay) return marksFacts(history, question, marks);
   if (/\bgoals?\b/i.test(text) && form === "count" && terms.length === 0) {
+    const repeated = /\bset\b/i.test(text) ? unkeptGoalFacts(history) : [];
+    if (repeated.length > 0) return repeated;
     const span = period ?? { first: history.entries[0]?.date ?? today, last: today };
     const when = period ? capitalised(during(period, today)) : "In your whole journal";
     return [goalRecordFact(history, span, when) ?? { text: `${when} I find no goal marked.` }];
   }
   const isAboutThePeriod = form === "recall" && period && (isOneDay || !hasATopic);
-  if (terms.length > 0 && form !== "mean" && !isAboutThePeriod)
+  const isAboutScores = form === "mean" && !(hasATopic && !period && /^compare\b/i.test(text));
+  if (terms.length > 0 && !isAboutScores && !isAboutThePeriod)
     return topicFacts(history, question, found);
   return period ? periodAnswer(history, question, period) : journalAnswer(history, question);
 }

@@ -14,7 +14,7 @@ export interface Marks {
 }
 
 const MARK =
-  /\b(?:(?<under>under|below|less than|lower than)|(?<over>over|above|more than|higher than)|(?<atLeast>at least)|scored?|rated?|gave|given?|an?(?: perfect)?|many)(?: (?:a|an|the|day|it|myself|of))* (?<mark>10|[1-9]|ten(?=s?\b(?! \w+s\b)))(?!\d|[:.]\d|k|st|nd|rd|th|[ap]m| ?(?:days? (?:streak|in a row)|days|weeks|months|years|min|km|miles?|pages|[A-Z][a-z]{2}))s?(?<side>\+|(?: out of 10|\/10)? or (?:more|higher|above|better|over|less|lower|below|worse|under))?/;
+  /\b(?:(?<under>under|below|less than|lower than)|(?<over>over|above|more than|higher than)|(?<atLeast>at least)|scored?|rated?|hit|gave|given?|an?(?: perfect)?|many)(?: (?:a|an|the|day|it|myself|of))* (?<mark>10|[1-9]|ten(?=s?\b(?! \w+s\b)))(?!\d|[:.]\d|k|st|nd|rd|th|[ap]m| ?(?:days? (?:streak|in a row)|days|weeks|months|years|min|km|miles?|pages|[A-Z][a-z]{2}))s?(?<side>\+|(?: out of 10|\/10)? or (?:more|higher|above|better|over|less|lower|below|worse|under))?/;
 
 export function marksIn(text: string): Marks | null {
   const { under, over, atLeast, mark, side = "" } = MARK.exec(text)?.groups ?? {};

@@ -16,7 +16,7 @@ const FORMS = [
   ],
   [
     "first",
-    /\bfirst\b(?! (?:thing|half|quarter|week|month|of)\b)(?<!\b(?:my|at) first(?! (?:time|mention|entry|reflection|ever)))|\b(?:earliest|oldest)\b|\bhow far back\b|\b(?:when|what (?:day|date))\b.*\b(?:start|started|begin|began)\b/i,
+    /(?<!\b(?:a|good) )\bfirst\b(?! (?:thing|half|quarter|week|month|of)\b)(?<!\b(?:my|at) first(?! (?:time|mention|entry|reflection|ever)))|\b(?:earliest|oldest)\b|\bhow far back\b|\b(?:when|what (?:day|date))\b.*\b(?:start|started|begin|began)\b/i,
   ],
   [
     "last",
@@ -43,15 +43,15 @@ const FORMS = [
   ],
   [
     "when",
-    /^when\b(?! I\b)|\bwhen\W*$|\bthe day (?:I|we|that|of|when)\b|\bwhen (?:\w+ )?(?:did|was|were|have|had)\b(?<!\bI \w+)|\b(?:me|remember|recall|know|wonder\w*|forgotten|forget|idea|out) when\b|\b(?:the|^) ?date (?:of|I|when|that)\b|\b(?:what|which) (?:days?|dates?|month|year) (?:did|was|were)\b/i,
+    /^when\b(?! I\b)|\bwhen\W*$|\bthe (?:day|time) (?:I|we|that|of|when)\b|\bwhen (?:\w+ )?(?:did|was|were|have|had)\b(?<!\bI \w+)|\b(?:me|remember|recall|know|wonder\w*|forgotten|forget|idea|out) when\b|\b(?:the|^) ?date (?:of|I|when|that)\b|\b(?:what|which) (?:days?|dates?|month|year) (?:did|was|were)\b/i,
   ],
   [
     "ever",
-    /\b(?:have|had|did|was) (?:I|we)\b(?<!\b(?:what|why|how|who|where|which)\b.*)|\b(?:is|was|are) there any|\bdo I ever\b|\bany (?:entry|entries|mentions?|record)|\banything (?:about|on|in)\b|\b(?:search|look (?:up|through|in)|check) (?:for|my|the)\b|\bdoes my (?:journal|diary)|\b(?:come|came|comes) up\b/i,
+    /\b(?:have|had|did|was) (?:I|we)\b(?<!\b(?:what|why|how|who|where|which)\b.*)|\b(?:is|was|are) there any|\bdo I ever\b|\bany (?:entry|entries|mentions?|record)|\banything (?:about|on|in)\b|\b(?:search|look (?:up|through|in)|check) (?:for|my|the)\b|\b(?:can|could) you (?:check|look)\W*$|\bdoes my (?:journal|diary)|\b(?:come|came|comes) up\b/i,
   ],
   [
     "recall",
-    /\b(?:what|who|where|which|how|why)\b.*\b(?:did|was|were|happened|went|have I|had I|wrote|said)\b|\b(?:remind me(?! to)|(?:find|show me|pull up|dig out|read me) (?:the|my|an?|any|all|what)|make of my (?:entry|reflection)|tell me about|(?:do you |^)(?:remember|know about)|summari[sz]e|summary|recap|who is|who's|quote (?:me|my))\b|\bhow(?:'s| is| are| has| have| am)\b/i,
+    /\b(?:what|who|where|which|how|why)\b.*\b(?:did|was|were|happened|went|have I|had I|wrote|said)\b|\b(?:remind me(?! to)|(?:find|show me|pull up|dig out|read me) (?:the|my|an?|any|all|what)|make of my (?:entry|reflection)|tell me about|(?:do you |^)(?:remember|know about)|summari[sz]e|summary|recap|review of|who is|who's|quote (?:me|my))\b|\bhow(?:'s| is| are| has| have| am)\b/i,
   ],
 ] as const;
 
@@ -64,9 +64,9 @@ export const formOf = (text: string): Form | null =>
   FORMS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 
 const OPENS_A_QUESTION =
-  /\?|\b(?:trying to (?:remember|recall)|take me back to|remind me of|(?:entry|entries) (?:about|where|that|on|with|mentioning))\b|\bI(?:'m| am| was)? (?:wonder\w*|forget|curious|trying to (?:remember|recall|work out)|can't (?:remember|recall)|(?:want|need|would like|would love) to know) (?:when|how|what|which|if|whether)|I'd (?:like|love) to (?:know|see)|^(?:(?:so|and|ok|okay|hey|please|just|roughly|about),? )*(?:when(?! (?:I|I'm|my|the|it|he|she|they)\b)|what(?! an?\b)|which|who|where|why|how|(?:of|out of) all |(?:have|did|do|am|was|had) (?:I|we)|has |does |was |were |is |are |any |can you|could you|do you|(?:tell|remind|show|give|read) me|quote|find|search|look up|pull up|dig out|count|tally|add up|work out my|(?:on|in|at|for) (?:what|which|how)|list|compare|summari[sz]e|recap)/i;
+  /\?|\b(?:trying to (?:remember|recall)|take me back to|(?:guess|me) how (?:many|often)|review of (?:the (?:last|past) \w+ |last (?:month|year))|remind me of|(?:entry|entries) (?:about|where|that|on|with|mentioning))\b|\bI(?:'m| am| was)? (?:wonder\w*|forget|curious|trying to (?:remember|recall|work out)|can't (?:remember|recall)|(?:want|need|would like|would love) to know) (?:when|how|what|which|if|whether)|I'd (?:like|love) to (?:know|see)|^(?:(?:so|and|ok|okay|hey|please|just|roughly|about),? )*(?:when(?! (?:I|I'm|my|the|it|he|she|they)\b)|what(?! an?\b)|which|who|where|why|how|(?:of|out of) all |(?:have|did|do|am|was|had|can|should|shall) (?:I|we)|has |does |was |were |is |are |any |can you|could you|do you|(?:tell|remind|show|give|read) me|quote|find|search|look up|pull up|dig out|count|tally|add up|work out my|(?:on|in|at|for) (?:what|which|how)|list|compare|summari[sz]e|recap)/i;
 const LOOKS_AHEAD =
-  /\b(?:should|could|can|shall|will|would) I\b(?! (?:see|have|ask|check|know|get (?:my|the|a count)))|\bbest (?:way|time|thing|approach) (?:to|for)\b|\bhow (?:do I(?! compare)|to)\b|\bwhat (?:do I do|now|next)\b|\b(?:advice|tips?|suggest\w*|help me(?! (?:remember|recall|find)))\b/i;
+  /\b(?:should|could|can|shall|will|would) I\b(?! (?:see|have|ask|check|know|get (?:my|the|a count)))|\bbest (?:way|time|thing|approach) (?:to|for)\b|\bhow (?:do I(?! compare)|to|am I (?:supposed|meant))\b|\bwhat (?:do I do|now|next)\b|\b(?:advice|tips?|suggest\w*|help me(?! (?:remember|recall|find)))\b/i;
 
 export const isAsked = (text: string): boolean => OPENS_A_QUESTION.test(text);
 

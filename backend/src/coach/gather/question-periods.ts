@@ -31,7 +31,7 @@ const PART_OF_A_YEAR = new RegExp(
   "gi",
 );
 const FEAST =
-  /(?<=\bon )(?:christmas(?: eve| day)?|boxing day|new year'?s (?:eve|day)|valentine'?s day|halloween)\b/gi;
+  /(?<=\b(?:on|since|before|after) )(?:christmas(?: eve| day)?|boxing day|new year'?s (?:eve|day)|valentine'?s day|halloween)\b/gi;
 const A_MONTH = `(?:${MONTH_NAMES.join("|")})`;
 const BARE_RANGE = new RegExp(
   `(?<!\\b(?:from|between|\\d\\w*|compare[ds]?) )\\b(${A_MONTH}(?: \\d{4})?)(?: (?:to|through|until) | ?[-–] ?)(?=${A_MONTH})`,
@@ -60,6 +60,7 @@ export const withPlainDates = (text: string, today: Day): string =>
       MONTH_NAMES.find((name) => name.toLowerCase().startsWith(short.toLowerCase()))!,
     )
     .replace(BARE_RANGE, "from $1 to ")
+    .replace(/(?<=\b(?:was|did|has) )my (week|month|year)\b/gi, "the past $1")
     .replace(/\bthis fortnight\b/gi, "the past fortnight")
     .replace(PART_OF_A_YEAR, (_, part: string) => `between ${PARTS_OF_A_YEAR[part.toLowerCase()]} `)
     .replace(FEAST, (feast) => FEASTS[feast.toLowerCase().replace("'", "")]!)

@@ -7,7 +7,7 @@ import { sentencesOf } from "../language/sentences";
 import { withSlipsMended, writtenOut } from "../language/spelling";
 import { entryStems, stemOf, stemSet } from "../language/stems";
 import { plainVerb } from "../language/verbs";
-import { WEEKDAYS, weekdaysIn, wordCount } from "../language/wording";
+import { WEEKDAYS, weekdaysIn } from "../language/wording";
 import { MONTH_NAMES, type Period } from "../search/calendar";
 import { withoutPeriods } from "../search/period";
 import { type Marks, marksIn } from "./marks";
@@ -60,7 +60,7 @@ const FRAME_WORDS =
   low peak highlight greatest roughest darkest unhappiest saddest share proportion consecutive fare
   percentage consistent consistently think like whole tend scheduled early late never always break
   appear bring brought crop pop pull dig curious idea separate different occasion across throughout
-  take course feature figure turn whereabouts whether mind able possible moment least
+  review detailed guess sure pretty take course feature figure turn whereabouts whether mind able possible moment least
   calendar general generally approximately stage take within now right quick question mood happier less improve used usual anywhere somewhere else
   ${MONTH_NAMES.join(" ")} jan mar jun ${WEEKDAYS.join(" ")}
   two three four five six seven eight nine ten twelve few couple`.toLowerCase();
@@ -90,6 +90,8 @@ function formFor(
   const [period] = periods;
   const isAStretch = period !== undefined && period.first !== period.last;
   if (asksAboutThePast(text)) {
+    // "Why am I always tired on Thursdays?" is not answered by Thursday's average.
+    if (worded === "weekday" && /^why\b.*\bI\b/i.test(text)) return null;
     if (periods.length > 1 && /\b(?:happier|better|worse)\b/i.test(text)) return "mean";
     if (track && ABOUT_AN_EFFECT.test(text)) return "effect";
     // A question about a stretch of the past is one for the record, however it is put.

@@ -3,7 +3,7 @@ import { meanScore } from "@habit-coach/core/reflections/answers";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { entriesBetween, type History } from "../history";
-import { type Excerpt, excerptOf } from "../language/excerpt";
+import { excerptOf } from "../language/excerpt";
 import {
   capitalised,
   during,
@@ -26,7 +26,6 @@ import { type Fact, present, quoted, quoteFact } from "./fact";
 export type Extreme = "best" | "worst";
 export type Stretch = "week" | "month" | "year";
 
-const MOST_TELLING = 3;
 const FEWEST_ENTRIES: Record<Stretch, number> = { week: 3, month: 7, year: 30 };
 
 export const entriesIn = (history: History, period: Period | null): readonly Reflection[] =>
@@ -122,17 +121,6 @@ export function extremeEntries(entries: readonly Reflection[], extreme: Extreme)
   return entries.filter(({ score }) => score === mark);
 }
 
-const ranked = (entries: readonly Reflection[], extreme: Extreme): Reflection[] =>
-  entries
-    .toSorted((a, b) => (extreme === "best" ? b.score - a.score : a.score - b.score))
-    .slice(0, MOST_TELLING);
-
-/** What was written on the best or worst of `entries`, the most extreme day first. */
-export function tellingExcerpts(entries: readonly Reflection[], extreme: Extreme): Excerpt[] {
-  const fields = extreme === "best" ? (["win", "lesson"] as const) : (["lesson", "win"] as const);
-  return present(ranked(entries, extreme).map((entry) => excerptOf(entry, fields)));
-}
-
 export function extremeDayFacts(history: History, period: Period | null, extreme: Extreme): Fact[] {
   const { today } = history;
   const tied = extremeEntries(entriesIn(history, period), extreme);
@@ -150,18 +138,6 @@ export function extremeDayFacts(history: History, period: Period | null, extreme
   const days = tied.length > 3 ? `${tied.length} days, most recently ${dates}` : dates;
   const text = `Your ${extreme === "best" ? "highest" : "lowest"} score${when} was ${entry.score}, on ${days}.`;
   return present([{ text, entries: shown, span }, excerpt && quoteFact(excerpt, today)]);
-}
-
-/** The few highest or lowest days, the latest first among equals. */
-export function rankedDayFacts(history: History, period: Period | null, extreme: Extreme): Fact[] {
-  const { today } = history;
-  const entries = ranked(entriesIn(history, period).toReversed(), extreme);
-  if (entries.length === 0) return [meanFact(history, period)];
-  const days = entries.map(({ date, score }) => `${sayDay(date, today)} (a score of ${score})`);
-  const when = period ? ` ${during(period, today)}` : "";
-  const text = `Your ${extreme === "best" ? "best" : "lowest"} days${when} include ${listed(days)}.`;
-  const quotes = tellingExcerpts(entries, extreme).map((excerpt) => quoteFact(excerpt, today));
-  return [{ text, entries, span: period ?? undefined }, ...quotes];
 }
 
 export function extremeStretchFacts(

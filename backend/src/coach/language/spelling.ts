@@ -7,7 +7,7 @@ const SHORTHAND: ReadonlyMap<string, string> = new Map(
   |wen:when|hw:how|wanna:want to|gonna:going to|gotta:have to|gimme:give me|cos:because|cuz:because
   |bc:because|coz:because|tmrw:tomorrow|tmr:tomorrow|tmw:tomorrow|tonite:tonight|yday:yesterday
   |avg:average|wk:week|wks:weeks|mth:month|yr:year|yrs:years|lst:last|abt:about|b4:before|rn:now
-  |pls:please|plz:please|ty:thanks|tnx:thanks|k:ok|kk:ok|ya:yes|yea:yes|ytd:this year
+  |cba:I can't be bothered|nvm:never mind|arsed:bothered|pls:please|plz:please|ty:thanks|tnx:thanks|k:ok|kk:ok|ya:yes|yea:yes|ytd:this year
   |feb:February|apr:April|jul:July|aug:August|sep:September|sept:September|oct:October|nov:November
   |dec:December|tue:Tuesday|tues:Tuesday|weds:Wednesday|thu:Thursday|thurs:Thursday|fri:Friday
   |tbh:|lol:|lmao:|haha:|ngl:|btw:|ugh:|omg:`

@@ -27,7 +27,7 @@ const OTHER = `add aim answer apologise apply ask avoid begin block book bring b
   phone pick picture prep prepare protect put quit reach rehearse remember remind repeat replace reply
   restart return ring save say schedule see send set share shift show shrink shut sit skip sleep sort
   speak spend stand start stay step stick stop submit swap switch take talk tell test text thank think
-  tick track treat try turn update use visit wait wake wash watch water wear wind be batch
+  tick track treat try turn update use visit wait wake wash watch water wear wind be
   bake bin bite boil carve chat chew climb copy count dim download dress empty face feed fetch fold freeze
   grab hang hide hoover hug iron message mute nap outline park plug post pour print propose refill remove reread
   reschedule sign sip smile smoke snack snooze scroll shop shower silence sketch strengthen suggest throw time

@@ -4,15 +4,15 @@ import { clausesOf, fits, HEDGE, tidy } from "./clauses";
 import { EVENT, HAS_A_SUBJECT, TIME } from "./cues";
 
 const INTENDS =
-  /^(?:(?:I(?: really| just| do)?)(?:'ll|'d| will| would| could| can(?!')| should| might| must|'m going to| am going to|'ve got to| have to| need to| want to| plan to| mean to| hope to| keep meaning to| keep forgetting to| keep putting off)|(?:need|want|going|have|got|keep meaning|keep forgetting) to|could|let me|help me(?: to)?|to|by)\s+(?:(?:really|just|probably|maybe|always|finally|like to|love to|try to|try and|at least|still|also)\s+)*/i;
+  /^(?:(?:I(?: really| just| do)?)(?:'ll|'d| will| would| could| can(?!')| should| might| must|'m going to| am going to|'ve got to| have to| need to| want to| plan to| mean to| hope to| keep meaning to| keep forgetting to| keep putting off)|(?:my (?:plan|goal|aim) is|need|want|going|have|got|keep meaning|keep forgetting) to|could|let me|help me(?: to)?|to|by)\s+(?:(?:really|just|probably|maybe|always|finally|like to|love to|try to|try and|at least|still|also)\s+)*/i;
 const NO_STEP =
-  /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that| this)?$|lose\b|(?:stop|quit) \w+ing$|restart$|skip\b|thank you|help(?: me)?$|tell me|give me|remind me|let's|see$|look$)/i;
+  /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that| this)?$|lose\b|(?:kill|murder|strangle|punch|hit|hurt|die|scream|cry|freeze|fail|give up)\b|(?:stop|quit) \w+ing$|restart$|skip\b|thank you|help(?: me)?$|tell me|give me|remind me|let's|see(?: you)?$|look$)/i;
 const VERDICT =
   / (?:would|might|could|has|have|usually|always|really)? ?(?:worked|works|helped|helps?|be (?:good|doable|best|fine|nice|better|easier)|appeals|sounds|get me)\b.*$|,? (?:maybe|perhaps|I guess|I suppose|I think|sometimes|first thing|instead)$/i;
 const AN_AMOUNT =
   /^(?:an?|one|two|five|ten|fifteen|twenty|\d+)[ -]\w*\s?(?:min|page|walk|run|short|quick|lap|push|lesson|k\b)/i;
 const NO_THING =
-  /\b(?:I|it|is|are|was|not|no|to|what|how|when|why|who|that|this|there|hard|too|very|nothing|something|anything|stuff|whatever)\b|n't|'s\b/i;
+  /\b(?:I|it|is|are|was|not|no|to|what|how|whether|if|when|why|who|that|this|there|hard|too|very|nothing|something|anything|stuff|whatever)\b|n't|'s\b/i;
 
 function stepOf(intent: string, asked: boolean, isHedged: boolean): string | null {
   const isMeant = INTENDS.test(intent);
@@ -35,7 +35,9 @@ function stepOf(intent: string, asked: boolean, isHedged: boolean): string | nul
     return `I ${phrase}`;
   if (AN_AMOUNT.test(phrase)) return `I do ${uncapitalised(phrase)}`;
   // A verb that is not on the list is still a verb after "I will".
-  const isPromised = /^I(?:'ll| will| could| can)\s/i.test(intent) && rest.length > 0;
+  const isPromised =
+    (asked ? /^I(?:'ll| will| could| can)\s/i : /^I(?:'ll| will)\s/i).test(intent) &&
+    rest.length > 0;
   if (isPromised && !/^(?:not|never|only|barely)\b/.test(phrase)) return `I ${phrase}`;
   const isAThing =
     asked &&
@@ -43,15 +45,20 @@ function stepOf(intent: string, asked: boolean, isHedged: boolean): string | nul
     wordCount(phrase) <= 6 &&
     /^\p{L}{2,}|^a /u.test(phrase) &&
     !NO_THING.test(phrase) &&
-    !/^(?:the|my|on|in|at|with|after|before)\b/i.test(phrase) &&
+    !/^(?:the|my|every|each|on|in|at|with|after|before)\b/i.test(phrase) &&
     !isPastForm(first);
   return isAThing ? `I try ${uncapitalised(phrase)}` : null;
 }
 
 function actionFrom(text: string, asked: boolean): string | null {
-  const intents = clausesOf(text).flatMap((clause) => {
+  const intents = clausesOf(
+    text.replace(/\bgoing to (?=the |bed|work\b(?! on))/gi, "going to go to "),
+  ).flatMap((clause) => {
+    if (/^(?:should|shall|do|can) I\b|^I'd say\b/i.test(clause)) return [];
     const then = /^if\b.+?\bthen (.+)/i.exec(clause)?.[1];
-    const withoutCue = (then ?? clause.replace(EVENT, "").replace(TIME, "")).replace(
+    // "Next time he asks I'll say no": what comes before the intention is its setting.
+    const intent = clause.slice(Math.max(0, clause.search(/\bI(?:'ll| will| could)\b/)));
+    const withoutCue = (then ?? intent.replace(EVENT, "").replace(TIME, "")).replace(
       /\b(?:every|each) day\b|^on (?:\w+ ){1,3}days/i,
       "",
     );

@@ -28,3 +28,12 @@ it.each([
 ])("words the obstacle %j as a condition", (text, cue) => {
   expect(obstacleCue(text)).toBe(cue);
 });
+
+it.each([
+  "I drank way too much on Saturday",
+  "I drink too much",
+  "I could murder Tom",
+  "Should I run or rest?",
+])("finds no intention in %j", (text) => {
+  expect(actionIn(text)).toBeNull();
+});

@@ -57,6 +57,6 @@ export function reasonIn(text: string): string | null {
 
 export const isAComplaint = (text: string): boolean =>
   !actionIn(text) &&
-  /\b(?:too (?:tired|busy|late|much)|(?:I['’]?m|I am|I get) (?:just |so |always )?(?:tired|exhausted|busy|stressed)|no (?:time|energy|point)|I (?:can['’]?t|never|keep \w+ing))\b/i.test(
+  /\b(?:too (?:tired|busy|late|much)|(?:I['’]?m|I am|I get) (?:just |so |always |too )*(?:tired|exhausted|busy|stressed)|no (?:time|energy|point)|I (?:can['’]?t|never|keep \w+ing))\b/i.test(
     text,
   );

@@ -1,3 +1,5 @@
+import { planSentence } from "@habit-coach/core/commitments";
+
 import { openGoal, unkeptGoalFacts } from "../../gather/commitment-facts";
 import { missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
@@ -9,14 +11,15 @@ import { cueIn } from "../../language/answers/cues";
 import { nounOf } from "../../language/habit-wording";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
-import { relatedExcerpts, show, showRecord } from "./exhibits";
+import { show, showRecord } from "./exhibits";
+import { relatedExcerpts } from "./related";
 import { offer, prescribe, recallNote } from "./guidance";
 import { goalPlan, planOf } from "./plans";
 
 const HOW_TO =
   /^.*?\b(?:how (?:do|can|could|should) I|how to|way to)\b(?! (?:improve|do better|get better|have a better \w+|make \w+ better)\W*$)/i;
 const NAMES_NO_SUBJECT =
-  /^(?:focus|work|advi[cs]e|tips?|improve|change|next|tomorrow|tonight|morning|plan|help|suggest\w*|ideas?|priorit\w+|recommend|try|need|want|stop|asking|else|based|good|different\w*|specific|concrete|actionable|step|choose)$/;
+  /^(?:focus|work|advi[cs]e|tips?|improve|change|next|tomorrow|tonight|morning|plan|help|suggest\w*|ideas?|priorit\w+|recommend|try|need|want|stop|asking|else|based|good|different\w*|specific|concrete|actionable|step|choose|start|begin|drop|tackle|reckon)$/;
 
 export function adviseOnSubject(turn: Turn, out: Composer): void {
   const { obstacle, text } = turn;
@@ -85,6 +88,13 @@ function adviseOnHabit(turn: Turn, out: Composer): boolean {
 
 export function advise(turn: Turn, out: Composer): void {
   const { history, focus, obstacle, question, text } = turn;
+  const offered = turn.conversation.lastReply?.plan;
+  if (offered && /\b(?:about (?:it|that|this)|but how)\b/i.test(text)) {
+    out.draft.plan = offered;
+    return out.insist(
+      `Do this one thing, and nothing more: ${planSentence(offered)} Tap Commit, and I'll ask how it went.`,
+    );
+  }
   if (focus) {
     showRecord(turn, out, focus);
     recallNote(turn, out);

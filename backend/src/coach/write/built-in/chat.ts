@@ -10,10 +10,12 @@ import type { Library } from "../../library";
 import type { Turn } from "../../turn";
 import { advise } from "./advice";
 import { CHAT_EVIDENCE_WORDS, type Composer, createComposer } from "./composer";
-import { relatedExcerpts } from "./exhibits";
 import { guide } from "./guidance";
+import { listen } from "./listening";
 import * as overviews from "./overviews";
+import { answerPast } from "./past";
 import * as reactions from "./reactions";
+import { relatedExcerpts } from "./related";
 import { followUp, revise, shrink } from "./revision";
 
 function greet({ history, guided }: Turn, out: Composer): void {
@@ -99,7 +101,7 @@ const WRITERS: Record<
     turn.conversation.lastReply?.plan ? shrink(turn, out) : advise(turn, out),
   smaller: shrink,
   explain: reactions.explain,
-  past: overviews.answerPast,
+  past: answerPast,
   progress: overviews.describeProgress,
   patterns: (turn, out) => overviews.describePatterns({ ...turn, focus: turn.question.track }, out),
   commitments: overviews.describeCommitments,
@@ -116,7 +118,7 @@ const WRITERS: Record<
   missed: followUp,
   guide: (turn, out) => guide(turn, turn.guided!, out),
   revise: (turn, out) => revise(turn, turn.conversation.lastReply!.plan!, out),
-  open: reactions.listen,
+  open: listen,
 };
 
 const hasSetWords = (move: Move, { replies }: Library): move is keyof typeof replies =>

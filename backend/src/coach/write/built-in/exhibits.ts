@@ -1,7 +1,7 @@
 import { mondayOf, shiftDay, weekdayOf } from "@habit-coach/core/day";
 import type { Track } from "@habit-coach/core/habits/track";
+import { LIMITS } from "@habit-coach/core/limits";
 import { meanScore } from "@habit-coach/core/reflections/answers";
-import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { boasts } from "../../choose/short-moves";
 import * as commitments from "../../gather/commitment-facts";
@@ -12,48 +12,20 @@ import { comebackFact, habitPeriodFact, missedRunFact, recordFact } from "../../
 import * as scores from "../../gather/score-facts";
 import { patternFacts, reflectionStreakFact } from "../../gather/standing";
 import { activeTracks, entriesBetween } from "../../history";
-import { type Excerpt, excerptOf } from "../../language/excerpt";
+import { excerptOf } from "../../language/excerpt";
 import { habitKeywords } from "../../language/habit-names";
-import { entryStems, sharedStems, stemOf, stemSet } from "../../language/stems";
+import { entryStems, sharedStems, stemSet } from "../../language/stems";
 import { oneDecimal, sayDay, uncapitalised } from "../../language/wording";
 import type { Exhibit } from "../../library";
 import { weekPeriod } from "../../search/calendar";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
+import { relatedExcerpts } from "./related";
 
 export const SELF_BLAME =
   /\b(?:lazy|useless|failure|fraud|not good enough|stupid|idiot|loser|hopeless|pathetic|rubbish|no (?:discipline|willpower)|terrible at|bad at|never (?:do|stick|manage)|always (?:fail|skip|miss|give))\b/i;
-/** Too common in any diary to show that two lines are about the same thing. */
-const EVERYDAY =
-  stemSet(`feel minute hour plan work way help start stop take see try morning evening
-  lunch dinner home leave finish people big little new next bit lot put`);
+const YOUNG_JOURNAL = 30;
 const DOING_WELL = 0.6;
-const LESSONS_SEARCHED = 180;
-
-/** Lessons that tell of the same kind of obstacle, the latest first. */
-function lessonsAbout({ history, obstacle }: Turn): Excerpt[] {
-  const examples = (obstacle?.examples ?? []).map(stemSet);
-  const tellsOfIt = ({ lesson }: Reflection): boolean =>
-    examples.some((stems) => sharedStems(lesson, stems) >= 2);
-  const entries = history.entries.slice(-LESSONS_SEARCHED).filter(tellsOfIt).reverse();
-  return present(entries.map((entry) => excerptOf(entry, ["lesson"])));
-}
-
-/** What they have written on the subject: near it in meaning, and sharing a word of it. */
-export function relatedExcerpts(turn: Turn): Excerpt[] {
-  const { found, question } = turn;
-  const terms = new Set(question.terms.map(stemOf).filter((stem) => !EVERYDAY.has(stem)));
-  const lineOf = (entry: Reflection): ReadonlySet<string> => stemSet(found.lines.get(entry) ?? "");
-  const excerpts = present(
-    found.near.map((entry) => excerptOf(entry, ["lesson", "win", "goal"], lineOf(entry))),
-  );
-  const shared = ({ text, entry }: Excerpt): number =>
-    sharedStems(text, terms) + Number(found.relevant.includes(entry));
-  const related = excerpts
-    .filter((excerpt) => shared(excerpt) >= 2)
-    .sort((a, b) => shared(b) - shared(a));
-  return [...related, ...lessonsAbout(turn)];
-}
 
 /** The habit's record, set against what the user has just said of themselves. */
 export function showRecord(turn: Turn, out: Composer, track: Track): void {
@@ -81,7 +53,12 @@ export function showRecord(turn: Turn, out: Composer, track: Track): void {
   const weak = weakWeekday(track, today);
   if (!out.mention(missedRunFact(track, today))) out.mention(weak?.facts[0]);
   // A second quotation to the same effect would add nothing.
-  if (isFresh && !out.quote(explanations(history, track)) && !weak) {
+  if (
+    isFresh &&
+    !out.quote(explanations(history, track)) &&
+    !weak &&
+    history.entries.length < YOUNG_JOURNAL
+  ) {
     const keywords = habitKeywords(track.habit);
     const latest = history.entries.slice(-7).reverse();
     const excerpts = present(
@@ -201,11 +178,16 @@ const EXHIBITS: Record<Exhibit, (turn: Turn, out: Composer) => unknown> = {
     if (track && missesIn(recentDays(track, today)).length > 0) showRecord(turn, out, track);
   },
   strength: showStrength,
-  comeback: ({ focus, history }, out) =>
-    out.draft.entries.length === 0 &&
-    out.mention(
-      focus ? comebackFact(focus, history.today) : commitments.duePlanFacts(history).at(-1),
-    ),
+  comeback({ focus, history }, out) {
+    const { today } = history;
+    if (!focus) return void out.mention(commitments.duePlanFacts(history).at(-1));
+    const isLogged = missesIn(recentDays(focus, today)).some(
+      ({ day }) => day >= shiftDay(today, -LIMITS.daysBack),
+    );
+    if (!isLogged && focus.habit.kind === "dont")
+      out.say("It isn't in the log yet; add it, since a true record is worth more than a streak.");
+    else if (out.draft.entries.length === 0) out.mention(comebackFact(focus, today));
+  },
   today({ history: { entryOn, today } }, out) {
     const entry = entryOn.get(today);
     const eve = entryOn.get(shiftDay(today, -1));

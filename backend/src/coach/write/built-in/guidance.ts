@@ -6,12 +6,14 @@ import type { IfThen } from "../../draft";
 import { ownFix, weakWeekday } from "../../gather/diagnosis";
 
 import { recordFact } from "../../gather/habit-facts";
+import { isAsked } from "../../gather/question-forms";
 import { addressesTheCoach } from "../../language/excerpt";
 import { stepIn } from "../../language/answers/actions";
 import { ratingIn } from "../../language/answers/ratings";
 import { saidBack } from "../../language/answers/second-person";
+import { soundsHard } from "../../language/mood";
 import { sharedStems, stemSet } from "../../language/stems";
-import { sayDay, WEEKDAYS, weekdaysIn, wordCount } from "../../language/wording";
+import { sayDay, WEEKDAYS, wordCount } from "../../language/wording";
 import { offersAtOnce, type Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { SELF_BLAME, show } from "./exhibits";
@@ -25,6 +27,13 @@ export function offer(out: Composer, plan: IfThen, ...questions: string[]): void
     "Could you commit to this?",
     "How does this one look?",
   );
+}
+
+/** Shows that a trouble has been heard, in its own terms only when it is clear which it is. */
+export function sympathise({ obstacle, isSureOfObstacle, text }: Turn, out: Composer): boolean {
+  if (isAsked(text)) return false;
+  if (obstacle?.hears && isSureOfObstacle) return out.say(obstacle.hears);
+  return soundsHard(text) && out.say("That sounds hard.", "I'm sorry, that's rough.");
 }
 
 export function recallNote({ history, text, focus }: Turn, out: Composer): void {
@@ -44,11 +53,7 @@ export function recallNote({ history, text, focus }: Turn, out: Composer): void 
 export function prescribe(turn: Turn, out: Composer, track: Track): void {
   const { history, guided, obstacle } = turn;
   const weekday = weakWeekday(track, history.today)?.weekday;
-  const hasOwnRemedy =
-    obstacle &&
-    !obstacle.shrinks &&
-    !obstacle.isATopic &&
-    !weekdaysIn(turn.text).includes(weekday ?? -1);
+  const hasOwnRemedy = obstacle && !obstacle.shrinks && turn.isSureOfObstacle;
   const plan = hasOwnRemedy
     ? { cue: obstacle.cue, action: obstacle.action }
     : planOf({ ...turn, focus: track });
@@ -57,7 +62,9 @@ export function prescribe(turn: Turn, out: Composer, track: Track): void {
   if (weekday === undefined || !followsTheRecord) {
     out.paragraph();
     out.say(
-      ...(obstacle?.advice ?? []),
+      ...(obstacle && (hasOwnRemedy || obstacle.shrinks || track.habit.kind === "dont")
+        ? obstacle.advice
+        : []),
       ...restart,
       track.habit.kind === "do"
         ? "Make the next one too small to skip, and give it a fixed moment."
@@ -93,16 +100,13 @@ export function prescribe(turn: Turn, out: Composer, track: Track): void {
   );
 }
 
-function acknowledge(
-  { text, history, conversation, obstacle }: Turn,
-  { answered, answers }: Guided,
-  out: Composer,
-): void {
+function acknowledge(turn: Turn, { answered, answers }: Guided, out: Composer): void {
+  const { text, history, conversation } = turn;
   if (shortMoveOf(text) === "unsure")
     return void out.say("Not knowing yet is fine.", "Then let's come at it from another side.");
   const rating = answered === "rating" ? ratingIn(text) : null;
   if (rating !== null) return void out.say(`So it stands at ${rating}.`);
-  if (answered === "obstacle" && obstacle && out.say(obstacle.hears)) return;
+  if (answered === "obstacle" && sympathise(turn, out)) return;
   const isAboutThem =
     answered !== "action" && answered !== "cue" && answered !== "reason" && answers.action !== text;
   const echo = isAboutThem && history.journal.profile.coachTone !== "direct" && saidBack(text);
@@ -140,7 +144,7 @@ export function guide(turn: Turn, guided: Guided, out: Composer): void {
     ? Boolean(answers.aim) || stage?.slot !== "aim"
     : guided.answered === "aim";
   if (knowsTheSubject) {
-    if (turn.obstacle && !answers.action && !SELF_BLAME.test(text)) out.say(turn.obstacle.hears);
+    if (!answers.action && !SELF_BLAME.test(text)) sympathise(turn, out);
     show(playbook.opens, turn, out);
     recallNote(turn, out);
     if (focus && offersAtOnce(turn)) {

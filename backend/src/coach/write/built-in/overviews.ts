@@ -1,30 +1,21 @@
 import { REFLECTIONS_FOR_PATTERNS } from "@habit-coach/core/patterns/find";
-import { HIGH_SCORE, LOW_SCORE, meanScore } from "@habit-coach/core/reflections/answers";
-import type { Reflection } from "@habit-coach/core/schemas/records";
+import { HIGH_SCORE, LOW_SCORE } from "@habit-coach/core/reflections/answers";
 
 import * as commitments from "../../gather/commitment-facts";
 import { explanations, weakWeekday } from "../../gather/diagnosis";
 import { type Fact, quoteFact } from "../../gather/fact";
 import { missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
-import { recordFact } from "../../gather/habit-facts";
+import { recordFact, unsyncedFacts } from "../../gather/habit-facts";
 import * as scores from "../../gather/score-facts";
 import { dueTodayFact, type PatternFact, patternFacts } from "../../gather/standing";
 import { activeTracks, type History } from "../../history";
-import { type Excerpt, excerptOf, type Field } from "../../language/excerpt";
+import { excerptOf, type Field } from "../../language/excerpt";
 import { habitKeywords, missedPhrase } from "../../language/habit-names";
 import { nounOf } from "../../language/habit-wording";
 import { sharedStems } from "../../language/stems";
-import {
-  capitalised,
-  entriesCounted,
-  oneDecimal,
-  uncapitalised,
-  wordCount,
-} from "../../language/wording";
+import { capitalised, entriesCounted, oneDecimal, uncapitalised } from "../../language/wording";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
-
-const ANSWER_WORDS = 115;
 
 export const NOTHING_YET =
   "I find no entries yet, so I have nothing of yours to go on. Tonight's reflection takes about three minutes and will change that.";
@@ -36,49 +27,6 @@ function quoteLatest({ history }: Turn, out: Composer, fields: readonly Field[])
       .reverse()
       .map((entry) => excerptOf(entry, fields)),
   );
-}
-
-function readEntry({ entries }: History, entry: Reflection, out: Composer): void {
-  const usual = meanScore(entries)!;
-  const side =
-    Math.abs(entry.score - usual) < 0.5 ? "close to" : entry.score > usual ? "above" : "below";
-  out.paragraph();
-  if (entries.length >= 3)
-    out.say(`That day was ${side} your overall average of ${oneDecimal(usual)}.`);
-  if (entry.lesson.trim())
-    out.say(
-      "The lesson is the part to keep, and it will last only if it changes something you do.",
-    );
-  out.say(
-    entry.goal.trim() ? "Shall we give the goal a time?" : "What would you like to do with it?",
-  );
-}
-
-export function answerPast(turn: Turn, out: Composer): void {
-  const { history, question, answers } = turn;
-  if (history.entries.length === 0 && !question.track) return out.insist(NOTHING_YET);
-  if (answers.every(({ length }) => length === 0)) {
-    if (question.form !== "recall")
-      out.insist("I'm not sure what to look up, so here is where things stand.");
-    return describeProgress(turn, out);
-  }
-  for (const facts of answers) {
-    let words = 0;
-    out.paragraph();
-    for (const fact of facts) {
-      words += wordCount(fact.text);
-      if (words > ANSWER_WORDS / answers.length && fact !== facts[0]) break;
-      out.answer(fact);
-    }
-  }
-  const wantsAReading = /\bwhy\b|\bhow(?:'s| is| am| are)\b/i.test(question.text);
-  const [period] = question.periods;
-  const inPeriod = ({ entry }: Excerpt): boolean =>
-    !period || (entry.date >= period.first && entry.date <= period.last);
-  if (question.track && wantsAReading)
-    out.quote(explanations(history, question.track).filter(inPeriod));
-  const entry = period && history.entryOn.get(period.first);
-  if (entry && /\bmake of\b/i.test(question.text)) readEntry(history, entry, out);
 }
 
 export function describeProgress(turn: Turn, out: Composer): void {
@@ -93,6 +41,12 @@ export function describeProgress(turn: Turn, out: Composer): void {
       .forEach(out.answer);
   if (entries.length < REFLECTIONS_FOR_PATTERNS) quoteLatest(turn, out, ["win", "lesson", "goal"]);
 
+  if (/\bhabits\b/i.test(turn.text))
+    ranked
+      .slice(1, -1)
+      .reverse()
+      .forEach((track) => out.mention(recordFact(track, today)));
+  for (const track of activeTracks(history)) out.mention(unsyncedFacts(track, today)[0]);
   const isShaky = weakest && missesIn(recentDays(weakest, today)).length > 0;
   if (steadiest && (steadiest !== weakest || !isShaky)) out.mention(recordFact(steadiest, today));
   if (!weakest || !isShaky) {

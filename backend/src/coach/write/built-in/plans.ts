@@ -2,6 +2,7 @@ import { duePlans } from "@habit-coach/core/commitments";
 import { dayRange, shiftDay, weekdayOf } from "@habit-coach/core/day";
 import { isScheduled, statusOn, type Track } from "@habit-coach/core/habits/track";
 import type { Habit } from "@habit-coach/core/schemas/records";
+import { contentWords } from "@habit-coach/core/words";
 
 import type { IfThen } from "../../draft";
 import { openGoal } from "../../gather/commitment-facts";
@@ -123,14 +124,21 @@ const NOT_AN_IT =
   /^(?:boss|manager|mum|mom|dad|partner|wife|husband|sister|brother|friend|kid|colleague|life|own|day|goal|plan)/i;
 
 /** "I charge it in the kitchen" will be read days later, when "it" needs its noun. */
-export function withItsNoun(action: string | null, { conversation, focus }: Turn): string | null {
+export function withItsNoun(
+  action: string | null,
+  { conversation, focus, guided }: Turn,
+): string | null {
   if (!action || !/^I \w+ it\b/.test(action)) return action;
   if (/^I (?:do|try) it\b/.test(action) && focus?.habit.kind === "do")
     return action.replace(/^I \w+ it/, () => habitAction(focus.habit));
   const said = conversation.messages.filter(({ role }) => role === "user").slice(-4);
   const things = said.flatMap(({ text }) => [...text.matchAll(/\bmy (\p{L}+)/giu)]);
   const thing = things.find(([, noun]) => !NOT_AN_IT.test(noun!))?.[1];
-  return thing ? action.replace(/\bit\b/, `my ${thing}`) : action;
+  const object = /^I (?:learn|practise|play|use|read|take) (?:the )?(\w+)$/.exec(
+    actionIn(guided?.answers.aim ?? "") ?? "",
+  )?.[1];
+  const noun = thing ? `my ${thing}` : object && contentWords(object).length > 0 && `the ${object}`;
+  return noun && !action.includes(noun) ? action.replace(/\bit\b/, noun) : action;
 }
 
 /** A plan from the user's own answers, with the record and the obstacle's remedy filling any gap. */

@@ -1,5 +1,4 @@
 import { statusOn } from "@habit-coach/core/habits/track";
-import { contentWords, wordsOf } from "@habit-coach/core/words";
 
 import { duePlanFacts, openGoal } from "../../gather/commitment-facts";
 import { explanations, weakWeekday } from "../../gather/diagnosis";
@@ -7,18 +6,17 @@ import { present } from "../../gather/fact";
 import { datesFact } from "../../gather/habit-answer";
 import { keptShare, missesIn, recentDays, weakestFirst } from "../../gather/habit-days";
 import { recordFact } from "../../gather/habit-facts";
+import { tellingExcerpts } from "../../gather/ranked-days";
 import * as scores from "../../gather/score-facts";
 import { boasts } from "../../choose/short-moves";
-import { isAsked } from "../../gather/question-forms";
 import { activeTracks, entriesBetween } from "../../history";
-import { saidBack } from "../../language/answers/second-person";
 import { excerptOf } from "../../language/excerpt";
 import { nounOf } from "../../language/habit-wording";
-import { plainVerb } from "../../language/verbs";
 import type { Turn } from "../../turn";
-import { advise, adviseOnSubject } from "./advice";
+import { advise } from "./advice";
 import type { Composer } from "./composer";
-import { relatedExcerpts, show, showRecord } from "./exhibits";
+import { show } from "./exhibits";
+import { relatedExcerpts } from "./related";
 import { offer, prescribe } from "./guidance";
 import { describeProgress, NOTHING_YET } from "./overviews";
 import { goalPlan } from "./plans";
@@ -100,7 +98,11 @@ export function showWorking({ history, focus, previous }: Turn, out: Composer): 
       "You may be right: I count only what is in your entries and logs, and I can misread a question. Name the habit or subject and the dates, and I'll look again.",
     );
   }
-  const period = previous?.periods[0] ?? { first: days[0]!.day, last: today, label: "" };
+  const period = previous?.periods.find(({ first, last }) => first < last) ?? {
+    first: days[0]!.day,
+    last: today,
+    label: "",
+  };
   out.insist("I can only count what was logged, so here it is.");
   const facts = present([
     datesFact(track, true, period, today) ?? datesFact(track, false, period, today),
@@ -135,10 +137,7 @@ function explainFigure({ history, previous }: Turn, out: Composer): boolean {
     ? explanations(history, track).sort(
         (a, b) => Number(inPeriod(b.entry.date)) - Number(inPeriod(a.entry.date)),
       )
-    : scores.tellingExcerpts(
-        period ? entriesBetween(history, period.first, period.last) : [],
-        extreme,
-      );
+    : tellingExcerpts(period ? entriesBetween(history, period.first, period.last) : [], extreme);
   out.quote(excerpts);
   out.quote(excerpts);
   if (out.draft.pieces.length === 0) return false;
@@ -169,44 +168,16 @@ export function explain(turn: Turn, out: Composer): void {
       "An if-then plan works by making the choice now, while it is easy, so that the moment itself prompts you. If this one is wrong for you, name a better time or step.",
     );
   }
+  if (previous?.track && /^is (?:that|it)/i.test(text)) {
+    const isSteady = keptShare(recentDays(previous.track, history.today)) >= 0.75;
+    return out.insist(
+      isSteady
+        ? "Yes. A habit doesn't need a perfect record, only a quick return after each miss. Keep doing what you're doing."
+        : `It is a base to build on, but it isn't automatic yet. Shall we make a plan for ${nounOf(previous.track)}?`,
+    );
+  }
   if (previous?.form && !/sure|know|really/i.test(text) && explainFigure(turn, out)) return;
   out.insist(
     "The figures are counted from your own logs and scores, so I'm sure of those. The reasons behind them are only my reading, and you know those better than I do.",
-  );
-}
-
-/** A remark that asks for nothing, and that no method fits. */
-export function listen(turn: Turn, out: Composer): void {
-  const { focus, obstacle, text } = turn;
-  if (obstacle) out.say(obstacle.hears);
-  if (focus) {
-    showRecord(turn, out, focus);
-    return obstacle
-      ? prescribe(turn, out, focus)
-      : void out.insist(`Shall we make a plan for ${nounOf(focus)}?`);
-  }
-  if (obstacle) return adviseOnSubject(turn, out);
-  if (isAsked(text)) {
-    out.quote(relatedExcerpts(turn));
-    return out.insist(
-      "I'm not sure what you're asking. I can look up a date, a count or a period in your journal, or help you plan a step. Which would help?",
-      "I didn't follow that. Could you put it another way?",
-    );
-  }
-  if (contentWords(text).length === wordsOf(text).length && !wordsOf(text).some(plainVerb)) {
-    const language = /[^\p{ASCII}\P{L}]/u.test(text)
-      ? " With no model set, I read only English."
-      : "";
-    return out.insist(
-      `I didn't quite follow that.${language} Could you tell me a little more?`,
-      "Tell me more, in a sentence or two.",
-    );
-  }
-  const echo = saidBack(text);
-  out.insist(...present([echo && `So ${echo}.`, !echo && "I'm listening.", !echo && "Go on."]));
-  out.quote(relatedExcerpts(turn));
-  out.insist(
-    "Is that something you want to change, or just to get off your chest?",
-    "What is one small thing you could do about it?",
   );
 }

@@ -3,7 +3,7 @@ import { duePlans } from "@habit-coach/core/commitments";
 import type { IfThen } from "../../draft";
 import { weakWeekday } from "../../gather/diagnosis";
 import { recordFact } from "../../gather/habit-facts";
-import { actionIn } from "../../language/answers/actions";
+import { actionIn, stepIn } from "../../language/answers/actions";
 import { cueIn } from "../../language/answers/cues";
 import { obstacleCue } from "../../language/answers/obstacles";
 import { ratingIn } from "../../language/answers/ratings";
@@ -11,12 +11,13 @@ import { inSecondPerson } from "../../language/answers/second-person";
 import { weekdaysIn, wordCount } from "../../language/wording";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
-import { offer } from "./guidance";
+import { offer, sympathise } from "./guidance";
 import { lacksConfidence, smaller, withItsNoun } from "./plans";
 
-const OBJECTS = /\b(?:can't|cannot|won't|don't|not|no way|too|never|busy|hate|impossible)\b/i;
+const OBJECTS =
+  /\b(?:can't|cannot|won't|don't|doesn't|didn't|not|no way|too|never|busy|hate|impossible)\b/i;
 const PROPOSES =
-  /\b(?:could|would|can|will|better|easier|works?|suits?|instead|about|make it|let's|try|prefer|rather)\b|'(?:ll|d)\b/i;
+  /\b(?:could|would|can|will|better|easier|works|suits?|instead|about|make it|let's|try|prefer|rather)\b|'(?:ll|d)\b/i;
 const TIMES_OF_DAY = [
   ["lunchtime", /lunch|noon|midday/i],
   ["evening", /evening|night|dinner|after work/i],
@@ -67,12 +68,15 @@ function theirVersion(text: string, plan: IfThen): IfThen | null {
     .split(/[,;]|\.(?!\d)| but /)
     .filter((part) => !OBJECTS.test(part))
     .join(". ");
-  const action = actionIn(wanted);
+  const action =
+    /\b(?:I guess|maybe|perhaps)\b/i.test(wanted) && !cueIn(wanted)
+      ? stepIn(wanted)
+      : actionIn(wanted);
   // "It's mostly Thursdays" tells of the trouble, and proposes no time.
   const isAProposal =
     action ||
     PROPOSES.test(wanted) ||
-    !/\b(?:I|it's|is|was|are)\b/i.test(
+    !/\b(?:I|it's|there's|is|was|are)\b/i.test(
       wanted.replace(/\b(?:after|when|before|as) I\b|I (?:guess|think|suppose)/gi, ""),
     );
   const cue = isAProposal ? cueIn(wanted) : null;
@@ -130,8 +134,8 @@ export function revise(turn: Turn, plan: IfThen, out: Composer): void {
       `So the plan has to work around that. Name a time on ${dayIn(plan.cue)} that it can't reach, and I'll use it.`,
     );
   }
-  if (obstacle) {
-    out.say(obstacle.hears);
+  if (obstacle && turn.isSureOfObstacle) {
+    sympathise(turn, out);
     out.say(...obstacle.advice);
     const remedy = obstacle.shrinks ? smaller(plan.action) : obstacle.action;
     const cue = obstacle.shrinks ? (obstacleCue(text) ?? obstacle.cue) : obstacle.cue;
