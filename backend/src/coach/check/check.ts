@@ -1,38 +1,40 @@
-import type { Track } from "@habit-coach/core/habits/track";
 import type { Passage } from "@habit-coach/core/passages";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 import { wordsOf } from "@habit-coach/core/words";
 
 import { present } from "../gather/fact";
 import { sayDay } from "../language/wording";
-import { checkMonths, checkPerfection, checkRetelling } from "./assertions";
-import { type DateMention, latestPast } from "./dates";
-import { checkDate } from "./events";
-import { type Evidence, Unsupported } from "./evidence";
-import { checkHabits } from "./habits";
+import { checkTime } from "./events";
+import { type Evidence, spansOf, type Thread, Unsupported } from "./evidence";
+import { checkForeign, isForeign } from "./foreign";
+import { checkNames } from "./names";
 import { checkNumbers } from "./numbers";
-import { checkQuotations, entryWords, type Sourced } from "./quotations";
+import { BLANK } from "./places";
+import { checkQuotations, entryWords, isFrom, type Sourced } from "./quotations";
 import { read, type Reading } from "./reading";
+import { checkRetelling, checkSaying } from "./reports";
 
 export type Verdict =
-  | { passed: true; text: string; entries: Reflection[]; passage: Passage | undefined }
+  | { passed: true; text: string; entries: Reflection[]; passage?: Passage }
   | { passed: false; reason: string };
 
 const ADDRESS =
   /\bhttps?:\/\/\S+|\bwww\.\S+|\b[\w.-]+@[\w-]+\.\w+|\b[\w-]+\.(?:com|net|org|io)\b/gi;
+const PHONE_NUMBER =
+  /(?<=\b(?:call|text|ring|dial|phone|line|Samaritans)\w*\b.{0,40})\b(?:\d\d \d\d \d\d|\d{3,}(?:[ -]\d{2,4})*)\b(?! ?(?:days|times|entries|of|%))/gi;
 const SAME_OCCASION =
-  /^(?:(?:That|This|It) (?:entry )?(?:was|is from)|You wrote (?:that|this|it) on|(?:That|The) (?:same )?(?:day|night|evening),? you)\b/;
+  /^(?:(?:That|This|It|Those words) (?:\w+ )?(?:was|were|is from|comes? from|came|dates)|You (?:wrote|said) (?:that|this|it|those words)\b|(?:That|The) (?:same )?(?:day|night|evening),? you)\b/;
 const LIFTED_WORDS = 7;
 
 /** Deleting an entry finds its quotations by their double quotation marks, and a date needs its year. */
-function repaired({ sentence }: Reading, sources: Sourced[], today: string): string {
-  const edits = sources.flatMap(({ quotation, entry, date }) => {
+function repaired(sentence: string, sources: Sourced[], today: string): string {
+  const edits = sources.flatMap(({ quotation, entry, time }) => {
     if (!entry) return [];
     const isSingle = !/["“]/.test(sentence[quotation.start]!);
-    const misleads = date && latestPast(date, today) !== entry.date;
+    const misleads = time?.kind === "date" && time.spans[0]?.first !== entry.date;
     return present([
       isSingle && { ...quotation, text: `"${quotation.text}"` },
-      misleads && { ...date, text: sayDay(entry.date, today) },
+      misleads && { ...time, text: sayDay(entry.date, today) },
     ]);
   });
   return [...new Map(edits.map((edit) => [edit.start, edit])).values()]
@@ -49,53 +51,67 @@ function liftedFrom({ bare }: Reading, { entries }: Evidence): Reflection[] {
   return present([entries.find((entry) => runs.some((run) => entryWords(entry).includes(run)))]);
 }
 
+/** Hides the help lines and addresses that the app supplied, and refuses any other. */
+function withoutContacts(sentence: string, { given }: Evidence): string {
+  return [ADDRESS, PHONE_NUMBER].reduce(
+    (text, pattern) =>
+      text.replace(pattern, (contact) => {
+        if (given.some((wording) => wording.includes(contact.replace(/\W+$/, ""))))
+          return BLANK.name.repeat(contact.length);
+        if (pattern === PHONE_NUMBER && !/[ -]|\d{5}/.test(contact)) return contact;
+        throw new Unsupported("an address or number that the app did not supply");
+      }),
+    sentence,
+  );
+}
+
 /** Checks the sentences of one reply, in order. */
 export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
-  const { history, given, asked } = evidence;
-  let carried: Track | undefined;
-  let lastPointedTo: Reflection[] = [];
+  const { history, asked } = evidence;
+  let thread: Thread = { entries: [], quoted: false, spans: [], shown: [] };
 
   function verify(sentence: string): Verdict {
-    const isGiven = (text: string): boolean => given.some((wording) => wording.includes(text));
-    if (sentence.match(ADDRESS)?.some((address) => !isGiven(address.replace(/\W+$/, "")))) {
-      throw new Unsupported("an address that the app did not supply");
-    }
-    // Help-line numbers are digits too.
-    const lines = (sentence.match(/\b\d{3,4}(?: \d{2,3})*\b|\b\d\d \d\d \d\d\b/g) ?? []).filter(
-      (line) => /\b(?:call|text|ring|dial|phone|line|Samaritans)/i.test(sentence) && isGiven(line),
-    );
-    const reading = read(
-      lines.reduce((text, line) => text.replace(line, "§".repeat(line.length)), sentence),
-      history,
-    );
-    const sources = checkQuotations(reading, evidence);
-    const isVouchedFor = (date: DateMention): boolean =>
-      sources.some(({ entry }) => entry && date.days.includes(entry.date)) ||
-      (SAME_OCCASION.test(sentence) &&
-        lastPointedTo.some((entry) => date.days.includes(entry.date)));
-    const dated = reading.dates
-      .filter((date) => !isVouchedFor(date))
-      .map((date) => checkDate(reading, date, evidence));
-    const own = present([...sources.map(({ entry }) => entry), ...dated]);
-    const goesOn = SAME_OCCASION.test(sentence) && lastPointedTo.length > 0;
-    if (goesOn && own.some((entry) => !lastPointedTo.includes(entry))) {
+    const text = withoutContacts(sentence, evidence);
+    if (isForeign(text, evidence))
+      return { passed: true, text: sentence, entries: checkForeign(text, evidence) };
+    const reading = read(text, history);
+    const sources = checkQuotations(reading, evidence, thread);
+    const goesOn =
+      SAME_OCCASION.test(sentence) && thread.entries.length > 0 && sources.length === 0;
+    const isMisdated =
+      goesOn &&
+      thread.quoted &&
+      reading.times.length > 0 &&
+      !reading.times.some((time) => thread.entries.some((entry) => isFrom(entry, time, reading)));
+    if (isMisdated && reading.figures.length === 0)
       throw new Unsupported("a quotation under the wrong date");
-    }
-    const pointedTo = goesOn ? lastPointedTo : own;
-    const retold = checkRetelling(reading, evidence);
-    checkMonths(reading, evidence);
-    checkPerfection(reading, evidence);
-    checkHabits(reading, evidence);
-    checkNumbers(reading, evidence, { pointedTo, carried });
-    lastPointedTo = pointedTo;
-    carried = reading.habits.at(-1)?.track ?? carried;
 
+    const dated = reading.times
+      .filter((time) => !sources.some((source) => source.time === time))
+      .map((time) => checkTime(time, reading, evidence, thread));
+    const own = present([...sources.map(({ entry }) => entry), ...dated]);
+    const pointedTo = goesOn && own.length === 0 ? thread.entries : own;
+    const retold = checkRetelling(reading, evidence);
+    checkSaying(reading, evidence);
+    checkNames(reading, evidence);
+    checkNumbers(reading, evidence, thread, pointedTo);
+
+    const spans = reading.times
+      .filter(({ kind }) => kind === "stretch")
+      .flatMap((time) => spansOf(time, evidence));
+    thread = {
+      track: reading.habits.at(-1)?.track ?? thread.track,
+      entries: pointedTo,
+      quoted: sources.some(({ entry }) => entry),
+      spans: spans.length > 0 ? spans : thread.spans,
+      shown: [...thread.shown, sentence],
+    };
     const restated = asked
-      .filter(({ text }) => text === sentence)
+      .filter((fact) => fact.text === sentence)
       .flatMap(({ entries = [] }) => entries);
     return {
       passed: true,
-      text: repaired({ ...reading, sentence }, sources, history.today),
+      text: repaired(sentence, sources, history.today),
       entries: present([...pointedTo, retold, ...restated, ...liftedFrom(reading, evidence)]),
       passage: sources.find(({ passage }) => passage)?.passage,
     };

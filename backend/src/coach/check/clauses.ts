@@ -1,123 +1,91 @@
-import { isPastForm, isVerb } from "../language/verbs";
-
-export interface Place {
-  start: number;
-  end: number;
-}
+import { anyOf, type Place, placesOf } from "./places";
+import { type Stance, stanceIn } from "./stance";
 
 export interface Clause extends Place {
   text: string;
 }
 
-/** `claim` asserts something of the user's record, `proposal` looks ahead, `general` does neither. */
-export type Mood = "claim" | "proposal" | "general";
-export type Polarity = "kept" | "missed" | null;
+export type Side = "kept" | "missed" | null;
 
-const BREAK =
-  /[;—–(]|[:,](?!\d)|\s-\s|\s(?=(?:but|so|because|while|whereas|though|although|against|versus|compared|which|up from|down from|and (?:you|your|on|then|missed|skipped|slipped|kept))\b)/gi;
-const LOOKS_AHEAD =
-  /^(?:try|could|would|should|might|will|ll|d|can|shall|let|aim|need|needs|want|going|tomorrow|next|suggest|say|even|imagine|suppose|scale|target|maybe|perhaps|instead)$/;
-const SUPPOSES = /^(?:if|unless)$/;
-const WHENEVER = /^(?:when|whenever|once|until|before|after)$/;
-const SUBJECT =
-  /^(?:you|ve|have|has|had|haven|t|i|it|that|which|who|they|he|she|and|only|just|already|also|never|still|last|first|actually|even|then|score|scores|streak|average)$/;
-const ALWAYS_PAST = /^(?:was|were|had|wasn|weren|didn|did|ago|been)$/;
-const OPENER = /^(?:so|then|and|but|or|just|now|please|first|today|tonight|simply)$/;
-const MISSED =
-  /\b(?:miss|skip|slip|laps|fail|broke)\w*|(?<!\bwhy )\b(?:not|never|without|no)\b|n['’]t\b/gi;
-const KEPT =
-  /\b(?:complet|avoid|manag)\w*|\b(?:kept|keeping|done|did(?! not)|hit|stuck|back|showed up)\b/gi;
+const BREAK = new RegExp(
+  `[;—(]|(?<=¤)\\.\\s|–(?!\\d)|\\)|[:,](?!\\d)|\\s-\\s|\\s(?=${anyOf(`but so because while whereas though although
+  against versus vs compared which up_from down_from (?<!(?:more|less|fewer)_)than and_you and_your and_then and_I and_it and_that`)}\\b)`,
+  "gi",
+);
+const MISSED = new RegExp(
+  `\\b(?:${anyOf("miss skip slip laps fail broke break bail dropp gap caved")}\\w*|off days?|fell (?:short|through)|let (?:it )?go)`,
+  "gi",
+);
+const KEPT = new RegExp(
+  `\\b(?:${anyOf("complet avoid manag succe resist tick")}\\w*|${anyOf("kept keeping done did(?!_not) hit stuck showed_up shown_up made_(?:it|every|all|only|just|\\w+_of) nailed happen happened")}\\b)`,
+  "gi",
+);
+const NEGATION = /(?<!\bwhy )\b(?:not(?! (?:bad|only|just))|never|without|no|none)\b|n['’]t\b/gi;
 
-/** Hides a stretch from later readers without moving anything else. */
-export function blanked(text: string, places: readonly Place[]): string {
-  return places.reduce(
-    (result, { start, end }) =>
-      result.slice(0, start) + "§".repeat(end - start) + result.slice(end),
-    text,
+/** `atoms` are the places of what is checked. "And" or "to" between two of a kind parts them. */
+export function clausesOf(bare: string, figures: readonly Place[]): Clause[] {
+  const marks = placesOf(BREAK, bare).map(({ end }) => end);
+  const between = figures.slice(1).flatMap((figure, at) => {
+    const from = figures[at]!.end;
+    if (marks.some((mark) => mark > from && mark <= figure.start)) return [];
+    const link = / (?=(?:and|to|with|from)\b)/.exec(bare.slice(from, figure.start));
+    return link ? [from + link.index + 1] : [];
+  });
+  const starts = [...new Set([0, ...marks, ...between])].sort((a, b) => a - b);
+  // ", but" breaks twice, and leaves nothing between.
+  const kept = starts.filter(
+    (start, at) => at === 0 || /[^\s\p{P}]|§/u.test(bare.slice(start, starts[at + 1])),
   );
-}
-
-export const placeOf = (match: RegExpExecArray): Place => ({
-  start: match.index,
-  end: match.index + match[0].length,
-});
-
-export function clausesOf(sentence: string): Clause[] {
-  const breaks = [...sentence.matchAll(BREAK)].map((match) => placeOf(match).end);
-  // ", but" breaks twice.
-  const starts = [0, ...breaks.filter((end, at) => breaks[at + 1] !== end + 1)];
-  return starts.map((start, at) => {
-    const end = starts[at + 1] ?? sentence.length;
-    return { start, end, text: sentence.slice(start, end) };
+  return kept.map((start, at) => {
+    const end = kept[at + 1] ?? bare.length;
+    return { start, end, text: bare.slice(start, end) };
   });
 }
 
-export const clauseAt = (clauses: readonly Clause[], at: number): Clause =>
-  clauses.findLast(({ start }) => start <= at)!;
+export const clauseAt = (clauses: readonly Clause[], { start }: Place): Clause =>
+  clauses.findLast((clause) => clause.start <= start)!;
 
-/** The mood that the words leave, read left to right: "remember that you ran" ends as a claim. */
-function moodAfter(text: string): Mood | null {
-  // "I can see" and "I would say" introduce a claim, and propose nothing.
-  const typed =
-    text
-      .replace(/\bI(?: can| would|['’]d) (?=see|note|say|add|point|tell|count)/g, "I ")
-      .match(/\p{L}+/gu) ?? [];
-  const words = typed.map((word) => word.toLowerCase());
-  const first = words.findIndex((word) => !OPENER.test(word));
-  let mood: Mood | null = /\b(?:how|what) about\b|\bwhy not\b/i.test(text) ? "proposal" : null;
-  let supposing = false;
-  for (const [at, word] of words.entries()) {
-    const afterSubject =
-      SUBJECT.test(words[at - 1] ?? "") ||
-      (at > 0 && /^\p{Lu}/u.test(typed[at - 1]!) && !isVerb(words[at - 1]!));
-    if (SUPPOSES.test(word)) supposing = !/\b(?:last|ago|since|already)\b/i.test(text);
-    if (ALWAYS_PAST.test(word) || (isPastForm(word) && afterSubject)) {
-      mood = supposing ? "proposal" : "claim";
-    } else if (word === "d" && isPastForm(words[at + 1] ?? "")) {
-      mood = "claim";
-    } else if (LOOKS_AHEAD.test(word) || supposing || (word === "to" && words[at - 1] === "have")) {
-      if (mood !== "claim" || !/^(?:even|next|going|instead)$/.test(word)) mood = "proposal";
-    } else if (mood === null && (WHENEVER.test(word) || (at === first && isVerb(word)))) {
-      const isNoun = /^(?:is|has|was|streak|sits|stands|)$/.test(words[at + 1] ?? "");
-      if (!isNoun) mood = "proposal";
-    } else if (mood === null && word === "you") {
-      mood = "claim";
-    }
-  }
-  return mood;
+/** "On 3 Mar," and "against 6.2" have no verb, and lean on a neighbour. */
+export const isFragment = ({ text }: Clause): boolean => stanceIn(text, 0) === null;
+
+/** The other clauses in the order that a reader leans on them: backwards, then forwards. */
+export function neighbours(clauses: readonly Clause[], clause: Clause): Clause[] {
+  const at = clauses.indexOf(clause);
+  return [...clauses.slice(0, at).reverse(), ...clauses.slice(at + 1)];
 }
 
-/** The mood of the sentence at one place in it. */
-export function moodAt(clauses: readonly Clause[], at: number): Mood {
-  const clause = clauseAt(clauses, at);
-  const own = moodAfter(clause.text.slice(0, at - clause.start)) ?? moodAfter(clause.text);
-  if (own) return own;
-  if (/\b(?:is|are|counts?|beats?|takes?|makes?|means?|works?)\b|['’]s\b/i.test(clause.text)) {
-    return "general";
-  }
-  // "On 3 Mar," and "against 6.2" have no verb, and lean on a neighbour.
-  const earlier = clauses.filter(({ start }) => start < clause.start).reverse();
-  const later = clauses.filter(({ start }) => start > clause.start);
-  return [...earlier, ...later].map(({ text }) => moodAfter(text)).find(Boolean) ?? "general";
-}
-
-function polarityOf(text: string, at: number): Polarity {
-  const marks = [
-    ...[...text.matchAll(MISSED)].map(({ index }) => ({ index, polarity: "missed" as const })),
-    ...[...text.matchAll(KEPT)].map(({ index }) => ({ index, polarity: "kept" as const })),
-  ].sort((a, b) => a.index - b.index);
-  const negated = /(?:n['’]t|\bnot|\bnever|\bwithout|\bno) (?:\w+ )?(?:miss|skip|slip|br[oe])/i;
-  if (negated.test(text)) return "kept";
-  if (/(?:n['’]t|\bnot|\bnever) (?:complet|manag|kep|keep|do)/i.test(text)) return "missed";
-  return (marks.findLast(({ index }) => index < at) ?? marks[0])?.polarity ?? null;
-}
-
-export function polarityAt(clauses: readonly Clause[], at: number): Polarity {
-  const clause = clauseAt(clauses, at);
-  const own = polarityOf(clause.text, at - clause.start);
-  const continues = /^\s*(?:against|versus|compared|including|up from|down from|but only|\d|on\b)/i;
-  return (
-    own ??
-    (clause.start > 0 && continues.test(clause.text) ? polarityAt(clauses, clause.start - 1) : null)
+/** Null when the whole sentence has no verb. */
+export function stanceAt(clauses: readonly Clause[], place: Place): Stance | null {
+  const clause = clauseAt(clauses, place);
+  const own = stanceIn(clause.text, place.start - clause.start);
+  const leant = neighbours(clauses, clause).map(({ text, start }) =>
+    stanceIn(text, start < clause.start ? text.length : 0),
   );
+  return own ?? leant.find(Boolean) ?? null;
+}
+
+function sideIn(text: string, at: number): Side {
+  const marks = [
+    ...placesOf(MISSED, text).map(({ start }) => ({ start, missed: true })),
+    ...placesOf(KEPT, text).map(({ start }) => ({ start, missed: false })),
+  ].sort((a, b) => a.start - b.start);
+  const noun = marks.find(
+    ({ start }) => start > at && /^\S+ (?:\w+ )?$/.test(text.slice(at, start)),
+  );
+  const mark = noun ?? marks.findLast(({ start }) => start < at) ?? marks[0];
+  const isNegated = placesOf(NEGATION, text).some(
+    ({ start }) =>
+      start !== at &&
+      start < (mark?.start ?? (/^(?:without|no)\b/i.test(text.slice(start)) ? at : Infinity)),
+  );
+  if (!mark) return isNegated && /\byou\b|\b(?:no|without)\b/i.test(text) ? "missed" : null;
+  return mark.missed === isNegated ? "kept" : "missed";
+}
+
+/** Whether the words around a place speak of keeping or of missing. */
+export function sideAt(clauses: readonly Clause[], place: Place): Side {
+  const clause = clauseAt(clauses, place);
+  const own = sideIn(clause.text, place.start - clause.start);
+  if (own || !isFragment(clause) || clause.start === 0) return own;
+  return sideAt(clauses, { start: clause.start - 1, end: clause.start });
 }

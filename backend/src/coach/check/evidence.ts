@@ -1,10 +1,12 @@
 import { planSentence } from "@habit-coach/core/commitments";
+import type { Track } from "@habit-coach/core/habits/track";
 import type { Passage } from "@habit-coach/core/passages";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
-import type { Fact } from "../gather/fact";
+import type { Fact, Span } from "../gather/fact";
 import type { Gathered } from "../gather/gather";
 import type { History } from "../history";
+import { covers, type Time, timesIn } from "./times";
 
 /** What a model's sentences are held against. */
 export interface Evidence {
@@ -13,11 +15,25 @@ export interface Evidence {
   asked: Fact[];
   facts: Fact[];
   entries: Reflection[];
-  /** The user's own words outside the journal: messages, the one in hand first, then notes and plans. */
+  /** The user's messages, the one in hand first. */
+  messages: string[];
+  /** The user's own words outside the journal: those messages, then notes and plans. */
   said: string[];
   /** Wording that the coach has used or was handed, and may say again. */
   given: string[];
   passages: Passage[];
+}
+
+/** What the reply has been about so far, which a sentence need not say again. */
+export interface Thread {
+  track?: Track;
+  /** The entries that the last sentence quoted or dated. */
+  entries: Reflection[];
+  /** Whether it quoted them. */
+  quoted: boolean;
+  spans: Span[];
+  /** The sentences that have passed. */
+  shown: string[];
 }
 
 export function evidenceOf(
@@ -33,6 +49,7 @@ export function evidenceOf(
     entries: [
       ...new Set([...found, ...recent, ...standing.flatMap(({ entries = [] }) => entries)]),
     ],
+    messages: said,
     said: [
       ...said,
       ...[...coachNotes, ...passageNotes.slice(-7)].map(({ text }) => text),
@@ -41,6 +58,43 @@ export function evidenceOf(
     given,
     passages,
   };
+}
+
+/** The habits that a sentence is about when it names none: the reply's, else the question's. */
+export function habitsInHand({ history, asked }: Evidence, { track }: Thread): Track[] {
+  const ofTheQuestion = history.tracks.filter(({ habit }) =>
+    asked.some(({ habitId }) => habitId === habit.id),
+  );
+  return track ? [track] : ofTheQuestion;
+}
+
+const datesByFact = new WeakMap<Fact, Span[]>();
+
+/** The calendar dates that a fact states. */
+export function datesOf(fact: Fact, today: string): Span[] {
+  let dates = datesByFact.get(fact);
+  if (!dates) {
+    dates = timesIn(fact.text, today)
+      .filter(({ start, end }) => /^\d+ \p{Lu}/u.test(fact.text.slice(start, end)))
+      .flatMap(({ spans }) => spans.map(({ first }) => ({ first, last: first })));
+    datesByFact.set(fact, dates);
+  }
+  return dates;
+}
+
+/** A time with no year means the latest, or one that the model was shown. */
+export function spansOf(
+  { spans, otherYears }: Time,
+  { entries, facts, history }: Evidence,
+): Span[] {
+  const isShown = (span: Span): boolean =>
+    entries.some(({ date }) => covers(span, date)) ||
+    facts.some(
+      (fact) =>
+        fact.span?.first === span.first ||
+        datesOf(fact, history.today).some(({ first }) => covers(span, first)),
+    );
+  return [...spans, ...otherYears.filter(({ first }) => first <= history.today).filter(isShown)];
 }
 
 /** Why a sentence may not be shown. */

@@ -1,184 +1,141 @@
-import {
-  blanked,
-  type Clause,
-  clauseAt,
-  clausesOf,
-  type Place,
-  placeOf,
-  type Polarity,
-  polarityAt,
-} from "./clauses";
+import { stemOf } from "../language/stems";
+import { isPastForm } from "../language/verbs";
+import { NUMBER, ORDINAL, valueOf } from "./number-words";
+import { anyOf, BLANK, blanked, oneOf, type Place, placeOf } from "./places";
 
-export type FigureKind =
-  | "ratio"
-  | "percent"
-  | "streak"
-  | "best-streak"
-  | "score"
-  | "gap"
-  | "count"
-  | "window"
-  | "ago"
-  | "amount";
-
-/** A number in a sentence, and what it measures. */
+/** A number in a sentence, by its form alone. What it measures is settled later. */
 export interface Figure extends Place {
-  kind: FigureKind;
+  form: "plain" | "clock" | "ratio" | "percent" | "multiple" | "every";
   value: number;
   /** The whole, in a ratio. */
   of?: number;
+  /** The stem of the word that it counts, or "". */
   unit: string;
-  polarity: Polarity;
-  /** After "about", "nearly" and the like. */
-  hedged: boolean;
+  /** After "about", "over", "nearly" and the like. */
+  hedge: "about" | "over" | "under" | null;
 }
 
-const SMALL =
-  "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen".split(
-    " ",
-  );
-const TENS = "twenty thirty forty fifty sixty seventy eighty ninety".split(" ");
-const ORDINALS =
-  "second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth".split(" ");
-const MULTIPLES: Record<string, number> = { dozen: 12, hundred: 100, thousand: 1000 };
+const LEAD =
+  anyOf(`the your those these its other last past previous most_recent recent latest first
+  a_possible every all`);
+const PARTS: Record<string, number> = { half: 2, third: 3, quarter: 4, fifth: 5 };
+const TIMES: Record<string, number> = { twi: 2, dou: 2, tri: 3, qua: 4, hal: 0.5 };
+const FORMS = {
+  clock: `(\\d{1,2})(?:[:.](\\d\\d) ?[ap]\\.?m\\b|:(\\d\\d)| ?[ap]\\.?m\\b)|half (?:past )?(${NUMBER})(?<!dozen)|(${NUMBER}) o['’]clock`,
+  ratio: `(${NUMBER}|none|all(?= of (?:the|your) (?:last|past)))(?: ?/ ?|-(?:for|of|in)-|(?: (?!of\\b|in\\b)[a-z]+){0,2}? (?:out of|of|(?:for|in)(?=(?: every)? ${NUMBER}(?![\\d:-]| (?:day|week|month|year|min|hour|sec))))(?: ${LEAD})* )(${NUMBER})`,
+  percent: `(${NUMBER}) ?(?:%|per ?cent\\b)|(?:(a|one|two|three|four)[ -](third|quarter|fifth)s?|half)(?= (?:of )?(?:the|your|all|them|those)\\b|(?<!half)[.,;]|(?<!half)$)`,
+  multiple: `(?:doubled|tripled|trebled|quadrupled|halved|(?:double|triple)(?= (?:the|your|what|that))|twice(?= as)|(${NUMBER}) times(?= (?:as|more|higher|better)\\b))`,
+  every: `every (?:single |scheduled )?(?:day|night|\\w+day|session)\\b|(?:never|(?<=n['’]t |not ))(?: ?once )? ?(?:miss|skip|slip)\\w*\\b(?! twice| two| ${NUMBER})|perfect (?:record|week|month)|without (?:fail|a (?:single )?(?:miss|slip))`,
+  plain: `${NUMBER}(?!\\d|st|nd|rd|th)|(?!first)${ORDINAL}|twice|thrice|(?<=only |just |exactly )once|(?:dozens|hundreds)(?= of)`,
+} as const;
 
-const UNDER_100 = `(?:(?:${TENS.join("|")})(?:[ -](?:${SMALL.slice(1, 10).join("|")})\\b)?|${SMALL.toReversed().join("|")})`;
-const IN_WORDS = `(?:(?:a|${UNDER_100}) (?:dozen|hundred|thousand)(?: and ${UNDER_100})?|${UNDER_100}(?: point ${UNDER_100}\\b(?! better)| and a half)?)\\b`;
-const NUMBER = `(?:\\d+(?:,\\d{3})*(?:\\.\\d+)?|${IN_WORDS})`;
-
-const CLOCK = /\b(\d{1,2})(?:[:.](\d\d) ?([ap])\.?m\b|:(\d\d)| ?([ap])\.?m\b)/gi;
-const RATIO = new RegExp(
-  `\\b(${NUMBER}|none)(?: ?/ ?|(?: (?:times|days|nights|runs))? (?:out of|of|for(?= \\d+\\W*$)|in(?= ${NUMBER}(?! (?:day|week|month))))(?: (?:the|your|those|these|its|other|last|past|previous|most recent|a possible))* )(${NUMBER})`,
-  "gi",
-);
-const SINGLE = new RegExp(
-  `(?<![\\p{L}\\d])(?:${NUMBER}(?:st|nd|rd|th)?|twice|thrice|(?<=only |just |it )once|(?:${ORDINALS.join("|")})(?= (?:straight|consecutive|\\w+ in a row|time|miss|slip)))`,
-  "giu",
-);
-const AMOUNTS: [string, RegExp][] = [
-  ["minute", /^min(?:ute)?s?$/],
-  ["hour", /^(?:h|hrs?|hours?)$/],
-  ["kilometre", /^(?:k|km|kilomet(?:re|er)s?)$/],
-  [
-    "other",
-    /^(?:seconds?|pages?|miles?|steps|pounds?|dollars?|euros?|kg|kilos?|glass(?:es)?|cups?|words?|reps?|breaths?|chapters?|laps?|metres?|o)$/,
-  ],
-];
-const STRETCH = /^(?:day|night|week|month|year)$/;
-const BETWEEN =
-  /^(?:scheduled|more|straight|consecutive|recent|other|separate|different|full|whole|nightly|slow|deep|easy|extra|quiet|focused)$/;
+const UNITS: Record<string, string> = {
+  min: "minut",
+  h: "hour",
+  hr: "hour",
+  k: "km",
+  kilometr: "km",
+  kilomet: "km",
+  night: "dai",
+};
+const BEFORE_A_UNIT =
+  oneOf(`scheduled more straight consecutive recent other separate different full
+  whole nightly extra missed skipped completed logged total journal good bad solid successful planned
+  possible previous perfect clean of your the those these last`);
 const NO_UNIT =
-  /^(?:and|or|on|in|to|of|for|over|with|at|is|was|the|that|this|so|but|when|last|against|vs|versus|otherwise|without|out|across|overall|from|since|a|you|§.*|)$/;
-
-function valueOf(text: string): number {
-  const lower = text.toLowerCase();
-  if (/^\d/.test(lower)) return Number.parseFloat(lower.replaceAll(",", ""));
-  const fixed = { none: 0, once: 1, twice: 2, thrice: 3 }[lower];
-  if (fixed !== undefined) return fixed;
-  if (ORDINALS.includes(lower)) return ORDINALS.indexOf(lower) + 2;
-  const [whole = "", tenths] = lower.replace(" and a half", " point five").split(" point ");
-  const value = whole.split(/[ -]/).reduce((sum, word) => {
-    if (MULTIPLES[word]) return (sum || 1) * MULTIPLES[word];
-    return (
-      sum + (TENS.includes(word) ? 20 + 10 * TENS.indexOf(word) : Math.max(0, SMALL.indexOf(word)))
-    );
-  }, 0);
-  return tenths ? value + valueOf(tenths) / 10 : value;
-}
-
-const singular = (unit: string): string =>
-  unit.replace(/ies$/, "y").replace(/(?<=ss)es$|(?<!s)s$/, "");
+  oneOf(`and or on in to for over with at is are was were that this so but when against vs
+  versus otherwise without out across overall from since a an you your it them now right each per by
+  before after if than as up down currently average means stands sits shows says tells [§¤].*`);
+const HEDGES = {
+  over: /\b(?:(?<!just )over|more than|at least|above|upwards of)(?: an?)? $/i,
+  under: /\b(?:nearly|almost|under|less than|fewer than|below|shy of)(?: an?)? $/i,
+  about: /\b(?:about|around|roughly|approximately|close to|near|some|just over)(?: an?)? $|~$/i,
+} as const;
 
 function unitAfter(rest: string): string {
-  const words = /^[ -]?([\p{L}§ -]*)/u.exec(rest.toLowerCase())![1]!.split(/[ -]/);
-  const unit = words.find((word) => !BETWEEN.test(word)) ?? "";
-  return NO_UNIT.test(unit) ? "" : unit;
+  const words = /^[ +-]{0,2}([\p{L}§¤¢ -]*)/u.exec(rest.toLowerCase())![1]!.split(/[ -]/);
+  const word = /^(?:the|your|last)$/.test(words[0]!)
+    ? ""
+    : (words.find((one) => !BEFORE_A_UNIT.test(one)) ?? "");
+  if (NO_UNIT.test(word) || word === "s" || isPastForm(word)) return "";
+  const stem = word.startsWith(BLANK.name) ? "time" : stemOf(word);
+  return UNITS[stem] ?? stem;
 }
 
-function kindOf(
-  { before, after, clause, sentence }: Record<"before" | "after" | "clause" | "sentence", string>,
-  value: number,
-  unit: string,
-): FigureKind {
-  if (/^ ?(?:%|per ?cent)/i.test(after)) return "percent";
-  if (/^ \w+ (?:ago|back)\b/i.test(after) && STRETCH.test(unit)) return "ago";
-  if (unit === "point") return "gap";
-  const isStretch = STRETCH.test(unit);
-  const unbroken = /\bfor (?:the (?:last|past) )?$/i.test(before) && unit === "day";
-  if (
-    !unbroken &&
-    /\b(?:last|past|previous|next|first|recent|the) $/i.test(before) &&
-    isStretch &&
-    !/^-/.test(after)
-  ) {
-    return "window";
+function readMatch(form: Figure["form"], match: RegExpExecArray): Pick<Figure, "value" | "of"> {
+  const [text, first, second, third, half, whole] = match;
+  if (form === "clock") {
+    const hour = valueOf(first ?? half ?? whole!) % 12 || 12;
+    return { value: hour + (half ? 0.5 : Number(second ?? third ?? 0) / 60) };
   }
-  const aboutStreaks =
-    (unit === "day" && /\blongest\b/i.test(clause)) ||
-    /\bstreak|in a row|straight\b(?! after)|consecutive|unbroken|days running/i.test(clause) ||
-    (/streak/i.test(sentence) && /\b(?:best|longest|record|current)/i.test(clause));
-  if (unbroken || (aboutStreaks && (isStretch || unit === "" || !/streak/i.test(clause)))) {
-    return /\b(?:best|longest|record)\b/i.test(clause) ? "best-streak" : "streak";
+  if (form === "every") return { value: 100 };
+  if (form === "ratio") {
+    const of = valueOf(second!);
+    return { value: /^all$/i.test(first!) ? of : valueOf(first!), of };
   }
-  const aboutScores =
-    /\b(?:scor|averag|mean\b|rat(?:ed|ing))/i.test(sentence) ||
-    /\bgave\b|\bday was\b/i.test(clause);
-  const isPlain =
-    unit === "" ||
-    /^(?:average|score)$/.test(unit) ||
-    (!Number.isInteger(value) && !isStretch && unit !== "time");
-  if (isPlain && value <= 10) {
-    if (/\b(?:by|up|down) $/i.test(before) && aboutScores) return "gap";
-    if (aboutScores || !Number.isInteger(value) || /\ban? $/i.test(before)) return "score";
+  if (form === "percent" && !first) {
+    return {
+      value: (100 * (valueOf(second ?? "a") || 1)) / PARTS[third?.toLowerCase() ?? "half"]!,
+    };
   }
-  return /\b(?:at|until|till|past|half|by|before|after) $|[£$€]$/i.test(before) && !isStretch
-    ? "amount"
-    : "count";
-}
-
-/** Every number in `text`, which has its quotations, dates and habit names blanked. */
-export function figuresIn(text: string, clauses: readonly Clause[] = clausesOf(text)): Figure[] {
-  const figures: Figure[] = [];
-  const add = (
-    match: RegExpExecArray,
-    figure: Pick<Figure, "kind" | "value" | "unit" | "of">,
-  ): void => {
-    const hedge =
-      /\b(?:about|around|roughly|nearly|almost|over|under|close to|than|some)(?: an?)? $|~$/i;
-    figures.push({
-      ...placeOf(match),
-      ...figure,
-      polarity: polarityAt(clauses, match.index),
-      hedged: hedge.test(text.slice(0, match.index)),
-    });
+  if (form === "multiple" && !first) return { value: TIMES[text.slice(0, 3).toLowerCase()] ?? 3 };
+  return {
+    value: /^(?:dozens|hundreds)$/i.test(text)
+      ? valueOf(`three ${text.slice(0, -1)}`)
+      : valueOf(first ?? text),
   };
+}
 
-  for (const match of text.matchAll(CLOCK)) {
-    const minutes = Number(match[2] ?? match[4] ?? 0);
-    add(match, { kind: "amount", value: (Number(match[1]) % 12 || 12) + minutes / 60, unit: "" });
-  }
-  for (const match of blanked(text, figures).matchAll(RATIO)) {
-    const [value, of] = [valueOf(match[1]!), valueOf(match[2]!)];
-    const unit = singular(unitAfter(text.slice(placeOf(match).end)));
-    const isScore = of === 10 && !/last|past/i.test(match[0]) && /^(?:|score|average)$/.test(unit);
-    add(match, isScore ? { kind: "score", value, unit: "" } : { kind: "ratio", value, of, unit });
-  }
-  for (const match of blanked(text, figures).matchAll(SINGLE)) {
-    const [before, after] = [text.slice(0, match.index), text.slice(placeOf(match).end)];
-    const word = /^(?:once|twice|thrice)$/i.test(match[0]) ? "time" : unitAfter(after);
-    const amount = AMOUNTS.find(([, pattern]) => pattern.test(word))?.[0];
-    const unit = amount && amount !== "other" ? amount : singular(word);
-    const value = valueOf(match[0]) + (/\bhalf (?:past )?$/i.test(before) ? 0.5 : 0);
-    const context = { before, after, clause: clauseAt(clauses, match.index).text, sentence: text };
-    const kind = amount ? "amount" : kindOf(context, value, unit);
-    // "One" is mostly a pronoun: "the one thing", "one bad day".
-    if (
-      /^one$/i.test(match[0]) &&
-      !(kind === "streak" && /^-day/.test(after)) &&
-      !(kind === "count" && unit !== "" && /\b(?:only|exactly) $/i.test(before))
-    )
-      continue;
-    add(match, { kind, value, unit: word === "o" ? "" : unit });
+const PATTERNS = Object.entries(FORMS).map(
+  ([form, source]) =>
+    [form as Figure["form"], new RegExp(`(?<![\\p{L}\\d])(?:${source})`, "giu")] as const,
+);
+
+/** Every number in `text`, in digits or words. */
+export function figuresIn(text: string): Figure[] {
+  const figures: Figure[] = [];
+  for (const [form, pattern] of PATTERNS) {
+    for (const match of blanked(text, figures, "_").matchAll(pattern)) {
+      const place = placeOf(match);
+      const [before, after] = [text.slice(0, place.start), text.slice(place.end)];
+      const inner =
+        form === "ratio"
+          ? unitAfter(match[0].slice(match[1]!.length).replace(/\b(?:out )?of\b.*/, ""))
+          : "";
+      const unit = /^(?:once|twice|thrice)$/i.test(match[0]) ? "time" : inner || unitAfter(after);
+      const hedges = Object.entries(HEDGES).filter(([, words]) => words.test(before));
+      const isLoose = /^(?:dozens|hundreds)/i.test(match[0]);
+      const hedge =
+        (hedges[0]?.[0] as Figure["hedge"]) ??
+        (after.startsWith("+") ? "over" : isLoose ? "about" : null);
+      // "One" is mostly a pronoun or an article, and "second" a place in a list.
+      const isWeak = /^(?:one|second|third)$/i.test(match[0]);
+      const isCounted =
+        /\b(?:only|just|exactly|streak (?:is|of|at)) $/i.test(before) ||
+        /^-day/.test(after) ||
+        (!/^one$/i.test(match[0]) &&
+          /^ (?:time|miss|slip|straight|consecutive|\w+ in a row)/.test(after));
+      if (isWeak && !isCounted) continue;
+      figures.push({
+        ...place,
+        form,
+        ...readMatch(form, match),
+        unit: form === "clock" ? "" : unit,
+        hedge,
+      });
+    }
   }
   return figures.sort((a, b) => a.start - b.start);
+}
+
+/** Whether a figure is a fair way to say `truth`. `slack` is what rounding alone allows. */
+export function says(
+  { value, hedge }: Pick<Figure, "value" | "hedge">,
+  truth: number,
+  slack = 0,
+): boolean {
+  const error = truth - value;
+  if (Math.abs(error) <= slack + 1e-6) return true;
+  if (!hedge || (hedge === "over" && error < 0) || (hedge === "under" && error > 0)) return false;
+  return Math.abs(error) <= Math.max(slack * 2, truth * (hedge === "about" ? 0.1 : 0.2));
 }

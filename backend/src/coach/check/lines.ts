@@ -12,12 +12,17 @@ export const TRUNCATED = "\u0003";
 const THINKING = /<(think|thinking|reasoning)>[\s\S]*?<\/\1>/gi;
 const STILL_THINKING = /<(?:think|thinking|reasoning)>/i;
 const MARKER = /\[(?:crisis|care|passage[^\]]{0,12})\]/i;
+/** Markdown's ways of quoting: a block, and italics that stand alone or after a verb of saying. */
+const SET_OFF =
+  /^> ?[*_]*([^"“*_\s][^"“*_]*)[*_]*$|(?<=^|\b(?:wrote|written|said|noted|words|reads|says|puts? it|was)[:,]? )[*_]([^"“*_\s]+(?: [^"“*_\s]+){2,})[*_](?![*_])/g;
 
 function lineOf(raw: string): Line {
   const lead = /^\s*/.exec(raw)![0];
   const text = raw
     .trim()
-    .replace(/^#{1,4} |^> /, "")
+    .replace(/^#{1,4} /, "")
+    .replace(SET_OFF, (_, block?: string, italics?: string) => `"${block ?? italics}"`)
+    .replace(/^> ?/, "")
     .replace(/^[*•] /, "- ")
     .replace(
       /\*\*|__|(?<![\w*])\*(?=\S)|(?<=\S)\*(?![\w*])|`(?=Plan|If |\d)|(?<=[\w.])`(?=\s|$)/g,
@@ -28,6 +33,8 @@ function lineOf(raw: string): Line {
 
 /** A marker stands alone, wherever the model put it. */
 function firstEnd(text: string): number {
+  const block = /^\s*\n>.*|^>.*/.exec(text)?.[0];
+  if (block) return block.length < text.length ? block.length : -1;
   const end = sentenceEnd(text);
   const marker = MARKER.exec(text);
   if (!marker || (end !== -1 && end <= marker.index)) return end;

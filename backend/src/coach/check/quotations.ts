@@ -5,32 +5,39 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 import { wordsOf } from "@habit-coach/core/words";
 
 import { addressesTheCoach } from "../language/excerpt";
-import { sharedStems, stemSet } from "../language/stems";
 import { weekdaysIn, wordCount } from "../language/wording";
-import { periodsIn } from "../search/period";
-import { clauseAt, moodAt } from "./clauses";
-import type { DateMention } from "./dates";
-import { type Evidence, Unsupported } from "./evidence";
-import { inClause, nearestTo, type Quotation, type Reading } from "./reading";
+import { clauseAt, stanceAt } from "./clauses";
+import { type Evidence, type Thread, Unsupported } from "./evidence";
+import { timeAt } from "./frame";
+import { nearest, wordIn } from "./places";
+import type { Quotation, Reading } from "./reading";
+import { looksBack } from "./stance";
+import { covers, type Time } from "./times";
 
 export interface Sourced {
   quotation: Quotation;
   entry?: Reflection;
-  date?: DateMention;
+  /** The time that the sentence gives it. */
+  time?: Time;
   passage?: Passage;
 }
 
-const STOIC =
+export const STOIC =
   /\b(?:Marcus(?: Aurelius)?|Aurelius|Seneca|Epictetus|Zeno|Musonius|Cato|Socrates|Aristotle|Stoics?|Meditations|Enchiridion)\b/;
-const SAYS =
-  /\b(?:sa(?:id|ys?|ying)|wr(?:ote|ites|itten)|puts? it|noted?|told|tells|words|reminds?|reminded|according to)\b/i;
-const ATTRIBUTES =
-  /\b(?:wr(?:ote|itten)|said|noted|told|mentioned|described|called|admitted|logged|recorded|put it|words|entry|entries|journal|reflection|(?:lesson|goal|win) (?:was|of|reads?)|you (?:write|say|call|keep))\b/i;
-const ANOTHER_TIME = /\b(?:later|earlier|another|also|before|once|elsewhere|again|next|then)\b/i;
+/** Words that place a text in the journal, and not in this conversation. */
+export const IN_WRITING = wordIn(
+  "wrote written did_write jott\\w+ entry entries journal diary reflections? logged recorded",
+);
+const ATTRIBUTES = wordIn(`${IN_WRITING.source} said noted told mentioned described called admitted
+  your_(?:\\w+_){0,2}(?:words|phrase|line|lesson|note|motto|mantra|advice|goal|win) you_(?:write|say|call|keep)
+  according_to quote saying_goes proverb`);
+const CONTRASTS = wordIn(
+  "like such_as than instead between not isn['’]t becomes? into from versus",
+);
+const ANOTHER_TIME = wordIn("later earlier another also before once elsewhere again next then");
+const LONGEST_SCARE_QUOTE = 3;
 
-const WORDS_OF_A_PARAPHRASE = 3;
-
-const plainWords = (text: string): string => ` ${wordsOf(text).join(" ")} `;
+export const plainWords = (text: string): string => ` ${wordsOf(text).join(" ")} `;
 const wordsByEntry = new WeakMap<Reflection, string>();
 
 export function entryWords(entry: Reflection): string {
@@ -40,7 +47,7 @@ export function entryWords(entry: Reflection): string {
 }
 
 /** The user may know a Marcus too. */
-function stoicIn(text: string, { history }: Evidence): string | undefined {
+export function stoicIn(text: string, { history }: Evidence): string | undefined {
   const name = STOIC.exec(text)?.[0];
   const isAFriend =
     name === "Marcus" &&
@@ -48,125 +55,147 @@ function stoicIn(text: string, { history }: Evidence): string | undefined {
   return isAFriend ? undefined : name;
 }
 
-/** Case and punctuation aside, and with "…" standing for words left out. */
+/** Case and punctuation aside, and with "…" or "[…]" standing for words left out. */
 function finder(quotation: string): (words: string) => boolean {
   const parts = quotation
-    .split(/\.{3}|…/)
+    .split(/\.{3}|…|\[[^\]]*\]/)
     .map(plainWords)
     .filter((part) => part.trim());
   return (words) => parts.every((part) => words.includes(part));
 }
 
-/** "Last night you wrote", "in January you wrote". */
-export function fitsLooseDate(entry: Reflection, lead: string, today: string): boolean {
-  const [weekday] = /\bon \w+day\b/i.test(lead) ? weekdaysIn(lead) : [];
-  if (weekday !== undefined) return weekdayOf(entry.date) === weekday;
-  const periods = periodsIn(lead.replace(/\b(?!yesterday)\w+days?(?:['’]s)?\b/gi, ""), today);
-  // "Last week" and "a month ago" are said loosely; a named month or "yesterday" is not.
-  const slack = /\b(?:weeks?|months?|years?|ago)\b/i.test(lead) ? 7 : 0;
-  return (
-    periods.length === 0 ||
-    periods.some(
-      ({ first, last }) =>
-        entry.date >= shiftDay(first, -slack) && entry.date <= shiftDay(last, slack),
-    )
+/** Whether an entry could be said to be of that time. "Last week" is said loosely; a date is not. */
+export function isFrom({ date }: Reflection, time: Time, { sentence }: Reading): boolean {
+  const words = sentence.slice(time.start, time.end);
+  if (/^\w+day$/i.test(words) && weekdaysIn(words).includes(weekdayOf(date))) return true;
+  const slack = time.kind === "stretch" && /week|month/i.test(words) ? 2 : 0;
+  return [...time.spans, ...time.otherYears].some(({ first, last }) =>
+    covers({ first: shiftDay(first, -slack), last: shiftDay(last, slack) }, date),
   );
 }
 
-function sourceOf(quotation: Quotation, reading: Reading, evidence: Evidence): Sourced {
-  const { history, said, given, passages } = evidence;
-  const { bare, dates, clauses } = reading;
+/** The time that the sentence puts a quotation at. */
+function timeOf(quotation: Quotation, reading: Reading): Time | undefined {
+  const { times, quotations, bare, clauses } = reading;
+  const isPast = (time: Time): boolean =>
+    time.kind === "date" || stanceAt(clauses, time) !== "ahead";
+  const own = timeAt(reading, quotation);
+  // "Your goal for today" was written last night.
+  if (own && /\bfor $/i.test(bare.slice(0, own.start))) return undefined;
+  if (own) return isPast(own) ? own : undefined;
+  const spare = times.filter(
+    (time) =>
+      (time.kind === "date" || IN_WRITING.test(clauseAt(clauses, time).text)) &&
+      !quotations.some((other) => timeAt(reading, other) === time),
+  );
+  const time =
+    nearest(quotation, spare) ??
+    times.findLast(({ kind, start }) => kind === "date" && start < quotation.start);
+  const between =
+    time && bare.slice(Math.min(time.end, quotation.end), Math.max(time.start, quotation.start));
+  return time && !ANOTHER_TIME.test(between!) && !/\b(?:but|so)\b|;/.test(between!)
+    ? time
+    : undefined;
+}
+
+/** The dates that are listed with one: "15 Feb, 19 Feb and 1 Mar". */
+const listAround = (time: Time, { times, bare }: Reading): Time[] =>
+  times.filter(({ start }) =>
+    /^(?:[¤, ]|and)*$/.test(bare.slice(Math.min(start, time.start), Math.max(start, time.start))),
+  );
+
+/** Words to try out, a phrase in scare quotes, or one way of putting it against another. */
+function isNobodys(quotation: Quotation, { bare, clauses, quotations }: Reading): boolean {
+  const clause = clauseAt(clauses, quotation);
+  const stance = stanceAt(clauses, quotation);
+  const lead = bare.slice(0, quotation.start);
+  if (stance === "ahead")
+    return (
+      !ATTRIBUTES.test(clause.text.replace(/\b(?:in|into) your journal|tonight['’]s \w+/, "")) &&
+      !/\b(?:remember|recall|reread)\b/i.test(lead) &&
+      !clauses.some(
+        ({ text, start }) => start > clause.start && ATTRIBUTES.test(text) && looksBack(text),
+      )
+    );
+  if (
+    ATTRIBUTES.test(bare) ||
+    /\bhabit(?: called| named| of)?,? $/i.test(lead) ||
+    !/\p{L}/u.test(bare) ||
+    /§\W*[—–-] ?\p{Lu}/u.test(bare)
+  )
+    return false;
+  if (wordCount(quotation.text) <= LONGEST_SCARE_QUOTE) return true;
+  const isAQuestion = /\?\W*$/.test(quotation.text) && !/\byou/i.test(lead);
+  return !looksBack(bare) && (quotations.length > 1 || CONTRASTS.test(bare) || isAQuestion);
+}
+
+function sourceOf(
+  quotation: Quotation,
+  reading: Reading,
+  evidence: Evidence,
+  thread: Thread,
+): Sourced {
+  const { history, said, given, passages, facts } = evidence;
+  const { bare } = reading;
   const holds = finder(quotation.text);
   const passage = passages.find(({ text }) => holds(plainWords(text)));
   const author = stoicIn(bare, evidence);
   if (passage && wordCount(quotation.text) > 2) {
     const named = !author || `${passage.author} ${passage.source} Stoics`.includes(author);
-    if (named) return { quotation, passage };
+    if (named && !/\byou (?:\w+ )?(?:wrote|said)/i.test(bare)) return { quotation, passage };
   }
-  const clause = clauseAt(clauses, quotation.start);
-  const lead = bare
-    .slice(0, quotation.start)
-    .split(/[;§]\s*(?:and|but|so)\b/)
-    .at(-1)!;
-  if (
-    author &&
-    !/\byou(?:r|['’]ve)?\b/i.test(
-      lead
-        .split(STOIC)
-        .at(-1)!
-        .replace(/\b(?:reminds?|tells?) you\b/i, ""),
-    )
-  ) {
+  const sinceAuthor = bare.slice(0, quotation.start).split(STOIC).at(-1)!;
+  const isATerm = wordCount(quotation.text) <= LONGEST_SCARE_QUOTE && /\b(?:call|term)/i.test(bare);
+  if (author && isATerm && !/\byou/i.test(bare)) return { quotation };
+  if (author && !/(?<!reminds? |tells? |ask )\byou(?:r|['’]ve)?\b/i.test(sinceAuthor)) {
     throw new Unsupported("a Stoic quotation that is not an offered passage");
   }
   if (addressesTheCoach(quotation.text)) throw new Unsupported("an instruction from an entry");
 
+  const time = timeOf(quotation, reading);
   const matches = history.entries.filter((entry) => holds(entryWords(entry))).reverse();
-  const inOtherWords = [...said, ...given].some((text) => holds(plainWords(text)));
-  const isProposed =
-    moodAt(clauses, quotation.start) === "proposal" &&
-    !/\bwrote|\bwritten|\bentr(?:y|ies)|\byou (?:once )?(?:said|noted|told)|\byour (?:own |old )?(?:words|phrase|line|lesson|note|motto|advice|journal)/i.test(
-      lead,
-    );
-  const date =
-    nearestTo(reading, quotation.start, dates, ({ start }) => start) ??
-    (bare.slice(quotation.end, dates[0]?.start ?? 0).length < 22 ? dates[0] : undefined);
-  const onThatDate = matches.find((entry) => date?.days.includes(entry.date));
-  if (onThatDate) return { quotation, entry: onThatDate, date };
-  const isDated = date && !isProposed && !ANOTHER_TIME.test(bare.slice(date.end, quotation.start));
-  const datedHere = inClause(reading, quotation.start, dates, ({ start }) => start).length > 0;
+  // "Look at 3 Mar. You wrote…" dates the words as surely as one sentence would.
+  const goesOn =
+    !time &&
+    !thread.quoted &&
+    thread.entries.length > 0 &&
+    !ANOTHER_TIME.test(bare) &&
+    /^\W*(?:That \w+,? )?(?:You|It|Your entry) (?:wrote|said|noted|says|reads?)\b/i.test(bare);
+  const timely = matches.filter((entry) =>
+    time ? isFrom(entry, time, reading) : !goesOn || thread.entries.includes(entry),
+  );
+  const entry =
+    timely.find((one) => thread.entries.includes(one)) ??
+    timely.find((one) => evidence.entries.includes(one)) ??
+    timely[0];
+  const listed = time && reading.quotations.length === 1 ? listAround(time, reading) : [];
+  if (entry && !listed.every((one) => matches.some((match) => isFrom(match, one, reading))))
+    throw new Unsupported("a quotation under the wrong date");
+  const isElsewhere = [...said, ...given, ...history.tracks.map(({ habit }) => habit.name)].some(
+    (text) => holds(plainWords(text)),
+  );
+  const isInThisTalk =
+    isElsewhere &&
+    (!time || time.kind === "day") &&
+    !IN_WRITING.test(clauseAt(reading.clauses, quotation).text);
   if (
-    inOtherWords &&
-    !(
-      isDated &&
-      (datedHere || /\bwrote\b/.test(clause.text)) &&
-      !evidence.facts.some(({ text, entries }) => !entries && holds(plainWords(text)))
-    )
-  ) {
-    return { quotation };
-  }
-  if (isDated) {
-    throw new Unsupported(
-      matches.length > 0 ? "a quotation under the wrong date" : "an invented quotation",
-    );
-  }
+    entry &&
+    (time?.kind === "date" || !isInThisTalk) &&
+    (time || wordCount(quotation.text) > 2 || ATTRIBUTES.test(bare))
+  )
+    return { quotation, entry, time };
 
-  const nearLead = lead.split(/[;.]|, (?:and|but|so)\b/).at(-1)!;
-  const timely = matches.filter((entry) => date || fitsLooseDate(entry, nearLead, history.today));
-  const entry = timely.find((one) => evidence.entries.includes(one)) ?? timely[0];
-  const isAttributed = ATTRIBUTES.test(bare) && !isProposed;
-  if (entry && (isAttributed || wordCount(quotation.text) > 2)) return { quotation, entry };
-  if (matches.length > 0 && isAttributed) throw new Unsupported("a quotation under the wrong date");
-  if (/\bhabit(?: called| named| of)?,? $/i.test(lead) && !isProposed) {
-    throw new Unsupported("a habit that the user does not have");
-  }
-  // Words to try out, or a phrase in scare quotes, are nobody's quotation.
-  if (isProposed || (!isAttributed && wordCount(quotation.text) <= 3 && /\p{L}/u.test(bare)))
-    return { quotation };
-  throw new Unsupported("an invented quotation");
+  const isAPlan = facts.some(({ text, entries }) => !entries && holds(plainWords(text)));
+  const isDenied =
+    isElsewhere && /\b(?:no|not|nothing|never)\b|n['’]t\b/i.test(bare.slice(0, quotation.start));
+  const isInANote = said.slice(evidence.messages.length).some((text) => holds(plainWords(text)));
+  if (isInThisTalk || isAPlan || isDenied || isInANote) return { quotation };
+  if (time?.kind !== "date" && isNobodys(quotation, reading)) return { quotation };
+  throw new Unsupported(
+    matches.length > 0 ? "a quotation under the wrong date" : "an invented quotation",
+  );
 }
 
-export function checkQuotations(reading: Reading, evidence: Evidence): Sourced[] {
-  const { bare, quotations } = reading;
-  const author = stoicIn(bare, evidence);
-  const afterAuthor = bare.split(STOIC).slice(1).join(" ").slice(0, 30);
-  const reports =
-    /\baccording to\b|\bwords of\b|\bto quote\b/i.test(bare) ||
-    /^\s*[:—]/.test(afterAuthor) ||
-    (SAYS.test(afterAuthor) && !/\b(?:would|might|you)\b/.test(afterAuthor.split(SAYS)[0]!));
-  if (author && !author.startsWith("Stoic") && quotations.length === 0 && reports) {
-    const offered = evidence.passages.filter((one) =>
-      `${one.author} ${one.source}`.includes(author),
-    );
-    if (
-      !offered.some(
-        ({ text }) =>
-          sharedStems(bare, stemSet(text)) >= WORDS_OF_A_PARAPHRASE ||
-          /[:]\s*$|\b(?:well|this|it)\W*$/.test(bare),
-      )
-    ) {
-      throw new Unsupported("a Stoic saying that is not an offered passage");
-    }
-  }
-  return quotations.map((quotation) => sourceOf(quotation, reading, evidence));
-}
+/** Words in quotation marks must be someone's, unless they are plainly nobody's. */
+export const checkQuotations = (reading: Reading, evidence: Evidence, thread: Thread): Sourced[] =>
+  reading.quotations.map((quotation) => sourceOf(quotation, reading, evidence, thread));

@@ -1,32 +1,43 @@
+import type { Track } from "@habit-coach/core/habits/track";
+
 import type { History } from "../history";
-import { type HabitMention, habitsIn, literally } from "../language/habit-names";
-import { blanked, type Clause, clauseAt, clausesOf, type Place, placeOf } from "./clauses";
-import { type DateMention, datesIn } from "./dates";
+import { habitKeywords, habitsIn, literally } from "../language/habit-names";
+import { stemsOf } from "../language/stems";
+import { type Clause, clausesOf } from "./clauses";
 import { type Figure, figuresIn } from "./figures";
+import { BLANK, blanked, overlap, type Place, placeOf, placesOf } from "./places";
+import { type Time, timesIn } from "./times";
+import { senseOf, senses, specifics } from "./vocabulary";
 
 export interface Quotation extends Place {
   text: string;
 }
 
+export interface Habit extends Place {
+  track: Track;
+}
+
 /** A sentence taken apart into everything that can be checked. */
 export interface Reading {
   sentence: string;
-  /** The sentence with its quotations, dates and longer habit names blanked. */
+  /** The sentence with its quotations, times and longer habit names blanked. */
   bare: string;
   clauses: Clause[];
   quotations: Quotation[];
-  dates: DateMention[];
-  habits: HabitMention[];
+  times: Time[];
+  habits: Habit[];
   figures: Figure[];
 }
 
 // A quotation that is never closed runs to the end of the sentence.
 const QUOTATION =
-  /["“„«]([^"“”»]*)(?:["”“»]|$)|(?<![\p{L}\d])['‘`](\S(?:[^'‘’`]|(?<=\p{L})['’](?=\p{L}))*)['’`](?![\p{L}\d])/gu;
-const SOURCE =
-  /\b(?:Meditations|Enchiridion|Discourses|Letters?|On (?:the )?[A-Z][\w ]{2,25}?) \d+(?:[.-]\d+)*/g;
-const SCALE =
-  /\b(?:1|0|one|zero) ?(?:to|-|–) ?(?:10|ten)\b|\b24\/7\b|(?<=\b(?:confidence|it|that|yourself|things|you) )out of (?:10|ten)\b/gi;
+  /["“„«「『]([^"“”»」』]*)(?:["”“»」』]|$)|(?<![\p{L}\d])['‘`](\S(?:[^'‘’`]|(?<=\p{L})['’](?=\p{L}))*)['’`](?![\p{L}\d])/gu;
+/** Numbers that measure nothing: a book's chapter, a scale's ends, an item in a list. */
+const LABELS =
+  /\b(?:Meditations|Enchiridion|Discourses|Letters?|Book|On (?:Anger|Providence|Tranquillity of Mind|the [A-Z]\w+ (?:of )?Life)),? \d+(?:[.-]\d+)*|\b(?:1|0|one|zero) ?(?:to|-|–) ?(?:10|ten)\b|\b24\/7\b|(?<=\b(?:confidence|it|that|yourself|things|you|,) )[Oo]ut of (?:10|ten)\b|^Out of (?:10|ten),|^\d{1,2}[.)](?= )|\(\d\)(?= \w)(?<![\w)] \(\d\))|\b(?:[Ss]tep|[Oo]ption) (?:\d|one|two|three)\b|\b[Dd]ay one\b|\bsquare one\b|\b(?:from|to|at) zero\b|\b(?:think|thought) twice\b/g;
+/** A habit's word in another sense. */
+const IDIOMS =
+  /\b(?:long|short) run\b|\b(?:days|nights|weeks) running\b|\b(?:ran|runs?|running) (?:late|over|out|long|into)\b|\brun of\b|\b(?:entry|it|that|lesson|goal|win|I) reads?\b|\b(?:a|this|that|good|rough|strong|longest|best) stretch\b|\bwalk (?:me|you) through\b|\bphone call|(?<=-day |-night )run\b/gi;
 
 export function quotationsIn(text: string): Quotation[] {
   return [...text.matchAll(QUOTATION)].map((match) => ({
@@ -35,44 +46,62 @@ export function quotationsIn(text: string): Quotation[] {
   }));
 }
 
+function habitsNamed(text: string, tracks: readonly Track[]): Habit[] {
+  const literal = habitsIn(text, tracks);
+  return [...text.matchAll(/[\p{L}\p{N}'’]+/gu)].flatMap((match) => {
+    const track =
+      literal.find(({ at }) => at === match.index)?.track ??
+      (literal.some(({ at }) => at > match.index && at < match.index + 20) ? [] : tracks).find(
+        ({ habit }) => senses(habitKeywords(habit)).has(senseOf(match[0])),
+      );
+    return track ? [{ ...placeOf(match), track }] : [];
+  });
+}
+
 export function read(sentence: string, { tracks, today }: History): Reading {
   const names = tracks.map(({ habit }) => habit.name.toLowerCase());
   const quotations = quotationsIn(sentence).filter(
     ({ text }) => !names.includes(text.toLowerCase().replace(/[.,]$/, "")),
   );
-  const unquoted = blanked(sentence, quotations);
-  const dates = datesIn(unquoted, today);
-  const undated = blanked(unquoted, dates);
+  const unquoted = blanked(sentence, quotations, BLANK.quotation);
+  const habits = habitsNamed(blanked(unquoted, placesOf(IDIOMS, unquoted), " "), tracks);
+  // The "no" of "no-phone streak" is part of a name, and denies nothing.
+  const avoided = placesOf(/\b(?:no|without(?: a| any| the| your)?)[ -]\p{L}+/giu, unquoted).filter(
+    (place) => habits.some((habit) => habit.track.habit.kind === "dont" && overlap(habit, place)),
+  );
   const longNames = names
     .filter((name) => /\s|\d/.test(name))
-    .map((name) => new RegExp(literally(name), "gi"));
-  const bare = blanked(
-    undated,
-    [...longNames, SOURCE, SCALE].flatMap((pattern) => [...undated.matchAll(pattern)].map(placeOf)),
+    .flatMap((name) =>
+      placesOf(new RegExp(literally(name).replaceAll(" ", "[ -]"), "gi"), unquoted),
+    );
+  const unnamed = blanked(
+    unquoted,
+    [...longNames, ...avoided, ...placesOf(LABELS, unquoted)],
+    BLANK.name,
   );
-  const clauses = clausesOf(bare);
-  const figures = figuresIn(bare, clauses);
-  return { sentence, bare, clauses, quotations, dates, habits: habitsIn(undated, tracks), figures };
+  const times = timesIn(unnamed, today);
+  const bare = blanked(unnamed, times, BLANK.time);
+  const figures = figuresIn(bare);
+  return { sentence, bare, clauses: clausesOf(bare, figures), quotations, times, habits, figures };
 }
 
-export function inClause<T>(
-  reading: Reading,
-  at: number,
-  items: T[],
-  placeOfItem: (item: T) => number,
-): T[] {
-  const { start, end } = clauseAt(reading.clauses, at);
-  return items.filter((item) => placeOfItem(item) >= start && placeOfItem(item) < end);
+/**
+ * Whether enough of what is told is among the known words. Half may be paraphrase, but that a
+ * person was there is no evidence of what happened.
+ */
+export function isBorneOut(
+  told: string[],
+  known: ReadonlySet<string>,
+  { bare }: Reading,
+  leeway = 0,
+): boolean {
+  const names = senses(stemsOf(bare.match(/(?<=\p{Ll},? )\p{Lu}\p{Ll}+/gu)?.join(" ") ?? ""));
+  const found = told.filter((stem) => known.has(stem));
+  return told.length - found.length <= found.filter((stem) => !names.has(stem)).length + leeway;
 }
 
-/** The item that a place belongs with: the nearest in its clause, else the last one before it. */
-export function nearestTo<T>(
-  reading: Reading,
-  at: number,
-  items: T[],
-  placeOfItem: (item: T) => number,
-): T | undefined {
-  const distance = (item: T): number => Math.abs(placeOfItem(item) - at);
-  const [own] = inClause(reading, at, items, placeOfItem).sort((a, b) => distance(a) - distance(b));
-  return own ?? items.findLast((item) => placeOfItem(item) < at);
+/** What a stretch of the sentence speaks of, apart from the user's habits. */
+export function toldIn({ bare, habits }: Reading, { start, end }: Place): string[] {
+  const named = senses(habits.flatMap(({ track }) => stemsOf(track.habit.name)));
+  return specifics(bare.slice(start, end)).filter((stem) => !named.has(stem));
 }

@@ -1,12 +1,14 @@
 import type { Passage } from "@habit-coach/core/passages";
 
 import { passageParagraph } from "../choose/passages";
-import { append, type Draft, emptyDraft, type IfThen } from "../draft";
-import { wordCount } from "../language/wording";
+import { append, type Draft, emptyDraft } from "../draft";
+import { capitalised, wordCount } from "../language/wording";
 import { createCheck } from "./check";
-import { blanked } from "./clauses";
+import { echoesThePrompt, echoesTheUser, isProse, repeatsTheLastReply } from "./echoes";
 import type { Evidence } from "./evidence";
 import { type Line, linesOf } from "./lines";
+import { blanked } from "./places";
+import { isLabelledPlan, planIn } from "./plan-line";
 import { quotationsIn } from "./reading";
 
 export interface Dropped {
@@ -34,36 +36,16 @@ export interface ReviewRules {
 
 /** Until this many words have passed, the built-in writer could still take over unseen. */
 const WORDS_THAT_STAND_ALONE = 7;
-const WORDS_OF_AN_ECHO = 4;
-const LONGEST_SENTENCE = 900;
-const PLAN =
-  /^(?:- )?(?:(?:the |your |my |a )?plan:\s*)?["“]?(?:if|when) (.{3,200}?),? (?:then (?=I\b|you\b|\w)|(?<=, )(?=I\b))(.{3,200}?)[.!]?["”]?\.?$/i;
+const MOST_REPEATED = 0.75;
+const LIST_ITEM = /^(?:- |\d+[.)] )/;
 const LEANS_ON_THE_LAST =
-  /^(?:That|Those|These|This (?:shows|means|suggests|tells|is)|Both|It (?:shows|means|was))\b/;
+  /^(?:- )?(?:(?:And|But|So|Yet|Still|However),? )?(?:That(?! (?:sounds|must|makes sense))|Those|These|They|Both|Which|Such|This (?:shows|means|suggests|tells|is|indicates|pattern|entry|quote|passage)|It(?: (?:shows|means|was|suggests|also)|['’]s (?:a|an|the|proof))|In other words|Compare that|(?:He|His)\b)\b|\b(?:that|those|these|the same) (?:entry|entries|day|days|night|words|line|number|numbers|figures?|streak|score|quote|passage)\b/i;
+const CONNECTIVE =
+  /^(?:(?:And|But|So|Yet),? |(?:Still|However|Also|Instead|Meanwhile|Additionally|Similarly|Likewise|In fact|By contrast|On the other hand|For (?:example|instance)), )/;
 const POINTS_TO_A_CRISIS_LINE =
   /\b(?:(?:crisis|suicide) (?:help|hot|life|text )?-? ?line|suicide prevention|samaritans|988|thinking (?:about|of) (?:suicide|ending your life|killing yourself))\b/i;
 const COACHING =
   /\bstreaks?\b|\bscheduled days?\b|\baverage\b|\bstoic|\bseneca\b|\bepictetus\b|\baurelius\b|\bendure\b|\bcalorie/i;
-const NOT_PROSE =
-  /<\/?[a-z|][^>]*>|^\s*[{}[\]]|```|\uFFFD|[\u0000-\u0008]|(.)\1{11}|\b(\S+)(?: \2\b){4}|^(?:Method|This turn|Their message|Passages? on offer|Facts|Habits|(?:Related|Latest) entries|Facts for this request)\b.{0,10}:|\), score \d+;/i;
-
-function isProse(text: string): boolean {
-  const letters = text.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
-  return text.length <= LONGEST_SENTENCE && !NOT_PROSE.test(text) && letters >= text.length * 0.4;
-}
-
-function planIn(text: string): IfThen | null {
-  const [, cue, action] = PLAN.exec(text) ?? [];
-  if (!cue || !action || /[<>?]/.test(text)) return null;
-  const own = (part: string): string =>
-    part
-      .replace(/\byou are\b/gi, "I am")
-      .replace(/\byou\b/gi, "I")
-      .replace(/\byour\b/gi, "my");
-  const isLabelled = /^(?:- )?(?:\w+ )?plan:/i.test(text);
-  if (!isLabelled && !/^I\b/.test(action)) return null;
-  return { cue: own(cue), action: /^(?:I|you)\b/i.test(action) ? own(action) : `I ${own(action)}` };
-}
 
 /** Reads a model's output sentence by sentence, and keeps what the evidence bears out. */
 export async function review(
@@ -75,18 +57,11 @@ export async function review(
   const draft = emptyDraft();
   const dropped: Dropped[] = [];
   const seen = new Set<string>();
-  let [released, questions, statedWords, words] = [0, 0, 0, 0];
+  let [released, questions, statedWords, repeatedWords, words] = [0, 0, 0, 0, 0];
   let nextGap: Line["gap"] | null = null;
   let lastWasDropped = false;
 
   const isCareful = (): boolean => rules.careful || draft.flag !== "none";
-
-  const isEcho = (text: string): boolean =>
-    wordCount(text) >= WORDS_OF_AN_ECHO &&
-    (Boolean(rules.instructions?.includes(text.replace(/^- /, ""))) ||
-      evidence.passages.some((passage) =>
-        passage.text.includes(text.replace(/^[A-Z][a-z]+(?: [A-Z][a-z]+)?: /, "")),
-      ));
 
   function show(text: string, gap: Line["gap"]): void {
     append(draft, text, nextGap ?? gap);
@@ -110,18 +85,18 @@ export async function review(
       return showPassage(evidence.passages.find(({ id }) => String(id) === passageId));
     }
     if (!isProse(text)) return "not prose";
-    if (isEcho(text)) return "an echo of the prompt";
+    if (echoesThePrompt(text, rules.instructions ?? "", evidence)) return "an echo of the prompt";
+    if (echoesTheUser(text, evidence)) return "an echo of the user";
     if (seen.has(text)) return "a repetition";
     seen.add(text);
     if (lastWasDropped && LEANS_ON_THE_LAST.test(text)) return "it leans on a dropped sentence";
     if (isCareful() && COACHING.test(text)) return "coaching someone in distress";
 
     const plan = planIn(text);
-    const isPlanLine =
-      /^(?:- )?(?:\w+ )?plan:/i.test(text) && (plan !== null || /^plan:/i.test(text));
+    const isPlanLine = isLabelledPlan(text) && (plan !== null || /^plan:/i.test(text));
     if ((plan || isPlanLine) && isCareful()) return "a plan for someone in distress";
     const asks =
-      blanked(text, quotationsIn(text)).match(/[?？]+/g)?.length ??
+      blanked(text, quotationsIn(text), " ").match(/[?？]+/g)?.length ??
       Number(/\?["”]$/.test(text) && !/wrote|said/.test(text));
     if (questions + asks > rules.questions) return "one question too many";
     const verdict = check(text);
@@ -137,15 +112,30 @@ export async function review(
     ) {
       return showPassage(verdict.passage);
     }
-    show(verdict.text, gap);
+    show(lastWasDropped ? capitalised(verdict.text.replace(CONNECTIVE, "")) : verdict.text, gap);
     if (verdict.passage && draft.passageId === null) showPassage(verdict.passage);
     questions += asks;
     words += wordCount(text);
-    if (asks === 0) statedWords += wordCount(text);
+    if (repeatsTheLastReply(text, evidence)) repeatedWords += wordCount(text);
+    else if (asks === 0) statedWords += wordCount(text);
     return null;
   }
 
+  /** A sentence that ends in a colon waits for what it introduces. */
+  const isLeadingIn = (): boolean => draft.pieces.at(-1)?.endsWith(":") ?? false;
+  const isMostlyRepeated = (): boolean => repeatedWords > words * MOST_REPEATED;
+
+  function dropLeadIn(): void {
+    while (isLeadingIn()) {
+      const sentence = draft.pieces.pop()!.trim();
+      dropped.push({ sentence, reason: "it leads in to nothing" });
+      words -= wordCount(sentence);
+      statedWords -= wordCount(sentence);
+    }
+  }
+
   function release(): void {
+    if (isLeadingIn()) return;
     for (const piece of draft.pieces.slice(released)) rules.release?.(piece);
     released = draft.pieces.length;
   }
@@ -166,14 +156,18 @@ export async function review(
     lastWasDropped = reason !== null && reason !== "one question too many";
     if (reason) {
       dropped.push({ sentence: line.text, reason });
+      if (!LIST_ITEM.test(line.text)) dropLeadIn();
       if (line.gap !== " ") nextGap ??= line.gap;
     }
-    if (statedWords >= WORDS_THAT_STAND_ALONE) release();
+    if (released > 0 || (statedWords >= WORDS_THAT_STAND_ALONE && !isMostlyRepeated())) release();
     if (words > rules.mostWords) break;
   }
 
-  const onlyAsks = dropped.every(({ reason }) => reason === "one question too many");
-  const survived = released > 0 || (draft.flag !== "crisis" && words > 0 && onlyAsks);
+  const isWhole = dropped.every(({ reason }) => reason === "one question too many");
+  dropLeadIn();
+  const stands =
+    words > 0 && (isWhole || statedWords >= WORDS_THAT_STAND_ALONE) && !isMostlyRepeated();
+  const survived = released > 0 || (draft.flag !== "crisis" && stands);
   if (survived) release();
   if (isCareful()) draft.plan = null;
   return { draft, dropped, survived };

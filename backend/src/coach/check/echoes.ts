@@ -1,0 +1,63 @@
+import { wordsOf } from "@habit-coach/core/words";
+
+import { wordCount } from "../language/wording";
+import type { Evidence } from "./evidence";
+import { blanked } from "./places";
+import { plainWords } from "./quotations";
+import { quotationsIn } from "./reading";
+
+// Text that is not the coach speaking, however true it is.
+
+const WORDS_OF_AN_ECHO = 4;
+const WORDS_LIFTED_FROM_INSTRUCTIONS = 9;
+const LONGEST_SENTENCE = 900;
+const NOISE =
+  /<\/?[a-z|][^>]*>|^\s*[{}[\]]|```|\uFFFD|[\u0000-\u0008]|(.)\1{11}|\b(\S+)(?: \2\b){4}/i;
+const SCAFFOLDING =
+  /^(?:- )?(?:Method|This turn|Their (?:message|notes)|Passages? on offer|Facts|Habits|(?:Related|Latest) entries|Facts for this request|User|Assistant|System)\b.{0,12}:|\), score \d+;|; (?:win|lesson|goal) "|; previous goal |\((?:to do|to avoid), |\b[Tt]he user\b|\bPlan line\b|\[passage ID/i;
+
+export function isProse(text: string): boolean {
+  const letters = text.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
+  const visible = text.match(/[^\s\d]/g)?.length ?? 0;
+  return (
+    text.length <= LONGEST_SENTENCE && !NOISE.test(text) && letters > 0 && letters >= visible * 0.4
+  );
+}
+
+export function echoesThePrompt(
+  text: string,
+  instructions: string,
+  { passages }: Evidence,
+): boolean {
+  if (SCAFFOLDING.test(text)) return true;
+  const words = wordsOf(text);
+  if (words.length < WORDS_OF_AN_ECHO) return false;
+  const told = plainWords(instructions);
+  const length = Math.min(words.length, WORDS_LIFTED_FROM_INSTRUCTIONS);
+  const isLifted = words
+    .slice(length - 1)
+    .some((_, at) => told.includes(` ${words.slice(at, at + length).join(" ")} `));
+  // An instruction may spell out the very question to ask.
+  return (
+    (isLifted && !text.endsWith("?")) ||
+    passages.some((passage) =>
+      passage.text.includes(text.replace(/^[A-Z][a-z]+(?: [A-Z][a-z]+)?: /, "")),
+    )
+  );
+}
+
+/** The user's words said back unquoted, "I" and all, as if they were the coach's. */
+export function echoesTheUser(text: string, { messages }: Evidence): boolean {
+  const own = blanked(text, quotationsIn(text), " ");
+  const isTelling = wordCount(own) >= WORDS_OF_AN_ECHO || /\b(?:I|my|me)\b/.test(own);
+  return (
+    isTelling &&
+    own === text &&
+    messages.some((message) => plainWords(message).includes(plainWords(text)))
+  );
+}
+
+export function repeatsTheLastReply(text: string, { history }: Evidence): boolean {
+  const last = history.messages.findLast(({ role }) => role === "coach");
+  return last?.date === history.today && plainWords(last.text).includes(plainWords(text));
+}

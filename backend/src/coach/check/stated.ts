@@ -1,0 +1,132 @@
+import { answersText } from "@habit-coach/core/safety/recent";
+import type { Reflection } from "@habit-coach/core/schemas/records";
+
+import { goalRecordFact } from "../gather/commitment-facts";
+import { type Fact, present } from "../gather/fact";
+import { entryStems, stemSet, stemsOf } from "../language/stems";
+import { sideAt } from "./clauses";
+import { type Figure, figuresIn, says } from "./figures";
+import { entriesOver, statesTally, type Tally } from "./measures";
+import type { Claim } from "./numbers";
+import { entryWords, plainWords } from "./quotations";
+import { read } from "./reading";
+import { sense, senses, specifics } from "./vocabulary";
+
+// Numbers that the check does not compute, and finds in the words of a fact, entry or message.
+
+/** Words that make a fact about more than a habit's tally, each with those that recall it. */
+const SUBJECTS = [
+  /\b(?:goals?|commitments?|intentions?|promises?)\b/i,
+  /\b(?:mention|wrote about|written about|c[oa]mes? up|appear|lesson|recur|shows? up|refer)/i,
+  /\b(?:back(?! (?:in|on \d))|return|recover|restart|bounce|rebound)/i,
+  /\b(?:gave a score|score of|scored?|rated|\d+s)\b/i,
+];
+
+function talliesIn(fact: Fact, claim: Claim): Tally[] {
+  const { figures, clauses, bare } = read(fact.text, claim.evidence.history);
+  const whole = figures.find(({ of }) => of)?.of ?? 0;
+  const isComeback = / were back /.test(bare);
+  return figures.flatMap((figure): Tally[] => {
+    const tally = {
+      value: figure.value,
+      of: figure.of ?? whole,
+      side: isComeback ? null : sideAt(clauses, figure),
+    };
+    return figure.form === "ratio" ||
+      (figure.form === "plain" && Number.isInteger(figure.value) && figure.unit !== "") ||
+      whole > 0
+      ? [tally]
+      : [];
+  });
+}
+
+/** A fact grounds a number when it is on the same subject, over the same days. */
+export function isInFacts(claim: Claim): boolean {
+  const { figure, reading, evidence, thread, tracks, told, spans, side } = claim;
+  const { history, facts, asked, messages } = evidence;
+  const spoken = senses(stemSet(reading.sentence));
+  const earlier = senses(stemSet(`${thread.shown.at(-1) ?? ""} ${messages.join(" ")}`));
+  const goals = (spans ?? []).map((span) => goalRecordFact(history, span, ""));
+
+  return present([...facts, ...goals]).some((fact) => {
+    const subject = SUBJECTS.find((pattern) => pattern.test(fact.text));
+    if (!subject) return false;
+    if (fact.habitId && tracks.length > 0 && !tracks.some(({ habit }) => habit.id === fact.habitId))
+      return false;
+    if (fact.span && spans && !spans.some(({ first }) => first === fact.span!.first)) return false;
+    const topic = fact.habitId ? [] : specifics(fact.text);
+    const isSameTopic = topic.some((stem) => spoken.has(stem));
+    const isImplied =
+      told.length === 0 &&
+      (topic.length === 0
+        ? subject.test(reading.bare) || (asked.includes(fact) && tracks.length === 0)
+        : !claim.isHabitBound && topic.some((stem) => earlier.has(stem)));
+    const isTelling = figure.form === "ratio" && subject.test(reading.bare) && topic.length === 0;
+    if (!isSameTopic && !isImplied && !isTelling) return false;
+    const mayBeWhole = /\bof(?: \w+)? $/i.test(reading.bare.slice(0, figure.start));
+    return talliesIn(fact, claim).some((tally) =>
+      statesTally(figure, topic.length > 0 ? null : side, tally, { mayBeWhole }),
+    );
+  });
+}
+
+/** How many entries speak of what the clause speaks of. */
+export function isMentionCount({ figure, reading, evidence, told, spans }: Claim): boolean {
+  const quoted = reading.quotations.map(({ text }) => plainWords(text));
+  if (
+    figure.form !== "plain" ||
+    !/^(?:time|entri|occasion|dai)$/.test(figure.unit) ||
+    told.length + quoted.length === 0
+  )
+    return false;
+  const holding = evidence.history.entries.filter((entry) =>
+    quoted.length > 0
+      ? quoted.some((words) => entryWords(entry).includes(words))
+      : told.every((stem) => senses(entryStems(entry)).has(stem)),
+  );
+  return (spans?.map((span) => entriesOver(holding, span)) ?? [holding]).some(({ length }) =>
+    says(figure, length),
+  );
+}
+
+function isSame(claim: Figure, other: Figure): boolean {
+  const isLoose = (figure: Figure): boolean => figure.unit === "" || figure.form === "clock";
+  const units = sense(claim.unit) === sense(other.unit) || isLoose(claim) || isLoose(other);
+  const isAlike =
+    claim.form === other.form
+      ? claim.form !== "every"
+      : [claim, other].every(({ form }) => /plain|clock|ratio/.test(form));
+  const isRating = claim.of === 10 && other.form === "plain";
+  return units && isAlike && says(claim, other.value) && (claim.of === other.of || isRating);
+}
+
+// "One" is too often a pronoun to be read as a number, but may be said back as one.
+const figuresOf = (text: string): Figure[] =>
+  figuresIn(text.replace(/\b(?:one|an?(?= (?:hour|minute|week|month|year)))\b/gi, "1"));
+
+/** The same number in words that the sentence is plainly about: the conversation, or a dated entry. */
+export const isInTexts = ({ figure }: Claim, texts: readonly string[]): boolean =>
+  texts.flatMap(figuresOf).some((other) => isSame(figure, other));
+
+/** Among many entries any number turns up, so it must count the same thing, on the same subject. */
+export function isInEntries(
+  { figure, told, tracks }: Claim,
+  entries: readonly Reflection[],
+): boolean {
+  const subject = [...told, ...senses(tracks.flatMap(({ habit }) => stemsOf(habit.name)))].filter(
+    (stem) => stem !== sense(figure.unit),
+  );
+  return entries.some((entry) => {
+    const stems = senses(entryStems(entry));
+    const isAlike =
+      subject.length === 0 ||
+      subject.some((stem) => stems.has(stem)) ||
+      (told.every((stem) => stem === sense(figure.unit)) && figure.unit !== "");
+    const isTyped = (other: Figure): boolean =>
+      other.unit === figure.unit && (other.form === "clock") === (figure.form === "clock");
+    return (
+      isAlike &&
+      figuresOf(answersText(entry)).some((other) => isSame(figure, other) && isTyped(other))
+    );
+  });
+}
