@@ -12,14 +12,19 @@ function termsKey({ scheduleDays, targetCount, archived }: Terms): string {
   return [[...scheduleDays].sort().join(""), targetCount, archived].join();
 }
 
-/** The habit with new terms from `today`; the days before keep the terms they had. */
-export function withTerms(habit: Habit, change: Partial<Terms>, today: Day): Habit {
+/** The habit with new terms from `today`; its days since `start` keep the terms they had. */
+export function withTerms(
+  habit: Habit,
+  change: Partial<Terms>,
+  today: Day,
+  start: Day | undefined = habit.createdOn,
+): Habit {
   const changed = { ...habit, ...change };
   if (termsKey(changed) === termsKey(habit)) return changed;
 
   const earlierTerms = (habit.earlierTerms ?? []).filter((terms) => terms.until < today);
   // Before its first day a habit had no terms worth keeping.
-  if (habit.createdOn === undefined || habit.createdOn < today) {
+  if (start === undefined || start < today) {
     const { scheduleDays, targetCount, archived } =
       habit.earlierTerms?.find((terms) => terms.until >= today) ?? habit;
     earlierTerms.push({ scheduleDays, targetCount, archived, until: today });

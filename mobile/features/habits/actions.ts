@@ -1,8 +1,8 @@
 import type { Day } from "@habit-coach/core/day";
-import { withTerms } from "@habit-coach/core/habits/terms";
+import { type Terms, withTerms } from "@habit-coach/core/habits/terms";
 import type { Habit } from "@habit-coach/core/schemas/records";
 
-import { getRecords } from "@/lib/store/records";
+import { getRecords, getTracks } from "@/lib/store/records";
 import { changeLog, deleteRecord, saveRecord } from "@/lib/store/write";
 import { getToday } from "@/lib/time/today";
 
@@ -19,19 +19,27 @@ async function collectionNamed(name: string): Promise<string> {
   return (same ?? (await saveRecord("Collection", { name, order }))).id;
 }
 
+function fromToday(habit: Habit, change: Partial<Terms>): Habit {
+  const track = getTracks().find((candidate) => candidate.habit.id === habit.id);
+  return withTerms(habit, change, getToday(), track?.start);
+}
+
 export async function saveHabit(form: HabitForm, existing?: Habit): Promise<void> {
   const { name, kind, scheduleDays, collectionName } = form;
   const collectionId =
     collectionName === undefined ? form.collectionId : await collectionNamed(collectionName);
   const terms = { scheduleDays, targetCount: kind === "do" ? form.targetCount : 1 };
-  const habit = existing
-    ? withTerms(existing, terms, getToday())
-    : { ...terms, archived: false, createdAt: new Date().toISOString(), createdOn: getToday() };
+  const base = existing ?? { archived: false, createdAt: new Date().toISOString() };
+  // A new kind starts afresh, or the days on which nothing was done would count as avoided.
+  const habit =
+    existing?.kind === kind
+      ? fromToday(existing, terms)
+      : { ...base, ...terms, createdOn: getToday(), earlierTerms: undefined };
   await saveRecord("Habit", { ...habit, name, kind, collectionId });
 }
 
 export async function setArchived(habit: Habit, archived: boolean): Promise<void> {
-  await saveRecord("Habit", withTerms(habit, { archived }, getToday()));
+  await saveRecord("Habit", fromToday(habit, { archived }));
 }
 
 export function deleteHabit(habit: Habit): Promise<void> {
