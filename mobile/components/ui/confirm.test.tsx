@@ -46,3 +46,13 @@ test("an open sheet asks in its own modal, and Back returns to what was typed", 
   expect(screen.getByLabelText("Text")).toBe(field);
   expect(onClose).not.toHaveBeenCalled();
 });
+
+test("a question left open when a session ends is declined, not put to the next account", async () => {
+  render(<ConfirmHost />);
+  const answer = ask();
+  screen.unmount();
+
+  render(<ConfirmHost />);
+  expect(screen.queryByText("For good.")).toBeNull();
+  expect(await answer).toBe(false);
+});

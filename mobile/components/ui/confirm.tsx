@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { create } from "zustand";
 
 import { t } from "@/locales";
@@ -61,6 +61,8 @@ export function QuestionPanel({ open }: { open: OpenQuestion }): ReactElement {
 export function ConfirmHost(): ReactElement | null {
   const { open } = useOpenQuestion();
   const inSheet = useOpenWindows(({ ids }) => ids.some((id) => id !== OWN_WINDOW));
+  // The host goes when a session ends, and its question must not be put to the next account.
+  useEffect(() => () => useOpenQuestion.getState().open?.answer(false), []);
   if (!open || inSheet) return null;
   return (
     <SheetWindow id={OWN_WINDOW} label={open.title} onClose={() => open.answer(false)}>
