@@ -203,6 +203,18 @@ test("a brief is dated the day after, goes pending, failed and ready, and an edi
   expect(brief().focus).toBe("Row");
 });
 
+test("after days offline, no generic brief is written for a morning that has passed", async () => {
+  online = false;
+  await reflect("2027-03-07");
+  for (const date of [8, 9, 10, 11]) {
+    jest.setSystemTime(new Date(2027, 2, date, 9));
+    await pass(2 * MINUTE);
+  }
+  server.mockClear();
+  await reconnect();
+  expect(asked("/ai/brief").map(({ date }) => date)).toEqual(["2027-03-08", "2027-03-11"]);
+});
+
 test("an answer that does not settle its request is not asked for over and over", async () => {
   refuse = [200, ANSWERS["/ai/brief"]({ date: "2027-03-08", reflections: [] })];
   server.mockClear();

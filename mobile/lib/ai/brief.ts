@@ -4,6 +4,7 @@ import type { Brief, Reflection } from "@habit-coach/core/schemas/records";
 import { api } from "@/lib/api/client";
 import { getRecords } from "@/lib/store/records";
 import { acceptFromServer } from "@/lib/store/write";
+import { getToday } from "@/lib/time/today";
 
 import { requestContext } from "./context";
 import type { AiRequest } from "./queue";
@@ -28,7 +29,10 @@ export const briefTask: Task = {
   isNeeded({ subject: date, version }) {
     const lastNight = nightBefore(date);
     const entryWasDeleted = version !== undefined && !lastNight;
-    return !entryWasDeleted && !isCurrent(getRecords("Brief").get(date), lastNight);
+    // No screen shows it any more, and today's would wait behind it.
+    const genericAndPast = !lastNight && date < getToday();
+    if (entryWasDeleted || genericAndPast) return false;
+    return !isCurrent(getRecords("Brief").get(date), lastNight);
   },
 
   async send({ subject: date }, signal) {
