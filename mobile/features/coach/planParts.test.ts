@@ -5,6 +5,8 @@ test.each([
   ["I do a 20-minute tidy", 20],
   ["I walk for ten minutes", 10],
   ["I read for twenty-five mins", 25],
+  ["I read for forty five minutes", 45],
+  ["I tidy for a quarter of an hour", 15],
   ["I study for an hour", 60],
   ["I study for half an hour", 30],
   ["I study for an hour and a half", 90],

@@ -6,6 +6,7 @@ type Halves = Pick<PlanOffer, "cue" | "action">;
 const SUBJECT = /^I(?:['’]ll| will)?\s+/i;
 const TIME = /\b(\d{1,2})(?:[:.]([0-5]\d))?\s*([ap])\.?m\b|\b(\d{1,2}):([0-5]\d)\b/i;
 const NUMBERS: Record<string, number> = {
+  "quarter of an": 0.25,
   "half an": 0.5,
   a: 1,
   an: 1,
@@ -18,9 +19,11 @@ const NUMBERS: Record<string, number> = {
   fifteen: 15,
   twenty: 20,
   "twenty-five": 25,
+  "twenty five": 25,
   thirty: 30,
   forty: 40,
   "forty-five": 45,
+  "forty five": 45,
   fifty: 50,
   sixty: 60,
   ninety: 90,
