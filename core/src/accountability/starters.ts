@@ -3,6 +3,7 @@ import { type Day, daysEndingOn, shiftDay, weekdayOf } from "../day";
 import { completionBetween } from "../habits/stats";
 import { statusOn, type Track } from "../habits/track";
 import { REFLECTIONS_FOR_PATTERNS } from "../patterns/find";
+import { LOW_SCORE } from "../reflections/answers";
 import type { Reflection } from "../schemas/records";
 
 /** A first message that the user's own record makes worth sending. */
@@ -15,7 +16,6 @@ export interface Starter {
 }
 
 const MOST_STARTERS = 3;
-const HARD_SCORE = 4;
 const MISSES_THAT_RECUR = 3;
 const MONDAY = 1;
 
@@ -49,7 +49,7 @@ export function startersFor(
   const active = tracks.filter(({ habit }) => !habit.archived);
   const week = daysEndingOn(today, 8).flatMap((day) => reflections.get(day) ?? []);
   const latest = week.at(-1);
-  const hard = latest && latest.score <= HARD_SCORE && latest.date >= shiftDay(today, -2);
+  const hard = latest && latest.score <= LOW_SCORE && latest.date >= shiftDay(today, -2);
   const candidates: (Starter | false | undefined)[] = [
     recentSlip(active, today),
     hard && { kind: "hard-day", date: latest.date, score: latest.score, playbook: "scaling" },

@@ -1,18 +1,17 @@
 import type { Day } from "@habit-coach/core/day";
+import { QUESTIONS } from "@habit-coach/core/reflections/answers";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/ui/Card";
 import { Words } from "@/components/ui/Words";
+import { openEntry } from "@/features/reflection/navigation";
 import { shortDate } from "@/lib/text/dates";
 import { t } from "@/locales";
 
 import { asSentence } from "../paragraphs";
 import type { Send } from "../send";
-import { openEntry } from "./CitedEntries";
 import { Suggestions } from "./Suggestions";
-
-const ANSWERS = ["win", "lesson", "goal"] as const;
 
 interface AboutEntryProps {
   entry: Reflection;
@@ -38,7 +37,7 @@ export function AboutEntry({ entry, today, send }: AboutEntryProps): ReactElemen
         eyebrow={t("coach.opening.about.eyebrow", { score: entry.score })}
         onPress={() => openEntry(entry.date)}
       >
-        {ANSWERS.filter((answer) => entry[answer].trim()).map((answer) => (
+        {QUESTIONS.filter((answer) => entry[answer].trim()).map((answer) => (
           <Words key={answer} kind="small" tone="soft" numberOfLines={3}>
             <Words kind="label">{t(`coach.opening.about.${answer}`)}:</Words> {entry[answer].trim()}
           </Words>

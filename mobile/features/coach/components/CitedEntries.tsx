@@ -1,20 +1,15 @@
-import type { Day } from "@habit-coach/core/day";
 import type { Reflection } from "@habit-coach/core/schemas/records";
-import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import { type ReactElement, useState } from "react";
 
 import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Flex";
+import { openEntry } from "@/features/reflection/navigation";
 import { shortDate } from "@/lib/text/dates";
 import { getToday } from "@/lib/time/today";
 import { t } from "@/locales";
 
 const IN_ONE_ROW = 3;
-
-export function openEntry(date: Day): void {
-  router.push(`/entry/${date}`);
-}
 
 /** The evidence for something that the coach wrote. */
 export function CitedEntries({ entries }: { entries: readonly Reflection[] }): ReactElement | null {

@@ -7,11 +7,11 @@ import { Column } from "@/components/ui/Flex";
 import { Words } from "@/components/ui/Words";
 import { PassageQuote } from "@/features/passage/components/PassageQuote";
 import { PassageSheet } from "@/features/passage/components/PassageSheet";
+import { openEntry } from "@/features/reflection/navigation";
 import { shortDate } from "@/lib/text/dates";
 import { getToday } from "@/lib/time/today";
 
 import { paragraphsOf, splitAtDates } from "../paragraphs";
-import { openEntry } from "./CitedEntries";
 
 interface CoachTextProps {
   text: string;

@@ -7,11 +7,11 @@ import { noticeFailure } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { Words } from "@/components/ui/Words";
 import { useRecord, useRecords } from "@/lib/store/records";
+import { openEntry } from "@/features/reflection/navigation";
 import { shortDate } from "@/lib/text/dates";
 import { t } from "@/locales";
 
 import { answerGoal } from "../actions";
-import { openEntry } from "../components/CitedEntries";
 import { OutcomeChips } from "../components/OutcomeChips";
 import { KnownRow } from "./KnownRow";
 import { Section } from "./Section";
