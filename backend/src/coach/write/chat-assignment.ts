@@ -34,7 +34,7 @@ export function chatAssignment(
       gathered,
       passages,
       system: systemPrompt(library, history, library.prompts.chat),
-      guidance: `${guidanceFor(turn)}\n${library.prompts.reply}`.trim(),
+      guidance: filled(library.prompts.reply, { step: guidanceFor(turn) }),
       earlier: asPromptMessages(messages),
       message: text,
     },
