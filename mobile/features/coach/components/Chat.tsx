@@ -1,7 +1,7 @@
 import type { PlaybookId } from "@habit-coach/core/coaching";
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
-import { type ReactElement, useCallback, useEffect, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -53,7 +53,16 @@ export function Chat(): ReactElement {
     },
     [about, navigation, follow],
   );
-  const send: Send = useCallback((...message) => noticeFailure(say(...message)), [say]);
+  // A suggestion stays on show until its message is stored, and a second tap must not repeat it.
+  const storing = useRef(false);
+  const send: Send = useCallback(
+    (...message) => {
+      if (storing.current) return;
+      storing.current = true;
+      noticeFailure(say(...message).finally(() => (storing.current = false)));
+    },
+    [say],
+  );
 
   const opens = fresh || entry !== undefined;
   useEffect(follow, [follow, opens, about]);

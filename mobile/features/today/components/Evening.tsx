@@ -1,7 +1,6 @@
 import { type Day, daysEndingOn } from "@habit-coach/core/day";
 import { meanScore } from "@habit-coach/core/reflections/answers";
 import { reflectionStreak } from "@habit-coach/core/reflections/streak";
-import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Flame from "lucide-react-native/icons/flame";
 import Moon from "lucide-react-native/icons/moon";
@@ -13,6 +12,7 @@ import { FigureBox } from "@/components/ui/FigureBox";
 import { Row } from "@/components/ui/Flex";
 import { NO_FIGURE } from "@/features/habits/format";
 import { useHasDraft } from "@/features/reflection/drafts";
+import { openEntry, writeNight } from "@/features/reflection/navigation";
 import { useRecords } from "@/lib/store/records";
 import { getToday } from "@/lib/time/today";
 import { t } from "@/locales";
@@ -32,13 +32,13 @@ export function Evening({ today }: { today: Day }): ReactElement {
           kind="plain"
           icon={Check}
           label={t("today.resume")}
-          onPress={() => router.push(`/entry/${today}`)}
+          onPress={() => openEntry(today)}
         />
       ) : (
         <Button
           icon={Moon}
           label={t(begun ? "today.continue" : "today.start")}
-          onPress={() => router.push(`/reflect?date=${getToday()}`)}
+          onPress={() => writeNight(getToday())}
           style={{ minHeight: 68 }}
         />
       )}
