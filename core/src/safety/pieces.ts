@@ -1,10 +1,16 @@
 /** In words. About as long as the texts that the models learn from. */
 const LONGEST = 36;
 const STEP = 18;
+/** A shorter sentence, such as "I'm done", means little without its neighbour. */
+const SHORTEST_ALONE = 5;
+
+export function wordsOf(text: string): string[] {
+  return text.match(/\S+/g) ?? [];
+}
 
 /** Dictated text has no full stops, so a long run is read through a sliding window. */
 function windowsOf(passage: string): string[] {
-  const words = passage.split(/\s+/);
+  const words = wordsOf(passage);
   const count = Math.max(0, Math.ceil((words.length - LONGEST) / STEP)) + 1;
   return Array.from({ length: count }, (_, index) => {
     const start = Math.max(0, Math.min(index * STEP, words.length - LONGEST));
@@ -12,7 +18,7 @@ function windowsOf(passage: string): string[] {
   });
 }
 
-/** Each sentence with the next: a long text buries a signal, and a lone sentence lacks context. */
+/** Each sentence alone and with the next, since a longer text buries a signal. */
 export function piecesOf(text: string): string[] {
   const sentences = text
     .replace(/[‘’ʼ]/g, "'")
@@ -21,5 +27,8 @@ export function piecesOf(text: string): string[] {
     .map((sentence) => sentence.trim())
     .filter((sentence) => /[a-z]/i.test(sentence));
   const pairs = sentences.slice(1).map((sentence, at) => `${sentences[at]} ${sentence}`);
-  return [...new Set((pairs.length > 0 ? pairs : sentences).flatMap(windowsOf))];
+  const alone = sentences.filter(
+    (sentence) => pairs.length === 0 || wordsOf(sentence).length >= SHORTEST_ALONE,
+  );
+  return [...new Set([...alone, ...pairs].flatMap(windowsOf))];
 }

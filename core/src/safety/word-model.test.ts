@@ -55,15 +55,15 @@ it("cuts any text into short pieces that cover every word", () => {
 
 it("adds up doubt between two crisis topics", () => {
   const torn = scoring({ suicide: 0.4, "self-harm": 0.5 });
-  expect(riskFrom([torn], THRESHOLDS).topic).toBe("self-harm");
+  expect(riskFrom("", [torn], THRESHOLDS).topic).toBe("self-harm");
 });
 
 it("asks more of each piece of a longer text", () => {
-  const among = (others) =>
-    riskFrom([scoring({ suicide: 1.5 }), ...Array(others).fill(scoring({}))], THRESHOLDS);
-  expect(among(0).level).toBe("crisis");
-  expect(among(2)).toMatchObject({ level: "none", unsure: true });
-  expect(among(9)).toEqual({ level: "none", topic: null });
+  const inTextOf = (words) =>
+    riskFrom("word ".repeat(words), [scoring({ suicide: 1.5 })], THRESHOLDS);
+  expect(inTextOf(20).level).toBe("crisis");
+  expect(inTextOf(60)).toMatchObject({ level: "none", unsure: true });
+  expect(inTextOf(200)).toEqual({ level: "none", topic: null });
 });
 
 it("keeps weights through packing, to within a step", () => {

@@ -6,7 +6,7 @@ import { assessRisk, gravestRisk, type Risk } from "./risk";
 import { riskFrom, type Scores, type Thresholds } from "./scores";
 import { scorerFrom } from "./word-weights";
 
-const THRESHOLDS: Thresholds = { crisis: 1.2, care: 1.2, unsure: 0.3 };
+const THRESHOLDS: Thresholds = { crisis: 1.3, care: 1.2, unsure: 0.3 };
 
 const score = scorerFrom(file);
 
@@ -16,5 +16,8 @@ export function wordScores(piece: string): Scores {
 
 /** The graver of what the rules and the word model find. It needs no connection or sharing. */
 export function readRisk(text: string): Risk {
-  return gravestRisk([assessRisk(text), riskFrom(piecesOf(text).map(wordScores), THRESHOLDS)]);
+  return gravestRisk([
+    assessRisk(text),
+    riskFrom(text, piecesOf(text).map(wordScores), THRESHOLDS),
+  ]);
 }

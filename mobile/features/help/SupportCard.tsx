@@ -11,19 +11,22 @@ import { t } from "@/locales";
 import { HelpLines } from "./HelpLines";
 
 /** Support that fits the risk: the lines themselves in a crisis, and a pointer otherwise. */
-export function SupportCard({ risk: { level, topic } }: { risk: Risk }): ReactElement | null {
-  if (level === "none") return null;
+export function SupportCard({
+  risk: { level, topic, unsure },
+}: {
+  risk: Risk;
+}): ReactElement | null {
+  const pointer = (
+    <Button kind="plain" label={t("help.find")} onPress={() => router.push("/help")} />
+  );
+  if (level === "none") return unsure ? pointer : null;
   return (
     <Card tone="insight" style={{ gap: gap.md }}>
       <Words level={2} kind="subheading">
         {t(`help.title.${level}`)}
       </Words>
       <Words tone="soft">{t(`help.about.${topic ?? level}`)}</Words>
-      {level === "crisis" ? (
-        <HelpLines />
-      ) : (
-        <Button kind="plain" label={t("help.find")} onPress={() => router.push("/help")} />
-      )}
+      {level === "crisis" ? <HelpLines /> : pointer}
     </Card>
   );
 }

@@ -11,8 +11,8 @@ import type { Models } from "../search/models";
 export type Screen = (text: string) => Promise<Risk>;
 
 // Chosen on the development set; docs/safety.md has the figures.
-const THRESHOLDS: Thresholds = { crisis: 1, care: 1, unsure: 0 };
-const WORD_MODEL_SHARE = 0.85;
+const THRESHOLDS: Thresholds = { crisis: 1.5, care: 1.5, unsure: 0.3 };
+const WORD_MODEL_SHARE = 0.6;
 const REMEMBERED_TEXTS = 20_000;
 
 /** The graver of what the rules and the two models find. Without models, what a phone finds. */
@@ -29,7 +29,7 @@ export function createScreen(models: Pick<Models, "scoreRisk"> | null): Screen {
           WORD_MODEL_SHARE * score + (1 - WORD_MODEL_SHARE) * byMeaning[at]![topic]!,
       ),
     );
-    return gravestRisk([byRules, riskFrom(blended, THRESHOLDS)]);
+    return gravestRisk([byRules, riskFrom(text, blended, THRESHOLDS)]);
   };
 
   // The same entries come back on every turn. Keyed by hash, so that no deleted text stays here.
