@@ -108,6 +108,17 @@ describe("after a restore under a running server", () => {
     expect([listOn(phone, "CoachMessage"), listOn(tablet, "CoachMessage")]).toEqual([[], []]);
   });
 
+  test("a clearing that was still unsent leaves the messages written after it", async () => {
+    const restore = await backUpAda();
+    tablet.clockOffset = -5000;
+    await tablet.store.clearChat();
+    await phone.store.save("CoachMessage", { role: "user", text: "Hello", createdAt });
+    await phone.sync();
+    await restore();
+    await syncInTurn(tablet, phone, tablet);
+    expect(listOn(tablet, "CoachMessage")).toMatchObject([{ text: "Hello" }]);
+  });
+
   test("a history of many pages is compared whole", async () => {
     const api = await client();
     const long = (offset) => reflection(night(offset), { win: "語".repeat(10_000) });

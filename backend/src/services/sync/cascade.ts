@@ -71,7 +71,7 @@ export async function afterChatCleared(
   }
 }
 
-/** Whether this is a message that a restore lost, and the chat was cleared before it came back. */
+/** Whether this is a message that a restore lost, and a later clearing has missed. */
 export async function wasClearedMeanwhile(
   account: LockedAccount,
   change: ListedChange,
@@ -79,7 +79,8 @@ export async function wasClearedMeanwhile(
   const { entity, record, origin } = change;
   if (entity !== "CoachMessage" || isMarker(record) || !isResent(change)) return false;
   const clearing = await account.get(entity, WHOLE_CHAT);
-  return clearing !== undefined && wonSince(clearing.lineage, origin?.lostHead ?? Infinity);
+  if (!clearing || !wonSince(clearing.lineage, origin?.lostHead ?? Infinity)) return false;
+  return (stampOf(entity, record) ?? 0) <= (stampOf(entity, clearing.record) ?? 0);
 }
 
 async function isDeleted(
