@@ -12,6 +12,7 @@ import { corner, gap, palette } from "@/constants/theme";
 import { CitedEntries } from "@/features/coach/components/CitedEntries";
 import { WriterNote } from "@/features/coach/components/WriterNote";
 import { useCitedEntries } from "@/features/coach/hooks/useCitedEntries";
+import { writeNight } from "@/features/reflection/navigation";
 import { t } from "@/locales";
 
 const LONGEST_HEADLINE = 90;
@@ -55,9 +56,7 @@ export function BriefBody({ brief }: { brief: Brief }): ReactElement {
           kind="link"
           label={t(brief.reflectionId ? "brief.talk" : "brief.writeLastNight")}
           onPress={() =>
-            brief.reflectionId
-              ? router.dismissTo(`/coach?about=${night}`)
-              : router.push(`/reflect?date=${night}`)
+            brief.reflectionId ? router.dismissTo(`/coach?about=${night}`) : writeNight(night)
           }
         />
       </Row>
@@ -76,5 +75,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
     backgroundColor: palette.actionFill,
   },
-  text: { flex: 1, paddingTop: 2 },
+  text: { flex: 1, minWidth: 0, paddingTop: 2 },
 });

@@ -35,5 +35,5 @@ export function Suggestions({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: gap.md, paddingVertical: 12 },
   divided: { borderTopWidth: 1, borderTopColor: palette.line },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
