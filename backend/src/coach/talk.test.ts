@@ -34,6 +34,11 @@ describe("making a plan", () => {
     });
   });
 
+  it("asks for the aim when only the method is named", async () => {
+    const reply = await talk(SAMPLE)("Help me make an if-then plan.", { playbook: "if-then" });
+    expect(reply.playbook).toEqual({ id: "if-then", stage: 0 });
+  });
+
   it("words it to be read on another day", async () => {
     const { plan } = await lastReply([
       "I was on my phone till 1 again",

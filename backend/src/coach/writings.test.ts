@@ -25,7 +25,7 @@ describe("the brief", () => {
 
   it.each([
     ["be better", /^Make "be better" concrete/],
-    ["don't snap at the kids", /^Have your answer ready: if you feel your temper rising/],
+    ["don't snap at the kids", /^Have your answer ready: when you feel your temper rising/],
     ["Walk at lunch", /^Set a reminder now to walk at lunch/],
     ["call mum, finish the report and go swimming", /^Start with "call mum"/],
     ["same again", /send the invoice/],
@@ -38,6 +38,12 @@ describe("the brief", () => {
     const { actions } = await coachSaying().brief(journalWith({ reflections }), morning);
     expect(actions[0]).toMatch(action);
     expect(new Set(actions).size).toBe(3);
+  });
+
+  it("does not hold up self-blame as a lesson to live by", async () => {
+    const reflections = [entry("2027-03-09", { lesson: "im useless" })];
+    const { actions } = await coachSaying().brief(journalWith({ reflections }), morning);
+    expect(actions[0]).toContain("That is a verdict");
   });
 
   it("has three actions even for a blank entry", async () => {

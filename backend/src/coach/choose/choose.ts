@@ -107,14 +107,20 @@ export function createChooser(library: Library, models: Models | null): Chooser 
       const avoided = focus?.habit.kind === "dont" && move !== "revise" ? focus.habit.name : "";
       const match = (await obstacles.find(told)) ?? (await obstacles.find(trouble));
       // A smaller version is no remedy for something that they want to avoid.
-      const heard = avoided && match?.item.shrinks ? undefined : match;
+      const heard =
+        avoided && match && (match.item.shrinks || match.score < CLEAR) ? undefined : match;
       const obstacle = heard?.item ?? (await obstacleIn(avoided));
       // "I have a presentation" is near to many troubles, and tells of none.
       const tellsOfTrouble =
         told || soundsHard(trouble) || /\b(?:but|again|keep|because|so)\b/i.test(trouble);
       const isSureOfObstacle = (heard?.score ?? 0) >= (tellsOfTrouble ? CLEAR : UNMISTAKABLE);
       // Asking what gets in the way would be asking for what they have just said.
-      const hasToldIt = move === "guide" && guided?.isNew && isSureOfObstacle && obstacle?.hears;
+      const hasToldIt =
+        move === "guide" &&
+        guided?.isNew &&
+        guided.playbook.id !== "rehearse-obstacle" &&
+        isSureOfObstacle &&
+        obstacle?.hears;
       return {
         move,
         guided: hasToldIt ? skipping(guided, "obstacle") : guided,

@@ -12,7 +12,9 @@ export interface Obstacles {
 /** A wrong obstacle gets wrong sympathy and wrong advice, so a middling likeness needs a word in common. */
 const LIKENESS = { alone: 0.64, withAWord: 0.44 };
 const NEAREST_TRIED = 3;
-const TOO_COMMON = stemSet("day week time want feel need think keep night work last like really");
+const TOO_COMMON = stemSet(
+  "day week weekend morning evening time want feel need think keep night work last like really",
+);
 
 export function createObstacles(obstacles: readonly Obstacle[], embed: Embed | null): Obstacles {
   const matcher = createMatcher(obstacles, ({ examples }) => examples, embed);

@@ -8,7 +8,7 @@ import type { Situation } from "./choose";
 import { CLEAR, FAIR, type Match } from "./matcher";
 
 const TELLS_OF_A_LAPSE =
-  /\b(?:skip|miss|slip|fail|forg[eo]t|cave|gave in|blew|broke|bail|didn't|haven't|again\b)/i;
+  /\b(?:skip|miss|slip|fail|forg[eo]t|cave|gave in|blew|broke|bail|didn't|haven't|keep \w+ing|again\b)/i;
 const RECURS = /\b(?:keep|always|every|never|constantly|can't stop)\b/i;
 
 /** The method for a message that opens a subject, if one fits well enough to lead with. */

@@ -87,7 +87,7 @@ function tellsOfASuccess(
     habitMeant(denied[1]!, [track])
   )
     return isGoodNews(denied[2]!) && isGoodNews(text.slice(0, denied.index));
-  if (!isGoodNews(text)) return false;
+  if (!isGoodNews(text.replace(/\bsaid no\b|\bnothing bad\b/gi, ""))) return false;
   if (track?.habit.kind === "dont")
     return (
       !question.missed &&

@@ -89,7 +89,7 @@ export function route(
   const reportsOnAPlan = request === "kept" || request === "partly" || request === "missed";
   if (reportsOnAPlan && (chip || !asking)) return { move: request, guided: null };
 
-  const bringsAPlan = /\bif\b.+\bthen\b/i.test(text) && !question.form && actionIn(text);
+  const bringsAPlan = /\bif \w.+\bthen\b/i.test(text) && !question.form && actionIn(text);
   if (bringsAPlan && (chip || !current)) return guiding(begin(library.playbooks["if-then"], text));
   const byName = called(situation, library, current);
   if (byName) return byName;
@@ -127,7 +127,9 @@ export function route(
   const answersThePlan =
     lastReply?.plan &&
     !isQuestion &&
-    (ratingIn(text) !== null || cueIn(text) !== null) &&
+    (ratingIn(text) !== null ||
+      cueIn(text) !== null ||
+      (request === "success" && actionIn(text) !== null)) &&
     request !== "passage";
   const interrupts =
     request && (isQuestion || !asking || BREAKS_IN.includes(request) || addressesTheCoach(text));

@@ -26,7 +26,7 @@ const SHORT_MOVES = [
   [
     "greeting",
     whole(
-      "hi|hello|hey|hiya|howdy|yo|good (?:morning|afternoon|evening)|morning|evening|how are you|what up",
+      "(?:hi|hello|hey) (?:im|my name is) (?!(?:so|not|sad|tired|stuck|back|sorry)\\b)\\w+|hi|hello|hey|hiya|howdy|yo|good (?:morning|afternoon|evening)|morning|evening|how are you|what up",
     ),
   ],
   [

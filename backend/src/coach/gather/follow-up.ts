@@ -31,7 +31,13 @@ export function inContext(question: Question, previous: Question | undefined): Q
   const { text, form, track, terms } = question;
   const hasSubject = hasASubject(question);
   const stepped = steppedFrom(text, previous.periods);
-  const periods = stepped ? [stepped] : question.periods;
+  // In "Was it better than January?", "it" is the period that was just asked about.
+  const isOfTheLast =
+    question.compares &&
+    previous.periods[0] &&
+    /^(?:and )?(?:was|is|how does) (?:it|that)\b/i.test(text);
+  const named = isOfTheLast ? [previous.periods[0]!, question.periods[1]!] : question.periods;
+  const periods = stepped ? [stepped] : named;
   const isShort = wordCount(text) <= MOST_WORDS_IN_A_FRAGMENT;
   const isFragment =
     isShort &&

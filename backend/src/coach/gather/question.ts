@@ -60,7 +60,7 @@ const FRAME_WORDS =
   low peak highlight greatest roughest darkest unhappiest saddest share proportion consecutive fare
   percentage consistent consistently think like whole tend scheduled early late never always break
   appear bring brought crop pop pull dig curious idea separate different occasion across throughout
-  review detailed guess sure pretty take course feature figure turn whereabouts whether mind able possible moment least
+  review detailed guess enough sure pretty take course feature figure turn whereabouts whether mind able possible moment least
   calendar general generally approximately stage take within now right quick question mood happier less improve used usual anywhere somewhere else
   ${MONTH_NAMES.join(" ")} jan mar jun ${WEEKDAYS.join(" ")}
   two three four five six seven eight nine ten twelve few couple`.toLowerCase();
@@ -95,7 +95,10 @@ function formFor(
     if (periods.length > 1 && /\b(?:happier|better|worse)\b/i.test(text)) return "mean";
     if (track && ABOUT_AN_EFFECT.test(text)) return "effect";
     // A question about a stretch of the past is one for the record, however it is put.
-    const looksBack = (isAStretch && !/\bthis week\b/i.test(text)) || NAMES_THE_JOURNAL.test(text);
+    const looksBack =
+      (isAStretch && !/\bthis week\b/i.test(text)) ||
+      NAMES_THE_JOURNAL.test(text) ||
+      (track && /^(?:am I|is my|are my)\b/i.test(text));
     return worded ?? (looksBack ? "recall" : null);
   }
   if (!isTerse(text)) return null;

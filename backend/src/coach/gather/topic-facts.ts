@@ -15,6 +15,8 @@ const TELLS_WHAT_HAPPENED: readonly Field[] = ["win", "lesson", "goal"];
 
 /** A word in no more entries than this points to them by itself. */
 const RARE = 6;
+/** A thing that comes up more often than this is part of daily life, and no event. */
+const A_THREAD = 20;
 
 /** Entries in which it happened, as far as that can be told: a goal is only an intention. */
 function happenings({ matches, stems }: Topic, question: Question): Reflection[] {
@@ -126,10 +128,12 @@ export function topicFacts(history: History, question: Question, found: Found): 
   if (
     terms.length === 0 ||
     length === 0 ||
-    (length > RARE && !(isForAFigure && question.aboutWriting))
+    (length > (things.length > 0 ? A_THREAD : RARE) && !(isForAFigure && question.aboutWriting))
   )
     return closestFacts(history, question, topic, found);
-  const facts = matchFacts(history, question, narrower, found);
+  // With the verb gone, which mention is the event cannot be told, so give the first and the last.
+  const form = question.form === "when" ? "ever" : question.form;
+  const facts = matchFacts(history, { ...question, form }, narrower, found);
   return [
     ...facts,
     {

@@ -9,7 +9,18 @@ const IS_GLAD =
 const IN_SPITE =
   /\b(?:nearly|almost|didn't (?:want|feel like))\b.*\b(?:anyway|but I (?:did|went)|still)\b/i;
 
-export const soundsHard = (text: string): boolean => HARD.test(text);
+const SELF_BLAME =
+  /\b(?:lazy|useless|failure|fraud|not good enough|stupid|idiot|loser|hopeless|pathetic|rubbish|no (?:discipline|willpower)|terrible at|bad at|never (?:do|stick|manage)|always (?:fail|skip|miss|give))\b/i;
+
+export const blamesThemselves = (text: string): boolean => SELF_BLAME.test(text);
+
+export const soundsHard = (text: string): boolean =>
+  HARD.test(
+    text.replace(
+      /\b(?:nothing|not(?: so| too| that)?|wasn't(?: so| too| that)?) (?:bad|hard)\b/gi,
+      "",
+    ),
+  );
 
 export const denies = (text: string): boolean => DENIES.test(text);
 

@@ -1,3 +1,4 @@
+import { isVerb } from "./verbs";
 import { capitalised, straightApostrophes } from "./wording";
 
 const SHORTHAND: ReadonlyMap<string, string> = new Map(
@@ -23,9 +24,11 @@ export function writtenOut(text: string): string {
     .replace(WORD, (word) => SHORTHAND.get(word.toLowerCase()) ?? word)
     .replace(/\bjan\b/g, "January")
     .replace(/\b(?:mon|tues|wednes|thurs|fri|satur|sun)day/g, capitalised)
-    .replace(
-      /\b(?:ill|id)(?= (?:be|do|go|try|get|put|like|have|start|make|just|feel|say)\b)/g,
-      (word) => (word === "ill" ? "I'll" : "I'd"),
+    .replace(/(?<=\b(?:was|been|last|am|I'm|feel|feeling|felt|got) )ill\b/g, "unwell")
+    .replace(/\b(ill|id) (\p{L}+)/gu, (whole, word: string, next: string) =>
+      isVerb(next) || /^(?:like|have|just|feel|probably|finally|rather)$/.test(next)
+        ? `${word === "ill" ? "I'll" : "I'd"} ${next}`
+        : whole,
     )
     .replace(/^[\s,.]+|\s+$/g, "")
     .replace(/ {2,}/g, " ");

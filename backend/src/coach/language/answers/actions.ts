@@ -8,7 +8,7 @@ const INTENDS =
 const NO_STEP =
   /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that| this)?$|lose\b|(?:kill|murder|strangle|punch|hit|hurt|die|scream|cry|freeze|fail|give up)\b|(?:stop|quit) \w+ing$|restart$|skip\b|thank you|help(?: me)?$|tell me|give me|remind me|let's|see(?: you)?$|look$)/i;
 const VERDICT =
-  / (?:would|might|could|has|have|usually|always|really)? ?(?:worked|works|helped|helps?|be (?:good|doable|best|fine|nice|better|easier)|appeals|sounds|get me)\b.*$|,? (?:maybe|perhaps|I guess|I suppose|I think|sometimes|first thing|instead)$/i;
+  / (?:would|might|could|has|have|usually|always|really)? ?(?:worked|works|helped|helps?|be (?:good|doable|best|fine|nice|better|easier)|appeals|sounds|get me)\b.*$|,? (?:maybe|perhaps|I guess|I suppose|I think|sometimes|not (?:after|before)|too|as well|first thing|instead)$/i;
 const AN_AMOUNT =
   /^(?:an?|one|two|five|ten|fifteen|twenty|\d+)[ -]\w*\s?(?:min|page|walk|run|short|quick|lap|push|lesson|k\b)/i;
 const NO_THING =

@@ -68,6 +68,8 @@ export function cueIn(text: string): string | null {
     }
     const time = timeCue(clause);
     if (time) return time;
+    const journey = /\bon the (?:train|bus|tube|tram|way (?:to work|home|in))\b/i.exec(clause);
+    if (journey) return `I am ${journey[0].toLowerCase()}`;
   }
   return null;
 }

@@ -9,6 +9,7 @@ import { excerptOf } from "../../language/excerpt";
 import { actionIn } from "../../language/answers/actions";
 import { cueIn } from "../../language/answers/cues";
 import { nounOf } from "../../language/habit-wording";
+import { blamesThemselves } from "../../language/mood";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { show, showRecord } from "./exhibits";
@@ -46,7 +47,7 @@ function adviseOnGoal(turn: Turn, out: Composer): boolean {
     out.say("Start there: you chose it with the day fresh in your mind.");
   }
   const lesson = excerptOf(goal.entry, ["lesson"]);
-  if (lesson)
+  if (lesson && !blamesThemselves(lesson.text))
     out.mention({
       text: `Take that night's lesson with you: "${lesson.text}".`,
       entries: [goal.entry],

@@ -16,6 +16,7 @@ import { activeTracks, type History } from "../../history";
 import { excerptOf } from "../../language/excerpt";
 import { habitsIn } from "../../language/habit-names";
 import { nounOf } from "../../language/habit-wording";
+import { blamesThemselves } from "../../language/mood";
 import { sentencesOf } from "../../language/sentences";
 import { isPastForm } from "../../language/verbs";
 import { capitalised, WEEKDAYS } from "../../language/wording";
@@ -62,7 +63,8 @@ function habitAction(history: History, track: Track, isTheGoal: boolean): Fact {
     return { text: `Get back to ${noun} today; the smallest version counts.` };
   const streak = currentStreak(track, today);
   const prize = streak >= A_STREAK_TO_KEEP ? `, and take your streak to ${streak + 1}` : "";
-  return { text: `Keep a slot free for ${noun}${prize}.` };
+  const opening = history.tracks.indexOf(track) % 2 === 0 ? "Keep a slot free" : "Set aside a time";
+  return { text: `${opening} for ${noun}${prize}.` };
 }
 
 function habitActions(history: History, goal: string): Fact[] {
@@ -91,6 +93,16 @@ function encouragement({ entries }: History, entry: Reflection): string {
   return inARow >= 2 ? ` Keep it, and that is ${inARow + 1} goals kept in a row.` : "";
 }
 
+function stepFrom(lesson: string, trouble: Obstacle | undefined): string {
+  const wrote = `Last night you wrote "${lesson}"`;
+  if (trouble) return `${wrote}, so today, ${remedyFor(trouble)}.`;
+  if (blamesThemselves(lesson))
+    return `${wrote}. That is a verdict, so rewrite it as what happened and one thing you could change.`;
+  return wordsOf(lesson).slice(0, 3).some(isPastForm)
+    ? `Reread last night's note, and decide one thing that it changes today: "${lesson}".`
+    : `Put last night's lesson where you will see it when it counts: "${lesson}".`;
+}
+
 export function writeBrief(history: History, entry: Reflection, troubles: Troubles): BriefLines {
   const [win, lesson] = (["win", "lesson"] as const).map((field) => excerptOf(entry, [field]));
   const goal = goalOf(history, entry);
@@ -109,15 +121,7 @@ export function writeBrief(history: History, entry: Reflection, troubles: Troubl
     : [];
   const trouble = troubles.lesson !== troubles.goal || !goal ? troubles.lesson : undefined;
   const lessonStep =
-    lesson &&
-    !SAYS_NOTHING.test(lesson.text) &&
-    fromEntry(
-      trouble
-        ? `Last night you wrote "${lesson.text}", so today, ${remedyFor(trouble)}.`
-        : wordsOf(lesson.text).slice(0, 3).some(isPastForm)
-          ? `Reread last night's note, and decide one thing that it changes today: "${lesson.text}".`
-          : `Put last night's lesson where you will see it when it counts: "${lesson.text}".`,
-    );
+    lesson && !SAYS_NOTHING.test(lesson.text) && fromEntry(stepFrom(lesson.text, trouble));
   return {
     focus: fromEntry(focus),
     actions: present([

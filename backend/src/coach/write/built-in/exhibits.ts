@@ -14,6 +14,7 @@ import { patternFacts, reflectionStreakFact } from "../../gather/standing";
 import { activeTracks, entriesBetween } from "../../history";
 import { excerptOf } from "../../language/excerpt";
 import { habitKeywords } from "../../language/habit-names";
+import { blamesThemselves } from "../../language/mood";
 import { entryStems, sharedStems, stemSet } from "../../language/stems";
 import { oneDecimal, sayDay, uncapitalised } from "../../language/wording";
 import type { Exhibit } from "../../library";
@@ -22,8 +23,6 @@ import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
 import { relatedExcerpts } from "./related";
 
-export const SELF_BLAME =
-  /\b(?:lazy|useless|failure|fraud|not good enough|stupid|idiot|loser|hopeless|pathetic|rubbish|no (?:discipline|willpower)|terrible at|bad at|never (?:do|stick|manage)|always (?:fail|skip|miss|give))\b/i;
 const YOUNG_JOURNAL = 30;
 const DOING_WELL = 0.6;
 
@@ -35,7 +34,7 @@ export function showRecord(turn: Turn, out: Composer, track: Track): void {
   const record = recordFact(track, today);
   const isFresh = out.isNew(record.text);
   const [period] = turn.question.periods;
-  if (SELF_BLAME.test(text) && days.length >= 3 && keptShare(days) >= DOING_WELL) {
+  if (blamesThemselves(text) && days.length >= 3 && keptShare(days) >= DOING_WELL) {
     out.mention({ text: record.text.replace(/^You /, "You're hard on yourself for someone who ") });
   } else if (boasts(text) && missesIn(days).length > 0) {
     out.answer({ text: `The log doesn't quite say that: ${uncapitalised(record.text)}` });
@@ -135,7 +134,7 @@ function showStrength(turn: Turn, out: Composer): void {
   const track = weakestFirst(activeTracks(history), history.today).at(-1);
   const days = track ? recentDays(track, history.today) : [];
   if (focus) return showRecord(turn, out, focus);
-  if (!SELF_BLAME.test(turn.text)) return void out.quote(relatedExcerpts(turn));
+  if (!blamesThemselves(turn.text)) return void out.quote(relatedExcerpts(turn));
   if (track && days.length >= 3 && keptShare(days) >= DOING_WELL) {
     out.mention({
       text: `The record is kinder than that: ${uncapitalised(recordFact(track, history.today).text)}`,
@@ -170,7 +169,7 @@ const EXHIBITS: Record<Exhibit, (turn: Turn, out: Composer) => unknown> = {
     const facts = patternFacts(history).filter(({ pattern }) => !pattern.otherDaysAreOff);
     out.mention(facts.find(({ habitId }) => !focus || habitId === focus.habit.id));
   },
-  trend: showTrend,
+  trend: (turn, out) => (turn.focus ? showRecord(turn, out, turn.focus) : showTrend(turn, out)),
   week: showWeek,
   weakest(turn, out) {
     const { today } = turn.history;

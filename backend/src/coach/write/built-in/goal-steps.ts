@@ -15,7 +15,7 @@ const GIVES_IT_A_MOMENT = [
   "Choose the hour when you will {step}, and put it in your calendar.",
   "Pick something that you do every day, and {step} straight after it.",
   "Take the first free ten minutes to {step}, or to start on it.",
-  "Name what is likeliest to stop you, and plan to {step} before it can.",
+  "Decide now when you will {step}, and set an alarm for it.",
 ];
 const LONGEST_GOAL = 16;
 export const SAYS_NOTHING =
@@ -33,8 +33,12 @@ export const isAnOrder = (goal: string): boolean =>
 
 /** The step itself, out of "I want to finally…" or a goal that runs on. */
 function essenceOf(goal: string): string {
-  const isWordy = /^I\b/i.test(goal) || (wordCount(goal) > LONGEST_GOAL && !goal.includes("; "));
-  const step = isWordy && !(cueIn(goal) && wordCount(goal) <= LONGEST_GOAL) && actionIn(goal);
+  const isWordy =
+    /^(?:tomorrow,? )?I\b/i.test(goal) || (wordCount(goal) > LONGEST_GOAL && !goal.includes("; "));
+  const step =
+    isWordy &&
+    !(cueIn(goal.replace(/\btomorrow\b/i, "")) && wordCount(goal) <= LONGEST_GOAL) &&
+    actionIn(goal);
   return step ? inSecondPerson(step.replace(/^I /, "")) : goal;
 }
 
@@ -55,11 +59,11 @@ export function goalOf({ entryOn }: History, entry: Reflection): string | undefi
 function partsOf(goal: string): string[] {
   const pieces = goal.split(/; |, (?:and |then )*| (?:and then|\+|&) /);
   const isAList = pieces.length > 2 || pieces.every((piece) => isVerb(piece.split(" ")[0]!));
-  return isAList || goal.includes("; ") ? pieces : [goal];
+  return isAList || /; | \+ |, and /.test(goal) ? pieces : [goal];
 }
 
 export const remedyFor = ({ cue, action }: Obstacle): string =>
-  inSecondPerson(`if ${cue}, ${action.replace(/^I /, "")}`);
+  inSecondPerson(`when ${cue}, ${action.replace(/^I /, "")}`);
 
 function stepTowards(goal: string, today: Day, trouble?: Obstacle): string {
   const isAStance = REFRAINS.test(goal) || A_WAY_OF_BEING.test(goal);

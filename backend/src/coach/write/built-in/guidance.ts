@@ -11,12 +11,12 @@ import { addressesTheCoach } from "../../language/excerpt";
 import { stepIn } from "../../language/answers/actions";
 import { ratingIn } from "../../language/answers/ratings";
 import { saidBack } from "../../language/answers/second-person";
-import { soundsHard } from "../../language/mood";
+import { blamesThemselves, soundsHard } from "../../language/mood";
 import { sharedStems, stemSet } from "../../language/stems";
 import { sayDay, WEEKDAYS, wordCount } from "../../language/wording";
 import { offersAtOnce, type Turn } from "../../turn";
 import type { Composer } from "./composer";
-import { SELF_BLAME, show } from "./exhibits";
+import { show } from "./exhibits";
 import { habitPlan, lacksConfidence, planOf } from "./plans";
 
 export function offer(out: Composer, plan: IfThen, ...questions: string[]): void {
@@ -144,7 +144,7 @@ export function guide(turn: Turn, guided: Guided, out: Composer): void {
     ? Boolean(answers.aim) || stage?.slot !== "aim"
     : guided.answered === "aim";
   if (knowsTheSubject) {
-    if (!answers.action && !SELF_BLAME.test(text)) sympathise(turn, out);
+    if (!answers.action && !blamesThemselves(text)) sympathise(turn, out);
     show(playbook.opens, turn, out);
     recallNote(turn, out);
     if (focus && offersAtOnce(turn)) {

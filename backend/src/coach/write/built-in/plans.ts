@@ -147,9 +147,13 @@ export function planOf(turn: Turn): IfThen {
   const answers = guided?.answers ?? { aim: text };
   const closing = guided?.playbook.closing;
   const told = withItsNoun(stepIn(answers.action ?? ""), turn);
-  const isAMove = focus && /^I (?:move|shift|switch|reschedule)\b/.test(told ?? "");
+  // "Move it to Friday" and "go before work" leave the step itself as it was.
+  const isAMove = /^I (?:(?:move|shift|switch|reschedule)\b|go$)/.test(told ?? "");
+  const unchanged = focus
+    ? habitAction(focus.habit)
+    : actionIn(answers.outcome ?? answers.aim ?? "");
   const own =
-    (isAMove ? habitAction(focus.habit) : told) ??
+    (isAMove ? (unchanged ?? told) : told) ??
     (answers.rating && !focus ? stepIn(answers.exception ?? "") : null);
   const intended =
     intention(turn, answers.aim ?? "") ??

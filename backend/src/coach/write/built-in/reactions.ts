@@ -125,27 +125,28 @@ export function apologise(turn: Turn, out: Composer): void {
 }
 
 /** "Why?" after a figure: what they wrote at the time. */
-function explainFigure({ history, previous }: Turn, out: Composer): boolean {
+function explainFigure({ history, previous }: Turn, out: Composer): void {
   const { track, stretch, periods: [asked] = [] } = previous ?? {};
   const extreme = previous?.form === "best" ? "best" : "worst";
   const period = stretch
     ? scores.extremeStretchFacts(history, asked ?? null, extreme, stretch)[0]!.span
     : asked;
   const inPeriod = (day: string): boolean => !period || (day >= period.first && day <= period.last);
-  if (track) out.mention(weakWeekday(track, history.today)?.facts.at(-1));
+  const weak = track && weakWeekday(track, history.today);
+  out.mention(weak?.facts.at(-1));
   const excerpts = track
-    ? explanations(history, track).sort(
-        (a, b) => Number(inPeriod(b.entry.date)) - Number(inPeriod(a.entry.date)),
-      )
+    ? explanations(history, track).filter(({ entry }) => weak || inPeriod(entry.date))
     : tellingExcerpts(period ? entriesBetween(history, period.first, period.last) : [], extreme);
   out.quote(excerpts);
   out.quote(excerpts);
-  if (out.draft.pieces.length === 0) return false;
-  out.insist("That is what the record shows, and you know the rest better than I do.");
+  out.insist(
+    out.draft.pieces.length > 0
+      ? "That is what the record shows, and you know the rest better than I do."
+      : "I find nothing that you wrote about why, so you know better than I do.",
+  );
   out.insist(
     track ? `Shall we make a plan for ${nounOf(track)}?` : "What do you think was behind it?",
   );
-  return true;
 }
 
 export function explain(turn: Turn, out: Composer): void {
@@ -176,7 +177,7 @@ export function explain(turn: Turn, out: Composer): void {
         : `It is a base to build on, but it isn't automatic yet. Shall we make a plan for ${nounOf(previous.track)}?`,
     );
   }
-  if (previous?.form && !/sure|know|really/i.test(text) && explainFigure(turn, out)) return;
+  if (previous?.form && !/sure|know|really/i.test(text)) return explainFigure(turn, out);
   out.insist(
     "The figures are counted from your own logs and scores, so I'm sure of those. The reasons behind them are only my reading, and you know those better than I do.",
   );
