@@ -21,7 +21,7 @@ function unknownTrack(stats: HabitStats, at: number, today: Day): ReportedTrack 
 function behind(track: Track, stats: HabitStats): ReportedTrack {
   const lastLogged = [...track.logs.keys()].sort().at(-1);
   const unknownFrom = lastLogged ? shiftDay(lastLogged, 1) : track.start;
-  const habit = withTerms(track.habit, { scheduleDays: [] }, unknownFrom);
+  const habit = withTerms(track.habit, { scheduleDays: [] }, unknownFrom, track.start);
   return { ...track, habit, reported: stats };
 }
 
