@@ -301,7 +301,7 @@ test("a link to a bad date says what is wrong", async ({ page, newAccount }) => 
     ["/reflect?date=2026-02-30", "That is not a date"],
     ["/reflect?date=2026-03-11", "That day has not come yet"],
     ["/reflect?date=2026-03-02", "That night is too long ago"],
-    ["/summary?date=yesterday", "That is not a date"],
+    ["/entry/yesterday", "That is not a date"],
     ["/entry/2026-03-09", "No reflection for that night"],
   ]) {
     await page.goto(link);

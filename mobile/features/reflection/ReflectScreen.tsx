@@ -1,6 +1,8 @@
+import type { Day } from "@habit-coach/core/day";
 import { nightRefusal } from "@habit-coach/core/reflections/nights";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
 
 import { getRecords } from "@/lib/store/records";
 import { getToday } from "@/lib/time/today";
@@ -8,6 +10,15 @@ import { getToday } from "@/lib/time/today";
 import { NightRefused } from "./components/NightRefused";
 import { Steps } from "./components/Steps";
 import { drafts } from "./drafts";
+import { useReflectionForm } from "./hooks/useReflectionForm";
+import { SummaryScreen } from "./SummaryScreen";
+
+/** The Summary takes the steps' place: a navigation would cost as much again as drawing it. */
+function Form({ date }: { date: Day }): ReactElement {
+  const store = useReflectionForm(date);
+  const finished = useStore(store, (state) => state.finished);
+  return finished ? <SummaryScreen date={date} /> : <Steps store={store} />;
+}
 
 function Night({ asked }: { asked: string | undefined }): ReactElement {
   // Settled on opening: 04:00 passing must neither move the date nor close the form.
@@ -17,7 +28,7 @@ function Night({ asked }: { asked: string | undefined }): ReactElement {
     const has = (day: string): boolean => getRecords("Reflection").has(day) || day in drafts.get();
     return { date: night, refusal: nightRefusal(night, today, { has }) };
   });
-  return refusal ? <NightRefused reason={refusal} /> : <Steps date={date} />;
+  return refusal ? <NightRefused reason={refusal} /> : <Form date={date} />;
 }
 
 export function ReflectScreen(): ReactElement {

@@ -1,6 +1,6 @@
+import type { Day } from "@habit-coach/core/day";
 import { lookBack } from "@habit-coach/core/reflections/look-back";
 import { reflectionRisk } from "@habit-coach/core/safety/recent";
-import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { goBack } from "@/components/ui/BackButton";
@@ -24,10 +24,9 @@ import { WeekCard } from "./components/WeekCard";
 import { openEntry } from "./navigation";
 import { spokenScore } from "./wording";
 
-export function SummaryScreen(): ReactElement {
+export function SummaryScreen({ date }: { date: Day }): ReactElement {
   const today = useToday();
   const read = useReadRisk();
-  const { date = today } = useLocalSearchParams<{ date?: string }>();
   const nights = useRecords("Reflection");
   const entry = nights.get(date);
   if (!entry) return <NightMissing date={date} />;

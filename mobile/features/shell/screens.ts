@@ -36,9 +36,6 @@ export { Paywall } from "../paywall/Paywall";
 export const Reflect = screen(
   async () => (await import("../reflection/ReflectScreen")).ReflectScreen,
 );
-export const Summary = screen(
-  async () => (await import("../reflection/SummaryScreen")).SummaryScreen,
-);
 export const Help = screen(async () => (await import("../help/HelpScreen")).HelpScreen);
 export const Journal = screen(async () => (await import("../journal/JournalScreen")).JournalScreen);
 export const Entry = screen(async () => (await import("../journal/EntryScreen")).EntryScreen);

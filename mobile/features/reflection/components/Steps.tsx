@@ -14,7 +14,7 @@ import { longDate } from "@/lib/text/dates";
 import { getToday } from "@/lib/time/today";
 import { t } from "@/locales";
 
-import { type FormStore, STEPS, useReflectionForm } from "../hooks/useReflectionForm";
+import { type FormStore, STEPS } from "../hooks/useReflectionForm";
 import { weekdayOn } from "../wording";
 import { Answer } from "./Answer";
 import { DayRecall } from "./DayRecall";
@@ -60,8 +60,8 @@ function Footer({ store }: { store: FormStore }): ReactElement {
   );
 }
 
-export function Steps({ date }: { date: Day }): ReactElement {
-  const store = useReflectionForm(date);
+export function Steps({ store }: { store: FormStore }): ReactElement {
+  const { date } = store.getState();
   const step = useStore(store, (state) => state.step);
   const [today] = useState(getToday);
   const heading = headings(date, today)[step - 1]!;

@@ -3,7 +3,6 @@ import { QUESTIONS, type Question } from "@habit-coach/core/reflections/answers"
 import { type Draft, type Form, formOf, sameContent } from "@habit-coach/core/reflections/form";
 import { reflectionRisk } from "@habit-coach/core/safety/recent";
 import { reflectionSchema } from "@habit-coach/core/schemas/records";
-import { router } from "expo-router";
 import { useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 
@@ -22,6 +21,7 @@ interface FormState extends Draft {
   /** Whether it opened on a draft. */
   resumed: boolean;
   saving: boolean;
+  finished: boolean;
   /** Shown above the button, where it is in view however far the step is scrolled. */
   problem: string | null;
   change(fields: Partial<Form>): void;
@@ -71,7 +71,7 @@ function createForm(date: Day): FormStore {
       try {
         const entry = await finishReflection(date, { ...form, score: form.score! }, opened);
         if (reflectionRisk(entry, getReadRisk()).level === "none") celebrate();
-        router.replace({ pathname: "/summary", params: { date } });
+        set({ finished: true });
       } catch {
         set({ saving: false, problem: t("reflection.saveFailed") });
       }
@@ -82,6 +82,7 @@ function createForm(date: Day): FormStore {
       date,
       resumed,
       saving: false,
+      finished: false,
       problem: null,
       change(fields) {
         if (!get().saving) update({ form: { ...get().form, ...fields } });

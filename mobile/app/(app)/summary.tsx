@@ -1,1 +1,0 @@
-export { Summary as default } from "@/features/shell/screens";
