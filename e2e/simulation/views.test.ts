@@ -33,6 +33,14 @@ test("taps show before they are stored, and each counts", async () => {
   expect(countOn(await open(disk))).toBe(3);
 });
 
+test("storing a tap that already shows redraws nothing", async () => {
+  const { store } = await storeWithHabit();
+  const tap = store.changeLog("water", NIGHT, addOne);
+  const shown = store.views.tracks();
+  await tap;
+  expect(store.views.tracks()).toBe(shown);
+});
+
 test("a tap that storage refuses is taken back, and a later one still counts", async () => {
   const { disk, store } = await storeWithHabit();
   const seen = [];

@@ -67,7 +67,7 @@ export async function openStore(storage: Storage, author: Author): Promise<Store
       return { ...tally, ...change(tally) };
     }
     const redraw = (): void => commits.emit({ rows: [], records: [] });
-    const settle = views.showLogEarly(habitId, date, changed);
+    const settle = views.logs.showEarly(habitId, date, changed);
     redraw();
     try {
       await update("HabitLog", logKey(habitId, date), (log) => ({

@@ -12,31 +12,38 @@ interface History {
   track?: Track;
 }
 
+const storedOn = ({ years }: History, day: Day): Tally | undefined =>
+  years.get(day.slice(0, 4))?.tallies.get(day);
+
+const sameTally = (a?: Tally, b?: Tally): boolean =>
+  a?.count === b?.count && a?.slipped === b?.slipped;
+
 /** Each habit's track. One keeps its identity until its habit or logs change. */
 export class Tracks {
   /** By the prefix of the habit's log rows. */
   private readonly histories = new Map<string, History>();
+  private listed: { habits: object; tracks: readonly Track[] } | undefined;
 
   constructor(private readonly snapshot: Snapshot) {
     for (const name of snapshot.names("HabitLog/")) this.readRow(name);
   }
 
-  of(habit: Habit): Track {
-    const history = this.history(logShardPrefix(habit.id));
-    if (history.track?.habit !== habit) {
-      const logs = new YearlyTallies(new Map(history.years), new Map(history.unsaved));
-      history.track = trackOf(habit, logs, logs.throughYearOf(creationDay(habit)));
+  tracksOf(habits: ReadonlyMap<string, Habit>): readonly Track[] {
+    if (this.listed?.habits !== habits) {
+      this.listed = { habits, tracks: Array.from(habits.values(), (habit) => this.track(habit)) };
     }
-    return history.track;
+    return this.listed.tracks;
   }
 
-  readRow(name: string): void {
+  /** `tapped` is the one day that changed, if only one did. The track stays if it shows that already. */
+  readRow(name: string, tapped?: Day): void {
     const year = name.slice(-4);
     const history = this.history(name.slice(0, -year.length));
     const text = this.snapshot.rows.get(name);
     if (text === undefined) history.years.delete(year);
     else history.years.set(year, new LogYear(text));
-    history.track = undefined;
+    const shown = tapped && history.unsaved.get(tapped);
+    if (!shown || !sameTally(shown, storedOn(history, tapped))) this.forget(history);
   }
 
   /**
@@ -45,19 +52,31 @@ export class Tracks {
    */
   showEarly(habitId: string, day: Day, change: (tally?: Tally) => Tally): () => boolean {
     const history = this.history(logShardPrefix(habitId));
-    const stored = (): Tally | undefined => history.years.get(day.slice(0, 4))?.tallies.get(day);
-    const shown = change(history.unsaved.get(day) ?? stored());
+    const shown = change(history.unsaved.get(day) ?? storedOn(history, day));
     history.unsaved.set(day, shown);
-    history.track = undefined;
+    this.forget(history);
 
     return () => {
       if (history.unsaved.get(day) !== shown) return false;
       history.unsaved.delete(day);
-      const kept = stored();
-      if (kept?.count === shown.count && kept.slipped === shown.slipped) return false;
-      history.track = undefined;
+      if (sameTally(storedOn(history, day), shown)) return false;
+      this.forget(history);
       return true;
     };
+  }
+
+  private track(habit: Habit): Track {
+    const history = this.history(logShardPrefix(habit.id));
+    if (history.track?.habit !== habit) {
+      const logs = new YearlyTallies(new Map(history.years), new Map(history.unsaved));
+      history.track = trackOf(habit, logs, logs.throughYearOf(creationDay(habit)));
+    }
+    return history.track;
+  }
+
+  private forget(history: History): void {
+    history.track = undefined;
+    this.listed = undefined;
   }
 
   private history(prefix: string): History {

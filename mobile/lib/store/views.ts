@@ -1,7 +1,6 @@
-import type { Day } from "@habit-coach/core/day";
-import type { Tally, Track } from "@habit-coach/core/habits/track";
+import type { Track } from "@habit-coach/core/habits/track";
 import type { Entity, RecordOf } from "@habit-coach/core/schemas/records";
-import { liveOnly } from "@habit-coach/core/sync/keys";
+import { liveOnly, splitLogKey } from "@habit-coach/core/sync/keys";
 
 import type { Commit } from "./database";
 import { amended, type RecordList, sortedList } from "./recordList";
@@ -11,12 +10,11 @@ import { Tracks } from "./tracks";
 
 /** What screens read. Each value keeps its identity until a row that it came from changes. */
 export class Views {
+  readonly logs: Tracks;
   private readonly lists = new Map<Entity, RecordList>();
-  private readonly byHabit: Tracks;
-  private trackList: readonly Track[] | undefined;
 
   constructor(private readonly snapshot: Snapshot) {
-    this.byHabit = new Tracks(snapshot);
+    this.logs = new Tracks(snapshot);
   }
 
   /** Live records by key, in order of creation or else of key. */
@@ -31,31 +29,18 @@ export class Views {
   }
 
   tracks(): readonly Track[] {
-    this.trackList ??= Array.from(this.records("Habit").values(), (habit) =>
-      this.byHabit.of(habit),
-    );
-    return this.trackList;
-  }
-
-  /** See `Tracks.showEarly`. */
-  showLogEarly(habitId: string, day: Day, change: (tally?: Tally) => Tally): () => boolean {
-    const settle = this.byHabit.showEarly(habitId, day, change);
-    this.trackList = undefined;
-    return () => {
-      const changed = settle();
-      if (changed) this.trackList = undefined;
-      return changed;
-    };
+    return this.logs.tracksOf(this.records("Habit"));
   }
 
   follow({ rows, records }: Commit): void {
+    const only = records.length === 1 ? records[0] : undefined;
+    const tapped = only?.entity === "HabitLog" ? splitLogKey(only.key).date : undefined;
     const entities = new Set<Entity>();
     for (const name of rows) {
       const entity = entityOfRow(name);
       if (entity) entities.add(entity);
-      if (entity === "HabitLog") this.byHabit.readRow(name);
+      if (entity === "HabitLog") this.logs.readRow(name, tapped);
     }
-    if (entities.has("Habit") || entities.has("HabitLog")) this.trackList = undefined;
 
     for (const entity of entities) {
       const list = this.lists.get(entity);
