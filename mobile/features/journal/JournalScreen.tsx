@@ -10,6 +10,7 @@ import { StateCard } from "@/components/states/StateCard";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Column } from "@/components/ui/Flex";
+import { Pane } from "@/components/ui/Pane";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
 import { Words } from "@/components/ui/Words";
@@ -59,11 +60,7 @@ function ByMonth({ all, hidden }: { all: Written[]; hidden: boolean }): ReactEle
     );
   }, [all, chosen, today]);
   // It stays mounted, so that clearing a search returns to the same month.
-  return (
-    <View aria-hidden={hidden} style={[styles.list, hidden && styles.hidden]}>
-      {list}
-    </View>
-  );
+  return <Pane hidden={hidden}>{list}</Pane>;
 }
 
 /** Rows out of view wait for a pause in the typing, or they would hold up the next key. */
@@ -143,6 +140,4 @@ export function JournalScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: gap.md, paddingVertical: gap.sm },
-  list: { flex: 1 },
-  hidden: { display: "none" },
 });

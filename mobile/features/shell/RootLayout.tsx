@@ -1,7 +1,7 @@
 import { useFonts } from "expo-font";
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 
 import { Centred } from "@/components/states/Centred";
 import { ErrorCard } from "@/components/states/StateCard";
@@ -15,6 +15,9 @@ import { loadFollowers } from "./followers";
 
 // A session can end at launch, before the followers that clean up after it have loaded.
 onSessionEnd(async () => void (await Promise.allSettled([loadFollowers()])));
+
+// Not in an effect: storage is read while the router starts.
+void restoreSession();
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.ground } };
 
@@ -46,7 +49,6 @@ function Routes(): ReactElement | null {
 }
 
 export function RootLayout(): ReactElement {
-  useEffect(() => void restoreSession(), []);
   return (
     <AppProviders>
       <ThemeProvider value={theme}>
