@@ -46,7 +46,9 @@ export async function habitByMeaning(
 ): Promise<Track | undefined> {
   const { habits } = history.journal;
   if (!models || habits.length === 0) return undefined;
-  const vectors = vectorsByList.get(habits) ?? (await models.embed(habits.map(({ name }) => name)));
+  const vectors =
+    vectorsByList.get(habits) ??
+    (await Promise.all(habits.map(({ name }) => models.embedOne(name))));
   vectorsByList.set(habits, vectors);
   const said = await models.embedOne(text);
   const likeness = (track: Track): number => dot(vectors[history.tracks.indexOf(track)]!, said);

@@ -19,7 +19,10 @@ export interface Matcher<T> {
 
 type Likeness = (text: string) => Promise<number[]>;
 
-export type Embed = Pick<Models, "embed"> & { embedOne(text: string): Promise<Float32Array> };
+export interface Embed {
+  embedExamples(texts: readonly string[]): Promise<Float32Array[]>;
+  embedOne(text: string): Promise<Float32Array>;
+}
 
 export const LIKELY = 0.42;
 export const FAIR = 0.48;
@@ -47,7 +50,10 @@ export function remembering(models: Models): Embed {
     ignoreFetchAbort: true,
     fetchMethod: async (text) => (await models.embed([text]))[0],
   });
-  return { embed: (texts) => models.embed(texts), embedOne: (text) => vectors.forceFetch(text) };
+  return {
+    embedExamples: (texts) => models.embed(texts, { keep: true }),
+    embedOne: (text) => vectors.forceFetch(text),
+  };
 }
 
 function clausesIn(text: string): string[] {
@@ -84,7 +90,7 @@ function byWords(examples: string[]): Likeness {
 function byMeaning(examples: string[], models: Embed): Likeness {
   let embedding: Promise<Float32Array[]> | undefined;
   return async (text) => {
-    const vectors = await (embedding ??= models.embed(examples).catch((error: unknown) => {
+    const vectors = await (embedding ??= models.embedExamples(examples).catch((error: unknown) => {
       embedding = undefined;
       throw error;
     }));

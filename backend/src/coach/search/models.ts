@@ -1,12 +1,22 @@
-import { type ModelOptions, modelOptionsFrom } from "../../model-files";
+import { join } from "node:path";
+
+import { MODEL_CACHE, type ModelOptions, modelOptionsFrom } from "../../model-files";
 import { startWorkerProcess } from "../../workers";
 import { EMBEDDING_MODEL, type EmbeddingAnswer, type EmbeddingRequest } from "./embedding-protocol";
+import { keptVectors } from "./kept-vectors";
+
+interface EmbedOptions {
+  /** Gives way to every other call. */
+  background?: boolean;
+  /** Saves the vectors for the next start. Only for the coach's own examples, never a user's text. */
+  keep?: boolean;
+}
 
 export interface Models {
   /** Vectors compare only with those made under the same name. */
   name: string;
-  /** Unit vectors. Background work gives way to every other call. */
-  embed(texts: readonly string[], options?: { background?: boolean }): Promise<Float32Array[]>;
+  /** Unit vectors. */
+  embed(texts: readonly string[], options?: EmbedOptions): Promise<Float32Array[]>;
   /** For each text, the log odds of each of `RISK_TOPICS`. */
   scoreRisk(texts: readonly string[]): Promise<Float32Array[]>;
   close(): Promise<void>;
@@ -72,7 +82,10 @@ function modelsFrom(folder: string | undefined): Models {
   }
   return {
     name: EMBEDDING_MODEL,
-    embed: (texts, { background = false } = {}) => ask({ task: "embed", texts, background }),
+    embed(texts, { background = false, keep = false } = {}) {
+      const embed = (): Promise<Float32Array[]> => ask({ task: "embed", texts, background });
+      return keep ? keptVectors(join(MODEL_CACHE, "examples"), texts, embed) : embed();
+    },
     scoreRisk: (texts) => ask({ task: "scoreRisk", texts, background: false }),
     async close() {
       closed = true;
