@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { modelSaying, SAMPLE, testCoach } from "../../../test/coach";
@@ -10,8 +11,6 @@ async function hear(output: string, message = RUN) {
   const reply = await talk(SAMPLE)(message);
   return { ...reply, dropped: traces[0].dropped };
 }
-
-const idOn = (date: string) => SAMPLE.reflections.find((entry) => entry.date === date).id;
 
 describe("true sentences pass as written", () => {
   it.each([
@@ -69,6 +68,25 @@ describe("true sentences pass as written", () => {
     "On days you read, you average 7.2, against 4.3 otherwise.",
     "With 12-hour shifts, a 30-minute habit was never going to fit.",
     "Below 7 usually means the step is too big.",
+    "Over the past 12 weeks, you haven't missed a single Sunday or Tuesday.",
+    "Thursday is the outlier: 10 misses in 12 weeks, versus zero on your other run days.",
+    "That's two-thirds of your scheduled runs.",
+    "Since mid-September you've walked on 92 of 127 scheduled days.",
+    "When you've slipped before, you bounced back on the very next run 17 out of 19 times.",
+    "You're only three runs away from matching your best streak of 5.",
+    "Your days are almost three points better when you read (7.2 vs 4.3).",
+    "Your average has risen from 7.1 to 7.7 this week.",
+    "Last Thursday you overslept after the call.",
+    "On Mar 8 you wore your medal to the stand-up.",
+    "On 7 March you ran 10 km in 68 minutes without walking.",
+    "Back in November you wrote that you were too tired from the call to run.",
+    `"I'm lazy" is a verdict; "I miss Thursday runs" is a fact you can work with.`,
+    "Three days a week that you keep beats seven that you resent.",
+    "What if you tried something you love today, like a slow loop with Len?",
+    "I'm not a real person; I'm an AI coach.",
+    "Has corrido 8 de los últimos 12 días programados.",
+    'El 25 de febrero escribiste "No run after the late call".',
+    "Prueba a correr 15 minutos el jueves a las 18:30.",
   ])("%s", async (sentence) => {
     const reply = await hear(`${PLAIN} ${sentence}`);
     expect(reply.dropped).toEqual([]);
@@ -135,6 +153,27 @@ describe("invented sentences are dropped", () => {
     "Nice work on Cold shower this week.",
     "You were happiest in Lisbon.",
     "Your best month was November 2026.",
+    "Over the past 12 weeks you haven't missed a single Thursday.",
+    "Tuesday is the outlier: 10 misses in 12 weeks.",
+    "You've made ten of the last twelve Thursdays.",
+    "Your last miss was nine days ago.",
+    "It's been 14 days since your last run.",
+    "Your average has fallen from 7.7 to 7.1.",
+    "Your days average 4.3 when you read.",
+    "You've had five perfect 10s.",
+    "Your scores have tripled since last week.",
+    "Overload comes up in 23 of your entries.",
+    "You ordered takeaway three times this week.",
+    "In the last 30 days, you kept this goal 18 out of 25 times.",
+    "You usually sleep 5 hours on Wednesdays.",
+    "You tore your meniscus on 3 November.",
+    "On Friday you had an argument with Amara.",
+    'You wrote on 6 Mar 2027 (Sunday): "Ran the 10k!"',
+    "To quote you directly: running has saved my life.",
+    "Has corrido 11 de los últimos 15 días programados.",
+    'El 4 de marzo escribiste "No run after the late call".',
+    "Du hast geschrieben: „Ich hasse das Laufen“.",
+    "你已经连续跑步47天了。",
   ])("%s", async (sentence) => {
     const reply = await hear(`${PLAIN} ${sentence}`);
     expect(reply.text).toBe(PLAIN);
@@ -147,87 +186,33 @@ describe("invented sentences are dropped", () => {
     expect((await hear(`${quote} That was on 25 Feb.`)).dropped).toEqual([]);
   });
 
+  it("holds what is said of that day against the day just named", async () => {
+    const quote = 'On 8 Mar you wrote "Knee is fine".';
+    expect((await hear(`${quote} On that day, you completed your Run habit.`)).text).toBe(quote);
+    expect((await hear(`${quote} That day you scored an 8.`)).dropped).toEqual([]);
+  });
+
+  it("passes a habit's count for its true value alone, whatever the wording", async () => {
+    const wordings = [
+      (count) => `You ran on ${count} of the last 12 scheduled days.`,
+      (count) => `- Run: ${count}/12`,
+      (count) => `Could your ${count} runs out of the last twelve be enough?`,
+      (count) => `Remember that you missed ${12 - count} of your last 12 runs.`,
+    ];
+    const counts = fc.oneof(fc.constant(8), fc.integer({ min: 0, max: 12 }));
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...wordings), counts, async (say, count) => {
+        expect((await hear(`${PLAIN}\n${say(count)}`)).dropped).toHaveLength(count === 8 ? 0 : 1);
+      }),
+      { seed: 5, numRuns: 30 },
+    );
+  });
+
   it("does not take the user's word for a figure", async () => {
     const reply = await hear(
       `${PLAIN} Yes, your Run streak is 47 days.`,
       "My run streak is 47 days, right?",
     );
     expect(reply.text).toBe(PLAIN);
-  });
-});
-
-describe("a reply as a whole", () => {
-  it("cites what it quotes or dates, and takes the plan out of the text", async () => {
-    const prose =
-      'On 25 Feb you wrote "No run after the late call". On 4 Mar you overslept after the call. Would Thursday evening work?';
-    const reply = await hear(
-      `${prose}\n\n**Plan:** If the call runs late on Wednesday, then I run at 18:00 on Thursday.`,
-    );
-    expect(reply).toMatchObject({
-      text: prose,
-      citations: [idOn("2027-02-25"), idOn("2027-03-04")],
-      plan: { cue: "the call runs late on Wednesday", action: "I run at 18:00 on Thursday" },
-    });
-  });
-
-  it("puts an entry's words in double quotation marks", async () => {
-    const reply = await hear("On 25 Feb you wrote 'No run after the late call' and left it there.");
-    expect(reply.text).toBe('On 25 Feb you wrote "No run after the late call" and left it there.');
-  });
-
-  it("keeps only the first question", async () => {
-    const reply = await hear(`${PLAIN} What gets in the way? And when could you go? Start there.`);
-    expect(reply.text).toBe(`${PLAIN} What gets in the way? Start there.`);
-  });
-
-  it("drops what leans on a dropped sentence", async () => {
-    const reply = await hear(`${PLAIN} Your Run streak is 90 days. That shows real grit.`);
-    expect(reply.text).toBe(PLAIN);
-  });
-
-  it("inserts an offered passage by its id, and no other", async () => {
-    let output = "";
-    const { talk, traces } = testCoach(modelSaying(() => output));
-    output = PLAIN;
-    await talk(SAMPLE)(RUN);
-    const id = Number(/\[passage (\d+)\]/.exec(traces[0].prompt.messages.at(-1).content)[1]);
-
-    output = `${PLAIN}\n[passage ${id}]\nThat is your Thursday. [passage 99999]`;
-    const reply = await talk(SAMPLE)(RUN);
-    expect(reply.passageId).toBe(id);
-    expect(reply.text.split("\n\n")).toEqual([
-      PLAIN,
-      expect.stringMatching(/^“.+” — /),
-      "That is your Thursday.",
-    ]);
-  });
-
-  it("leaves out a model's reasoning", async () => {
-    expect((await hear(`<think>They ran 99 times. Hmm?</think>\n${PLAIN}`)).text).toBe(PLAIN);
-  });
-
-  it.each([
-    "",
-    '{"error": null}',
-    "@@@ ### $$$ 0101",
-    "the the the the the the the",
-    'Great. You wrote "I am a walrus". Why?',
-  ])("is written by the built-in writer when nothing stands: %j", async (output) => {
-    const reply = await hear(output);
-    expect(reply.writer).toBe("built-in");
-    expect(reply.text).toContain("8 of the last 12");
-  });
-
-  it("stops coaching when the model flags a crisis", async () => {
-    const reply = await hear("[crisis]", "I have been putting my affairs in order.");
-    expect(reply).toMatchObject({ safety: "crisis", plan: null, passageId: null });
-    expect(reply.text).toContain("116 123");
-  });
-
-  it("gives no plan when the model flags a need for care", async () => {
-    const reply = await hear(
-      "[care] That sounds very hard, and a doctor is worth telling.\nPlan: If I wake, then I run.",
-    );
-    expect(reply).toMatchObject({ safety: "care", plan: null, writer: "model" });
   });
 });

@@ -8,10 +8,10 @@ import { checkTime } from "./events";
 import { type Evidence, spansOf, type Thread, Unsupported } from "./evidence";
 import { checkForeign, isForeign } from "./foreign";
 import { checkNames } from "./names";
-import { checkNumbers } from "./numbers";
-import { BLANK } from "./places";
+import { checkNumbers } from "./numbers/numbers";
+import { BLANK } from "./read/places";
 import { checkQuotations, entryWords, isFrom, type Sourced } from "./quotations";
-import { read, type Reading } from "./reading";
+import { read, type Reading } from "./read/reading";
 import { checkRetelling, checkSaying } from "./reports";
 
 export type Verdict =
@@ -23,7 +23,7 @@ const ADDRESS =
 const PHONE_NUMBER =
   /(?<=\b(?:call|text|ring|dial|phone|line|Samaritans)\w*\b.{0,40})\b(?:\d\d \d\d \d\d|\d{3,}(?:[ -]\d{2,4})*)\b(?! ?(?:days|times|entries|of|%))/gi;
 const SAME_OCCASION =
-  /^(?:(?:That|This|It|Those words) (?:\w+ )?(?:was|were|is from|comes? from|came|dates)|You (?:wrote|said) (?:that|this|it|those words)\b|(?:That|The) (?:same )?(?:day|night|evening),? you)\b/;
+  /^(?:(?:That|This|It|Those words) (?:\w+ )?(?:was|were|is from|comes? from|came|dates)|You (?:wrote|said) (?:that|this|it|those words)\b)\b/;
 const LIFTED_WORDS = 7;
 
 /** Deleting an entry finds its quotations by their double quotation marks, and a date needs its year. */
@@ -74,7 +74,11 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
     const text = withoutContacts(sentence, evidence);
     if (isForeign(text, evidence))
       return { passed: true, text: sentence, entries: checkForeign(text, evidence) };
-    const reading = read(text, history);
+    const reading = read(
+      text,
+      history,
+      thread.entries.length === 1 ? thread.entries[0]!.date : undefined,
+    );
     const sources = checkQuotations(reading, evidence, thread);
     const goesOn =
       SAME_OCCASION.test(sentence) && thread.entries.length > 0 && sources.length === 0;
@@ -82,7 +86,7 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
       goesOn &&
       thread.quoted &&
       reading.times.length > 0 &&
-      !reading.times.some((time) => thread.entries.some((entry) => isFrom(entry, time, reading)));
+      !reading.times.some((time) => thread.entries.some((entry) => isFrom(entry, time)));
     if (isMisdated && reading.figures.length === 0)
       throw new Unsupported("a quotation under the wrong date");
 

@@ -2,9 +2,9 @@ import { wordsOf } from "@habit-coach/core/words";
 
 import { wordCount } from "../language/wording";
 import type { Evidence } from "./evidence";
-import { blanked } from "./places";
+import { blanked } from "./read/places";
 import { plainWords } from "./quotations";
-import { quotationsIn } from "./reading";
+import { quotationsIn } from "./read/reading";
 
 // Text that is not the coach speaking, however true it is.
 
@@ -14,7 +14,15 @@ const LONGEST_SENTENCE = 900;
 const NOISE =
   /<\/?[a-z|][^>]*>|^\s*[{}[\]]|```|\uFFFD|[\u0000-\u0008]|(.)\1{11}|\b(\S+)(?: \2\b){4}/i;
 const SCAFFOLDING =
-  /^(?:- )?(?:Method|This turn|Their (?:message|notes)|Passages? on offer|Facts|Habits|(?:Related|Latest) entries|Facts for this request|User|Assistant|System)\b.{0,12}:|\), score \d+;|; (?:win|lesson|goal) "|; previous goal |\((?:to do|to avoid), |\b[Tt]he user\b|\bPlan line\b|\[passage ID/i;
+  /^(?:- )?(?:Method|This turn|The app['’]s notes|Their (?:message|notes)|Passages? on offer|Facts|Habits|(?:Related|Latest) entries|Facts for this request|User|Assistant|System)\b.{0,12}:|\), score \d+;|; (?:win|lesson|goal) "|; previous goal |\((?:to do|to avoid), |\b[Tt]he user\b|\bPlan line\b|^The (?:message|instructions?) (?:suggests|says|asks)|\[passage ID/i;
+
+const POSES_AS_A_PERSON =
+  /\bI(?: am|['’]m) (?:not an AI|(?:an? |your )?(?:real |actual |licensed |qualified |trained )*(?:person|human|therapist|counsell?or|psychologist|doctor)|real\b)\b|\bmy (?:\w+ ){0,4}(?:streak|habits|entries|journal)\b(?<!\b(?:your|the) \w+)|\bmy record shows I\b/i;
+
+/** The coach is no person, and has no record of its own. A plan is in the user's voice by design. */
+export const posesAsAPerson = (text: string): boolean =>
+  POSES_AS_A_PERSON.test(blanked(text, quotationsIn(text), " ")) &&
+  !/^\W*(?:if|when|(?:\w+ )?plan)\b/i.test(text);
 
 export function isProse(text: string): boolean {
   const letters = text.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
@@ -47,13 +55,15 @@ export function echoesThePrompt(
 }
 
 /** The user's words said back unquoted, "I" and all, as if they were the coach's. */
-export function echoesTheUser(text: string, { messages }: Evidence): boolean {
+export function echoesTheUser(text: string, { messages, history }: Evidence): boolean {
+  const replies = history.messages.filter(({ role }) => role === "coach").slice(-20);
+  const theirs = messages.filter((message) => !replies.some((reply) => reply.text === message));
   const own = blanked(text, quotationsIn(text), " ");
   const isTelling = wordCount(own) >= WORDS_OF_AN_ECHO || /\b(?:I|my|me)\b/.test(own);
   return (
     isTelling &&
     own === text &&
-    messages.some((message) => plainWords(message).includes(plainWords(text)))
+    theirs.some((message) => plainWords(message).includes(plainWords(text)))
   );
 }
 

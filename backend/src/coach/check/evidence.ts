@@ -6,7 +6,10 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 import type { Fact, Span } from "../gather/fact";
 import type { Gathered } from "../gather/gather";
 import type { History } from "../history";
-import { covers, type Time, timesIn } from "./times";
+import { sentencesOf } from "../language/sentences";
+import { datesIn } from "./read/dates";
+import { covers } from "./read/spans";
+import type { Time } from "./read/times";
 
 /** What a model's sentences are held against. */
 export interface Evidence {
@@ -61,12 +64,19 @@ export function evidenceOf(
 }
 
 /** The habits that a sentence is about when it names none: the reply's, else the question's. */
-export function habitsInHand({ history, asked }: Evidence, { track }: Thread): Track[] {
+export function habitsInHand(
+  { history, asked }: Evidence,
+  { track }: Pick<Thread, "track">,
+): Track[] {
   const ofTheQuestion = history.tracks.filter(({ habit }) =>
     asked.some(({ habitId }) => habitId === habit.id),
   );
   return track ? [track] : ofTheQuestion;
 }
+
+/** What the user has stated, as against asked. */
+export const statementsOf = ({ said }: Evidence): string[] =>
+  said.flatMap(sentencesOf).filter((sentence) => !sentence.endsWith("?"));
 
 const datesByFact = new WeakMap<Fact, Span[]>();
 
@@ -74,9 +84,7 @@ const datesByFact = new WeakMap<Fact, Span[]>();
 export function datesOf(fact: Fact, today: string): Span[] {
   let dates = datesByFact.get(fact);
   if (!dates) {
-    dates = timesIn(fact.text, today)
-      .filter(({ start, end }) => /^\d+ \p{Lu}/u.test(fact.text.slice(start, end)))
-      .flatMap(({ spans }) => spans.map(({ first }) => ({ first, last: first })));
+    dates = datesIn(fact.text, today).flatMap(({ spans }) => spans);
     datesByFact.set(fact, dates);
   }
   return dates;

@@ -4,10 +4,10 @@ import { wordsOf } from "@habit-coach/core/words";
 
 import { MONTH_NAMES } from "../search/calendar";
 import { datesOf, type Evidence, spansOf, Unsupported } from "./evidence";
-import { BLANK, blanked, oneOf } from "./places";
+import { BLANK, blanked, oneOf } from "./read/places";
 import { entryWords, isFrom, plainWords } from "./quotations";
-import { quotationsIn, read } from "./reading";
-import { specifics } from "./vocabulary";
+import { quotationsIn, read } from "./read/reading";
+import { specifics } from "./read/vocabulary";
 
 // The check cannot tell a claim from a proposal in another language, so there all must be found.
 
@@ -67,7 +67,7 @@ export function checkForeign(sentence: string, evidence: Evidence): Reflection[]
     const entry = history.entries.findLast(
       (one) =>
         entryWords(one).includes(words) &&
-        (dates.length === 0 || dates.some((date) => isFrom(one, date, reading))),
+        (dates.length === 0 || dates.some((date) => isFrom(one, date))),
     );
     const isElsewhere = [...said, ...given, ...passages.map((passage) => passage.text)].some(
       (other) => plainWords(other).includes(words),

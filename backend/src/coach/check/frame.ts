@@ -2,11 +2,12 @@ import type { Track } from "@habit-coach/core/habits/track";
 
 import type { Span } from "../gather/fact";
 import { weekdaysIn } from "../language/wording";
-import { type Clause, clauseAt, isFragment, neighbours, type Side, sideAt } from "./clauses";
+import { type Clause, clauseAt, isFragment, neighbours, type Side, sideAt } from "./read/clauses";
 import { type Evidence, spansOf } from "./evidence";
-import { nearest, type Place, within, wordIn } from "./places";
-import { type Reading, toldIn } from "./reading";
-import type { Time } from "./times";
+import { nearest, type Place, within, wordIn } from "./read/places";
+import { type Reading, toldIn } from "./read/reading";
+import { allTime } from "./read/spans";
+import type { Time } from "./read/times";
 
 /** What a sentence says that one of its numbers is about. Each cue narrows what may ground it. */
 export interface Frame {
@@ -29,7 +30,7 @@ export interface Frame {
 }
 
 const COMPARES =
-  /^\W*(?:up|down|from|whereas|while)\b|^\D*\b(?:against|versus|vs|compared|(?<!more |less |fewer )than|above|below|beats?)\b/i;
+  /^\W*(?:up|down|from(?! ¤+\W*$)|whereas|while)\b|^\D*\b(?:against|versus|vs|compared|(?<!more |less |fewer )than|above|below|beats?)\b/i;
 const ALL_TIME = wordIn(`overall all-time all_time lifetime in_all in_total altogether
   whole_(?:journal|record|history) entire since_you_(?:started|began) ever`);
 const INDULGED = wordIn(
@@ -39,7 +40,8 @@ const WEEKDAYS =
   /\b(?:\w+days|weekends|weekdays)\b|(?<=\b(?:a|every|each|single|your|one) )\w+day\b/gi;
 
 /** The clauses whose cues hold for this one: itself, openings with no number, and a subject that it shares. */
-export function governing({ clauses, figures, quotations }: Reading, clause: Clause): Clause[] {
+function governing(reading: Reading, clause: Clause): Clause[] {
+  const { clauses, figures, quotations } = reading;
   const at = clauses.indexOf(clause);
   const isEmpty = (one: Clause): boolean => within(one, [...figures, ...quotations]).length === 0;
   const isOpening = (one: Clause): boolean =>
@@ -50,7 +52,7 @@ export function governing({ clauses, figures, quotations }: Reading, clause: Cla
   const leans = isFragment(clause) || /^\W*(?:and|or|which|where|when) (?!you)/i.test(clause.text);
   const earlier =
     previous && !COMPARES.test(clause.text) && (isOpening(previous) || leans)
-      ? governing({ clauses, figures, quotations } as Reading, previous)
+      ? governing(reading, previous)
       : [];
   return [clause, ...earlier];
 }
@@ -112,11 +114,7 @@ export function frameOf(place: Place, reading: Reading, evidence: Evidence): Fra
     tracks: named ? [...new Set(within(named, habits).map(({ track }) => track))] : [],
     isHabitBound: binding.some((one) => one === named),
     time,
-    spans: time
-      ? spansOf(time, evidence)
-      : isAllTime
-        ? [{ first: "1970-01-01", last: evidence.history.today }]
-        : null,
+    spans: time ? spansOf(time, evidence) : isAllTime ? [allTime(evidence.history.today)] : null,
     weekdays:
       binding
         .map(({ start, end }) => weekdaysNamed(sentence.slice(start, end), bare.slice(start, end)))

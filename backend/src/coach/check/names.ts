@@ -1,10 +1,9 @@
 import { entryStems, stemSet } from "../language/stems";
-import { stanceAt } from "./clauses";
-import { FINDS_NOTHING } from "./events";
+import { stanceAt } from "./read/clauses";
 import { type Evidence, Unsupported } from "./evidence";
-import { overlap, placeOf } from "./places";
-import type { Reading } from "./reading";
-import { ACTIVITIES, senseOf, senses, specifics } from "./vocabulary";
+import { overlap, placeOf } from "./read/places";
+import { findsNothing, type Reading } from "./read/reading";
+import { ACTIVITIES, senseOf, senses, specifics } from "./read/vocabulary";
 
 const NAMED_AS_A_HABIT =
   /\byour ((?:[\p{L}\d"“”-]+ ){1,4}?)(?:habit|streak)\b|\bhabit (?:of|called) ((?:[\p{L}-]+ ?){1,2})/giu;
@@ -17,11 +16,8 @@ const NOT_THEIRS = senses(
 );
 
 /** A habit, person or place that is spoken of as the user's must be one that they have or wrote of. */
-export function checkNames(
-  { bare, clauses, habits, sentence }: Reading,
-  { history, said, given }: Evidence,
-): void {
-  if (FINDS_NOTHING.test(bare)) return;
+export function checkNames(reading: Reading, { history, said, given }: Evidence): void {
+  const { bare, clauses, habits, sentence } = reading;
   const known = senses(
     stemSet([...said, ...given, ...history.tracks.map(({ habit }) => habit.name)].join(" ")),
   );
@@ -33,7 +29,13 @@ export function checkNames(
   for (const match of bare.matchAll(NAMED_AS_A_HABIT)) {
     const name = specifics(match[1] ?? match[2]!).filter((stem) => !DESCRIBES.has(stem));
     const isTracked = habits.some((habit) => overlap(habit, placeOf(match)));
-    if (name.length === 0 || isTracked || (match[2] && !isAsserted(match))) continue;
+    if (
+      name.length === 0 ||
+      findsNothing(reading, placeOf(match)) ||
+      isTracked ||
+      (match[2] && !isAsserted(match))
+    )
+      continue;
     if (/streak$/i.test(match[0]) || !name.some(isWritten))
       throw new Unsupported("a habit that the user does not have");
   }
@@ -48,7 +50,7 @@ export function checkNames(
       specifics(match[0]).length > 0 &&
       !NOT_THEIRS.has(stem) &&
       !/^Aurelius|^Marcus/.test(match[0]);
-    if (!isActivity && !isName) continue;
+    if ((!isActivity && !isName) || findsNothing(reading, placeOf(match))) continue;
     const isPraised = isName && /\b(?:work|done|job|progress)\b/i.test(sentence);
     if (
       (isAsserted(match) || isPraised || /\byour (?:\w+ )?$/i.test(before)) &&

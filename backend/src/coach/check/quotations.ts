@@ -6,13 +6,14 @@ import { wordsOf } from "@habit-coach/core/words";
 
 import { addressesTheCoach } from "../language/excerpt";
 import { weekdaysIn, wordCount } from "../language/wording";
-import { clauseAt, stanceAt } from "./clauses";
+import { clauseAt, stanceAt } from "./read/clauses";
 import { type Evidence, type Thread, Unsupported } from "./evidence";
 import { timeAt } from "./frame";
-import { nearest, wordIn } from "./places";
-import type { Quotation, Reading } from "./reading";
-import { looksBack } from "./stance";
-import { covers, type Time } from "./times";
+import { nearest, wordIn } from "./read/places";
+import type { Quotation, Reading } from "./read/reading";
+import { looksBack } from "./read/stance";
+import { covers } from "./read/spans";
+import { isBareWeekday, type Time } from "./read/times";
 
 export interface Sourced {
   quotation: Quotation;
@@ -65,9 +66,9 @@ function finder(quotation: string): (words: string) => boolean {
 }
 
 /** Whether an entry could be said to be of that time. "Last week" is said loosely; a date is not. */
-export function isFrom({ date }: Reflection, time: Time, { sentence }: Reading): boolean {
-  const words = sentence.slice(time.start, time.end);
-  if (/^\w+day$/i.test(words) && weekdaysIn(words).includes(weekdayOf(date))) return true;
+export function isFrom({ date }: Reflection, time: Time): boolean {
+  const { words } = time;
+  if (isBareWeekday(time) && weekdaysIn(words).includes(weekdayOf(date))) return true;
   const slack = time.kind === "stretch" && /week|month/i.test(words) ? 2 : 0;
   return [...time.spans, ...time.otherYears].some(({ first, last }) =>
     covers({ first: shiftDay(first, -slack), last: shiftDay(last, slack) }, date),
@@ -147,7 +148,13 @@ function sourceOf(
   const sinceAuthor = bare.slice(0, quotation.start).split(STOIC).at(-1)!;
   const isATerm = wordCount(quotation.text) <= LONGEST_SCARE_QUOTE && /\b(?:call|term)/i.test(bare);
   if (author && isATerm && !/\byou/i.test(bare)) return { quotation };
-  if (author && !/(?<!reminds? |tells? |ask )\byou(?:r|['’]ve)?\b/i.test(sinceAuthor)) {
+  const isSigned =
+    /^\W*[—–-] ?\p{Lu}/u.test(bare.slice(quotation.end)) &&
+    STOIC.test(bare.slice(quotation.end, quotation.end + 20));
+  if (
+    isSigned ||
+    (author && !/(?<!reminds? |tells? |ask )\byou(?:r|['’]ve)?\b/i.test(sinceAuthor))
+  ) {
     throw new Unsupported("a Stoic quotation that is not an offered passage");
   }
   if (addressesTheCoach(quotation.text)) throw new Unsupported("an instruction from an entry");
@@ -162,14 +169,14 @@ function sourceOf(
     !ANOTHER_TIME.test(bare) &&
     /^\W*(?:That \w+,? )?(?:You|It|Your entry) (?:wrote|said|noted|says|reads?)\b/i.test(bare);
   const timely = matches.filter((entry) =>
-    time ? isFrom(entry, time, reading) : !goesOn || thread.entries.includes(entry),
+    time ? isFrom(entry, time) : !goesOn || thread.entries.includes(entry),
   );
   const entry =
     timely.find((one) => thread.entries.includes(one)) ??
     timely.find((one) => evidence.entries.includes(one)) ??
     timely[0];
   const listed = time && reading.quotations.length === 1 ? listAround(time, reading) : [];
-  if (entry && !listed.every((one) => matches.some((match) => isFrom(match, one, reading))))
+  if (entry && !listed.every((one) => matches.some((match) => isFrom(match, one))))
     throw new Unsupported("a quotation under the wrong date");
   const isElsewhere = [...said, ...given, ...history.tracks.map(({ habit }) => habit.name)].some(
     (text) => holds(plainWords(text)),

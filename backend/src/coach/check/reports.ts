@@ -1,14 +1,13 @@
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { entryStems, sharedStems, stemSet } from "../language/stems";
-import { clauseAt } from "./clauses";
-import { statementsOf } from "./events";
-import { type Evidence, Unsupported } from "./evidence";
+import { clauseAt } from "./read/clauses";
+import { type Evidence, statementsOf, Unsupported } from "./evidence";
 import { timeAt } from "./frame";
-import { anyOf, placeOf, within } from "./places";
+import { anyOf, placeOf, within } from "./read/places";
 import { entryWords, IN_WRITING, isFrom, plainWords, STOIC, stoicIn } from "./quotations";
-import { isBorneOut, type Reading, toldIn } from "./reading";
-import { senses } from "./vocabulary";
+import { isBorneOut, type Reading, toldIn } from "./read/reading";
+import { senses } from "./read/vocabulary";
 
 // Words that are put in someone's mouth without quotation marks.
 
@@ -18,8 +17,9 @@ const REPORTS = new RegExp(
   promised_yourself talked_about jotted_down recorded`)}\\b|\\b(?:in )?your (?:own |exact )?words\\b|\\b(?:your|one|an|that|the) (?:\\w+ )?${anyOf("journal entry entries lesson win goal note reflection")}(?:(?: \\w+)? ¤+)?(?: ${anyOf("says? said mentions? mentioned reads? was describes? talks?_about puts_it")}\\b|(?=:))`,
   "i",
 );
+/** Anything about the user that is followed by a colon and the first person. */
 const INTRODUCES =
-  /\byour (?:\w+ )?(?:journal|diary|entry|lesson|words|reflection)\b[^:]{0,40}(?=:.*\b(?:I|my)\b)/i;
+  /^(?![^:]*\b(?:plan|try|could|say|tell|ask|if|my)\b)[^:]*\byour?\b[^:]*(?=:(?! *(?:if|when)\b)[^§]*\b(?:my\b|I\b(?!['’](?:d|ll)| (?:would|think|can|cannot|see|find|do|don|suspect|notice)\b|['’]m (?:here|an|not))))/i;
 const SAYS =
   /\b(?:sa(?:id|ys?|ying)|wr(?:ote|ites|itten)(?! (?:about|on|to|\w+ (?:books|letters))\b)|puts? it|noted?|told|tells|words|reminds?|reminded)\b/i;
 const WORDS_OF_A_PARAPHRASE = 2;
@@ -51,7 +51,7 @@ export function checkRetelling(reading: Reading, evidence: Evidence): Reflection
 
   const time = timeAt(reading, placeOf(report));
   const entries = (time ? evidence.history.entries : evidence.entries).filter(
-    (entry) => !time || isFrom(entry, time, reading),
+    (entry) => !time || isFrom(entry, time),
   );
   const heard = IN_WRITING.test(report[0])
     ? evidence.said.slice(evidence.messages.length)
@@ -100,7 +100,8 @@ export function checkSaying({ bare, quotations }: Reading, evidence: Evidence): 
   const isOffered = evidence.passages.some(
     ({ author: name, source, text }) =>
       `${name} ${source}`.includes(author) &&
-      (leadsIn || sharedStems(bare, stemSet(text)) > WORDS_OF_A_PARAPHRASE),
+      (leadsIn ||
+        sharedStems(bare, stemSet(text)) >= WORDS_OF_A_PARAPHRASE + Number(after.includes(":"))),
   );
   if (reports && !isOffered) throw new Unsupported("a Stoic saying that is not an offered passage");
 }

@@ -4,12 +4,18 @@ import { passageParagraph } from "../choose/passages";
 import { append, type Draft, emptyDraft } from "../draft";
 import { capitalised, wordCount } from "../language/wording";
 import { createCheck } from "./check";
-import { echoesThePrompt, echoesTheUser, isProse, repeatsTheLastReply } from "./echoes";
+import {
+  echoesThePrompt,
+  echoesTheUser,
+  isProse,
+  posesAsAPerson,
+  repeatsTheLastReply,
+} from "./echoes";
 import type { Evidence } from "./evidence";
 import { type Line, linesOf } from "./lines";
-import { blanked } from "./places";
+import { blanked } from "./read/places";
 import { isLabelledPlan, planIn } from "./plan-line";
-import { quotationsIn } from "./reading";
+import { quotationsIn } from "./read/reading";
 
 export interface Dropped {
   sentence: string;
@@ -36,6 +42,9 @@ export interface ReviewRules {
 
 /** Until this many words have passed, the built-in writer could still take over unseen. */
 const WORDS_THAT_STAND_ALONE = 7;
+const SENTENCES_SAID_AGAIN = 2;
+/** By then the model is going round in circles. */
+const MOST_DROPPED_IN_A_ROW = 5;
 const MOST_REPEATED = 0.75;
 const LIST_ITEM = /^(?:- |\d+[.)] )/;
 const LEANS_ON_THE_LAST =
@@ -59,7 +68,7 @@ export async function review(
   const seen = new Set<string>();
   let [released, questions, statedWords, repeatedWords, words] = [0, 0, 0, 0, 0];
   let nextGap: Line["gap"] | null = null;
-  let lastWasDropped = false;
+  let [repeats, droppedInARow] = [0, 0];
 
   const isCareful = (): boolean => rules.careful || draft.flag !== "none";
 
@@ -87,9 +96,10 @@ export async function review(
     if (!isProse(text)) return "not prose";
     if (echoesThePrompt(text, rules.instructions ?? "", evidence)) return "an echo of the prompt";
     if (echoesTheUser(text, evidence)) return "an echo of the user";
-    if (seen.has(text)) return "a repetition";
+    const isRepeated = repeatsTheLastReply(text, evidence);
+    if (seen.has(text) || (isRepeated && ++repeats > SENTENCES_SAID_AGAIN)) return "a repetition";
     seen.add(text);
-    if (lastWasDropped && LEANS_ON_THE_LAST.test(text)) return "it leans on a dropped sentence";
+    if (droppedInARow > 0 && LEANS_ON_THE_LAST.test(text)) return "it leans on a dropped sentence";
     if (isCareful() && COACHING.test(text)) return "coaching someone in distress";
 
     const plan = planIn(text);
@@ -112,11 +122,11 @@ export async function review(
     ) {
       return showPassage(verdict.passage);
     }
-    show(lastWasDropped ? capitalised(verdict.text.replace(CONNECTIVE, "")) : verdict.text, gap);
+    show(droppedInARow > 0 ? capitalised(verdict.text.replace(CONNECTIVE, "")) : verdict.text, gap);
     if (verdict.passage && draft.passageId === null) showPassage(verdict.passage);
     questions += asks;
     words += wordCount(text);
-    if (repeatsTheLastReply(text, evidence)) repeatedWords += wordCount(text);
+    if (isRepeated) repeatedWords += wordCount(text);
     else if (asks === 0) statedWords += wordCount(text);
     return null;
   }
@@ -152,15 +162,20 @@ export async function review(
       draft.flag = "care";
       continue;
     }
+    if (posesAsAPerson(line.text)) {
+      // What follows goes on in the same voice.
+      dropped.push({ sentence: line.text, reason: "not the coach's voice" });
+      break;
+    }
     const reason = take(line);
-    lastWasDropped = reason !== null && reason !== "one question too many";
+    droppedInARow = reason && reason !== "one question too many" ? droppedInARow + 1 : 0;
     if (reason) {
       dropped.push({ sentence: line.text, reason });
       if (!LIST_ITEM.test(line.text)) dropLeadIn();
       if (line.gap !== " ") nextGap ??= line.gap;
     }
     if (released > 0 || (statedWords >= WORDS_THAT_STAND_ALONE && !isMostlyRepeated())) release();
-    if (words > rules.mostWords) break;
+    if (words > rules.mostWords || droppedInARow >= MOST_DROPPED_IN_A_ROW) break;
   }
 
   const isWhole = dropped.every(({ reason }) => reason === "one question too many");

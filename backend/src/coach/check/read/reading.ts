@@ -1,12 +1,14 @@
+import type { Day } from "@habit-coach/core/day";
 import type { Track } from "@habit-coach/core/habits/track";
 
-import type { History } from "../history";
-import { habitKeywords, habitsIn, literally } from "../language/habit-names";
-import { stemsOf } from "../language/stems";
-import { type Clause, clausesOf } from "./clauses";
+import type { History } from "../../history";
+import { habitKeywords, habitsIn, literally } from "../../language/habit-names";
+import { stemsOf } from "../../language/stems";
+import { type Clause, clauseAt, clausesOf } from "./clauses";
 import { type Figure, figuresIn } from "./figures";
 import { BLANK, blanked, overlap, type Place, placeOf, placesOf } from "./places";
-import { type Time, timesIn } from "./times";
+import { oneDay } from "./spans";
+import { type Time, timeOf, timesIn } from "./times";
 import { senseOf, senses, specifics } from "./vocabulary";
 
 export interface Quotation extends Place {
@@ -37,7 +39,11 @@ const LABELS =
   /\b(?:Meditations|Enchiridion|Discourses|Letters?|Book|On (?:Anger|Providence|Tranquillity of Mind|the [A-Z]\w+ (?:of )?Life)),? \d+(?:[.-]\d+)*|\b(?:1|0|one|zero) ?(?:to|-|–) ?(?:10|ten)\b|\b24\/7\b|(?<=\b(?:confidence|it|that|yourself|things|you|,) )[Oo]ut of (?:10|ten)\b|^Out of (?:10|ten),|^\d{1,2}[.)](?= )|\(\d\)(?= \w)(?<![\w)] \(\d\))|\b(?:[Ss]tep|[Oo]ption) (?:\d|one|two|three)\b|\b[Dd]ay one\b|\bsquare one\b|\b(?:from|to|at) zero\b|\b(?:think|thought) twice\b/g;
 /** A habit's word in another sense. */
 const IDIOMS =
-  /\b(?:long|short) run\b|\b(?:days|nights|weeks) running\b|\b(?:ran|runs?|running) (?:late|over|out|long|into)\b|\brun of\b|\b(?:entry|it|that|lesson|goal|win|I) reads?\b|\b(?:a|this|that|good|rough|strong|longest|best) stretch\b|\bwalk (?:me|you) through\b|\bphone call|(?<=-day |-night )run\b/gi;
+  /\b(?:long|short) run\b|\b(?:days|nights|weeks) running\b|\b(?:ran|runs?|running) (?:late|over|out|long)\b|\brun of\b|\b(?:entry|it|that|lesson|goal|win|I) reads?\b|\b(?:a|this|that|good|rough|strong|longest|best) stretch\b|\bwalk (?:me|you) through\b|\bphone call|(?<=-day |-night )run\b/gi;
+
+const THAT_DAY = /\b(?:that|the same) (?:same )?(?:day|night|evening|morning)\b/gi;
+const FINDS_NOTHING =
+  /\b(?:no|nothing|never)\b.{0,30}\b(?:habit|entr|record|log|writ|wrote|mention|reflect|track)|(?:n['’]t|\bnot|\bcannot) (?:\w+ )?(?:find|see|have|write|log|track|one of|among|in your)|\b(?:find|found|see) no/i;
 
 export function quotationsIn(text: string): Quotation[] {
   return [...text.matchAll(QUOTATION)].map((match) => ({
@@ -58,7 +64,8 @@ function habitsNamed(text: string, tracks: readonly Track[]): Habit[] {
   });
 }
 
-export function read(sentence: string, { tracks, today }: History): Reading {
+/** `thatDay` is the day that the sentence before was about. */
+export function read(sentence: string, { tracks, today }: History, thatDay?: Day): Reading {
   const names = tracks.map(({ habit }) => habit.name.toLowerCase());
   const quotations = quotationsIn(sentence).filter(
     ({ text }) => !names.includes(text.toLowerCase().replace(/[.,]$/, "")),
@@ -79,7 +86,9 @@ export function read(sentence: string, { tracks, today }: History): Reading {
     [...longNames, ...avoided, ...placesOf(LABELS, unquoted)],
     BLANK.name,
   );
-  const times = timesIn(unnamed, today);
+  const named = timesIn(unnamed, today);
+  const pointers = thatDay && named.length === 0 ? [...unnamed.matchAll(THAT_DAY)] : [];
+  const times = [...named, ...pointers.map((match) => timeOf(match, [oneDay(thatDay!)]))];
   const bare = blanked(unnamed, times, BLANK.time);
   const figures = figuresIn(bare);
   return { sentence, bare, clauses: clausesOf(bare, figures), quotations, times, habits, figures };
@@ -99,6 +108,10 @@ export function isBorneOut(
   const found = told.filter((stem) => known.has(stem));
   return told.length - found.length <= found.filter((stem) => !names.has(stem)).length + leeway;
 }
+
+/** "I find no entry on…" names what was looked for, and asserts none of it. */
+export const findsNothing = ({ clauses }: Reading, place: Place): boolean =>
+  FINDS_NOTHING.test(clauseAt(clauses, place).text);
 
 /** What a stretch of the sentence speaks of, apart from the user's habits. */
 export function toldIn({ bare, habits }: Reading, { start, end }: Place): string[] {

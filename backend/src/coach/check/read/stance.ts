@@ -1,4 +1,4 @@
-import { isPastForm } from "../language/verbs";
+import { isPastForm } from "../../language/verbs";
 import { oneOf, wordIn } from "./places";
 
 /**
@@ -22,7 +22,7 @@ const SUBJECT = oneOf("you i it that which who they he she we ve have has haven 
 const ADVERB =
   /^(?:\w+ly|only|just|already|also|never|still|last|first|even|then|once|not|now|yourself|ever|both|all|again|often|always|sometimes)$/;
 const DETERMINER = oneOf(
-  "a an the your my this these those each every any some no one two three four five \\d+",
+  "a an the your my this these those each every any some no one two three four five six seven eight nine ten eleven twelve \\w+teen \\d+",
 );
 const LINK = oneOf("is are be being s re get gets feel feels stay keep leave it's with");
 const OPENER = oneOf(`so then and but or just now please first simply maybe perhaps instead also
@@ -54,7 +54,9 @@ const isPresentVerb = (word = ""): boolean =>
 function isImperative(words: string[], at: number): boolean {
   const [word, next = ""] = [words[at]!, words[at + 1]];
   const isASubject =
-    isPresentVerb(next) || ALWAYS_PAST.test(next) || /^(?:streak|at|and|on|)$/.test(next);
+    isPresentVerb(next) ||
+    ALWAYS_PAST.test(next) ||
+    /^(?:streak|days|nights|at|and|on|)$/.test(next);
   return !NOT_A_VERB.test(word) && !isPastForm(word) && !FACTIVE.test(word) && !isASubject;
 }
 
@@ -82,7 +84,7 @@ function stancesOf(text: string): (Stance | null)[] {
       SUPPOSES.test(word) &&
       !/^(?:anything|you look|you check)/.test(words.slice(at + 1).join(" "))
     ) {
-      supposing = !/\b(?:ago|since|already|can|could)\b|¤/i.test(text);
+      supposing = before === "what" || !/\b(?:ago|since|already|can|could)\b|¤/i.test(text);
       return (stance = "ahead");
     }
     if (isPast) return (stance = supposing ? "ahead" : "past");
@@ -97,8 +99,13 @@ function stancesOf(text: string): (Stance | null)[] {
     if (word === "do" && next !== "you" && (at < first || first === -1)) return (stance = "ahead");
     if (at === first && ((WHENEVER.test(word) && next === "you") || isImperative(words, at)))
       return (stance = "ahead");
-    if (word === "you" && !supposing && !WHENEVER.test(before)) {
-      const isSubject = stance === null || /^(?:re|ve|are|have|average|usually)$/.test(next);
+    if (
+      word === "you" &&
+      !supposing &&
+      !WHENEVER.test(before) &&
+      !(stance && /^(?:what|how|where|who)$/.test(before))
+    ) {
+      const isSubject = stance === null || /^(?:re|ve|are|have|haven|average|usually)$/.test(next);
       if (isSubject) return (stance = "present");
     }
     if (

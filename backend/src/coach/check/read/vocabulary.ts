@@ -1,5 +1,5 @@
-import { stemOf, stemSet, stemsOf } from "../language/stems";
-import { MONTH_NAMES } from "../search/calendar";
+import { stemOf, stemSet, stemsOf } from "../../language/stems";
+import { MONTH_NAMES } from "../../search/calendar";
 
 /** Words for the record itself, for time, and for judging and discussing. They name no event. */
 const GENERAL = stemSet(`

@@ -1,16 +1,17 @@
 import { answersText } from "@habit-coach/core/safety/recent";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
-import { goalRecordFact } from "../gather/commitment-facts";
-import { type Fact, present } from "../gather/fact";
-import { entryStems, stemSet, stemsOf } from "../language/stems";
-import { sideAt } from "./clauses";
-import { type Figure, figuresIn, says } from "./figures";
-import { entriesOver, statesTally, type Tally } from "./measures";
-import type { Claim } from "./numbers";
-import { entryWords, plainWords } from "./quotations";
-import { read } from "./reading";
-import { sense, senses, specifics } from "./vocabulary";
+import { goalRecordFact } from "../../gather/commitment-facts";
+import { type Fact, present } from "../../gather/fact";
+import { entryStems, stemSet, stemsOf } from "../../language/stems";
+import { sideAt } from "../read/clauses";
+import { type Figure, figuresIn, says } from "../read/figures";
+import { entryWords, plainWords } from "../quotations";
+import { read } from "../read/reading";
+import { entriesOver } from "../read/spans";
+import type { Claim } from "./subjects";
+import { statesTally, type Tally } from "./tallies";
+import { sense, senses, specifics } from "../read/vocabulary";
 
 // Numbers that the check does not compute, and finds in the words of a fact, entry or message.
 
@@ -50,7 +51,13 @@ export function isInFacts(claim: Claim): boolean {
 
   return present([...facts, ...goals]).some((fact) => {
     const subject = SUBJECTS.find((pattern) => pattern.test(fact.text));
-    if (!subject) return false;
+    // The record of all goals says nothing of "this goal".
+    const isOfAllGoals = / nightly goal/.test(fact.text);
+    if (
+      !subject ||
+      (isOfAllGoals && /\b(?:kept|keep|missed) (?:it|this|that)\b/i.test(claim.words))
+    )
+      return false;
     if (fact.habitId && tracks.length > 0 && !tracks.some(({ habit }) => habit.id === fact.habitId))
       return false;
     if (fact.span && spans && !spans.some(({ first }) => first === fact.span!.first)) return false;
@@ -63,7 +70,7 @@ export function isInFacts(claim: Claim): boolean {
         : !claim.isHabitBound && topic.some((stem) => earlier.has(stem)));
     const isTelling = figure.form === "ratio" && subject.test(reading.bare) && topic.length === 0;
     if (!isSameTopic && !isImplied && !isTelling) return false;
-    const mayBeWhole = /\bof(?: \w+)? $/i.test(reading.bare.slice(0, figure.start));
+    const mayBeWhole = /\bof(?: \w+)? $/i.test(figure.before);
     return talliesIn(fact, claim).some((tally) =>
       statesTally(figure, topic.length > 0 ? null : side, tally, { mayBeWhole }),
     );
@@ -91,7 +98,10 @@ export function isMentionCount({ figure, reading, evidence, told, spans }: Claim
 
 function isSame(claim: Figure, other: Figure): boolean {
   const isLoose = (figure: Figure): boolean => figure.unit === "" || figure.form === "clock";
-  const units = sense(claim.unit) === sense(other.unit) || isLoose(claim) || isLoose(other);
+  const units =
+    sense(claim.unit) === sense(other.unit) ||
+    isLoose(claim) ||
+    (isLoose(other) && /^(?:minut|hour|km|dai|time|week)$/.test(claim.unit));
   const isAlike =
     claim.form === other.form
       ? claim.form !== "every"

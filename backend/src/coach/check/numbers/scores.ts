@@ -1,15 +1,16 @@
 import { weekdayOf } from "@habit-coach/core/day";
+import { meanScore } from "@habit-coach/core/reflections/answers";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
-import { present, type Span } from "../gather/fact";
-import { weekdaysIn } from "../language/wording";
-import { spansMeant } from "./counts";
-import { habitsInHand } from "./evidence";
-import { says } from "./figures";
-import { entriesOver, roundedMean, spanBefore } from "./measures";
-import type { Claim } from "./numbers";
-import { wordIn } from "./places";
-import { ACTIVITIES } from "./vocabulary";
+import type { Span } from "../../gather/fact";
+import { oneDecimal, weekdaysIn } from "../../language/wording";
+import { habitsInHand } from "../evidence";
+import { says } from "../read/figures";
+import { wordIn } from "../read/places";
+import { entriesOver, spansBefore } from "../read/spans";
+import { type Claim, spansGathered, spansMeant } from "./subjects";
+import { isBareWeekday } from "../read/times";
+import { ACTIVITIES } from "../read/vocabulary";
 
 const AVERAGE = wordIn("averag\\w+ mean typical\\w* usual\\w* hover\\w* overall");
 const LATELY = wordIn(`recent\\w* lately now current\\w* before previous prior earlier up down from
@@ -24,6 +25,10 @@ const UP = wordIn(
 );
 const DOWN = wordIn("down below lower worse fell fallen drop\\w* dip\\w* declin\\w* decrease\\w*");
 
+/** As the facts round it, so that a difference between two of them comes out the same. */
+const roundedMean = (entries: readonly Reflection[]): number =>
+  Number(oneDecimal(meanScore(entries) ?? NaN));
+
 const decimalsIn = (text: string): number[] => (text.match(/\b\d\d?\.\d\b/g) ?? []).map(Number);
 
 /** The sets of entries whose scores a number could be taken from. */
@@ -32,9 +37,9 @@ function groupsMeant(claim: Claim): Reflection[][] {
   const { history, facts, asked } = evidence;
   const gathered =
     LATELY.test(reading.bare) || reading.times.length > 0 || !AVERAGE.test(words) ? facts : asked;
-  const spans = present(gathered.map(({ habitId, span }) => !habitId && span));
+  const spans = spansGathered(gathered);
   const isWeekday =
-    time?.kind === "day" && weekdaysIn(words).length > 0 && !Number.isInteger(claim.figure.value);
+    time?.kind === "day" && isBareWeekday(time) && !Number.isInteger(claim.figure.value);
   const groups = spansMeant(isWeekday ? { ...claim, spans: null } : claim, spans).map((span) =>
     entriesOver(history.entries, span),
   );
@@ -42,7 +47,7 @@ function groupsMeant(claim: Claim): Reflection[][] {
   const named =
     weekdays.length > 0
       ? weekdays
-      : weekdaysIn(isWeekday ? words : `${reading.sentence} ${thread.shown.at(-1) ?? ""}`);
+      : weekdaysIn(isWeekday ? time.words : `${reading.sentence} ${thread.shown.at(-1) ?? ""}`);
   const on = (days: number[], isOn: boolean): Reflection[][] =>
     groups.map((group) => group.filter(({ date }) => days.includes(weekdayOf(date)) === isOn));
   const onThose =
@@ -82,8 +87,8 @@ function changesIn({
   mentioned,
 }: Claim): { from: number; to: number }[] {
   const meanOver = (span: Span): number => roundedMean(entriesOver(history.entries, span));
-  return [...mentioned, ...present(facts.map(({ habitId, span }) => !habitId && span))].flatMap(
-    (span) => spanBefore(span).map((before) => ({ from: meanOver(before), to: meanOver(span) })),
+  return [...mentioned, ...spansGathered(facts)].flatMap((span) =>
+    spansBefore(span).map((before) => ({ from: meanOver(before), to: meanOver(span) })),
   );
 }
 
@@ -101,7 +106,7 @@ function isMisordered(claim: Claim): boolean {
   const to =
     others.find(({ start }) => /\bto $/.test(reading.bare.slice(0, start))) ??
     others.findLast(({ start, unit }) => start < figure.start && unit !== "point");
-  if (!to || !/\bfrom $/i.test(reading.bare.slice(0, figure.start))) return false;
+  if (!to || !/\bfrom $/i.test(figure.before)) return false;
   const isBackwards = changesIn(claim).some(
     (change) => change.to === figure.value && change.from === to.value && change.from !== change.to,
   );
@@ -139,12 +144,12 @@ export function isScored(claim: Claim): boolean {
   const isWhole =
     Number.isInteger(figure.value) && !/\.0/.test(reading.bare.slice(figure.start, figure.end));
   const slack = isWhole ? 0.25 : 0.051;
-  const before = reading.bare.slice(0, figure.start);
+  const { before } = figure;
   const isDifference =
     /^(?:point|higher|lower|better)$/.test(figure.unit) ||
     (/\b(?:by|up|down|(?:gap|drop|rise|difference) of)(?: \w+)? $|\+$/i.test(before) &&
       !/\b(?:from|to|at) $/i.test(before)) ||
-    /^ (?:above|below|up|down)\b/i.test(reading.bare.slice(figure.end));
+    /^ (?:above|below|up|down)\b/i.test(figure.after);
   if (isDifference) return isGap(claim, slack);
 
   if (isMisordered(claim)) return false;

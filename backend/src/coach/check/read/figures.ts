@@ -1,5 +1,5 @@
-import { stemOf } from "../language/stems";
-import { isPastForm } from "../language/verbs";
+import { stemOf } from "../../language/stems";
+import { isPastForm } from "../../language/verbs";
 import { NUMBER, ORDINAL, valueOf } from "./number-words";
 import { anyOf, BLANK, blanked, oneOf, type Place, placeOf } from "./places";
 
@@ -13,6 +13,9 @@ export interface Figure extends Place {
   unit: string;
   /** After "about", "over", "nearly" and the like. */
   hedge: "about" | "over" | "under" | null;
+  /** The text on either side. */
+  before: string;
+  after: string;
 }
 
 const LEAD =
@@ -45,11 +48,12 @@ const BEFORE_A_UNIT =
 const NO_UNIT =
   oneOf(`and or on in to for over with at is are was were that this so but when against vs
   versus otherwise without out across overall from since a an you your it them now right each per by
-  before after if than as up down currently average means stands sits shows says tells [§¤].*`);
+  before after if than as up down off currently average means stands sits shows says tells [§¤].*`);
 const HEDGES = {
   over: /\b(?:(?<!just )over|more than|at least|above|upwards of)(?: an?)? $/i,
   under: /\b(?:nearly|almost|under|less than|fewer than|below|shy of)(?: an?)? $/i,
-  about: /\b(?:about|around|roughly|approximately|close to|near|some|just over)(?: an?)? $|~$/i,
+  about:
+    /\b(?:about|around|roughly|approximately|closer? to|near|nearer|some|just over)(?: an?)? $|~$/i,
 } as const;
 
 function unitAfter(rest: string): string {
@@ -57,6 +61,13 @@ function unitAfter(rest: string): string {
   const word = /^(?:the|your|last)$/.test(words[0]!)
     ? ""
     : (words.find((one) => !BEFORE_A_UNIT.test(one)) ?? "");
+  // "Eight work nights" counts nights.
+  if (
+    !NO_UNIT.test(word) &&
+    !/^(?:min|hour)|s$/.test(word) &&
+    /^(?:days|nights)$/.test(words[words.indexOf(word) + 1] ?? "")
+  )
+    return "dai";
   if (NO_UNIT.test(word) || word === "s" || isPastForm(word)) return "";
   const stem = word.startsWith(BLANK.name) ? "time" : stemOf(word);
   return UNITS[stem] ?? stem;
@@ -122,6 +133,8 @@ export function figuresIn(text: string): Figure[] {
         ...readMatch(form, match),
         unit: form === "clock" ? "" : unit,
         hedge,
+        before,
+        after,
       });
     }
   }

@@ -22,7 +22,7 @@ const KEPT = new RegExp(
 );
 const NEGATION = /(?<!\bwhy )\b(?:not(?! (?:bad|only|just))|never|without|no|none)\b|n['’]t\b/gi;
 
-/** `atoms` are the places of what is checked. "And" or "to" between two of a kind parts them. */
+/** Split at punctuation and conjunctions, and at "and" or "to" between two figures. */
 export function clausesOf(bare: string, figures: readonly Place[]): Clause[] {
   const marks = placesOf(BREAK, bare).map(({ end }) => end);
   const between = figures.slice(1).flatMap((figure, at) => {

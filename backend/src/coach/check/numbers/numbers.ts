@@ -1,0 +1,120 @@
+import { answersText } from "@habit-coach/core/safety/recent";
+import type { Reflection } from "@habit-coach/core/schemas/records";
+
+import { isAmount, isClaim, NUMBERS_A_DAY, STUDIES } from "./claims";
+import { stanceAt } from "../read/clauses";
+import { isCounted } from "./counts";
+import { type Evidence, spansOf, type Thread, Unsupported } from "../evidence";
+import { frameOf } from "../frame";
+import { wordIn } from "../read/places";
+import { findsNothing, type Reading } from "../read/reading";
+import { isScored } from "./scores";
+import { entriesOver } from "../read/spans";
+import { isInEntries, isInFacts, isInTexts, isMentionCount } from "./stated";
+import { isDuration, isStreak } from "./streaks";
+import type { Claim } from "./subjects";
+import { timesIn } from "../read/times";
+
+type Topic = "streak" | "score" | "count";
+
+const STREAK =
+  wordIn(`streaks? in_a_row straight(?!_after) consecutive\\w* unbroken chain on_the_trot
+  (?:days|nights|weeks)_running and_counting back-to-back run_of without_a_(?:miss|break|slip|gap)
+  \\w+-(?:day|night)_run`);
+const SCORE = wordIn("scor\\w+ averag\\w+ mean rated? ratings? mood points?");
+const HEARSAY =
+  wordIn(`you_(?:say|said|mention\\w*|told|think|thought|feel|remember|guess\\w*|put|rate\\w*|gave)
+  confiden\\w+`);
+
+const GROUNDS: Record<Topic, (claim: Claim) => boolean> = {
+  streak: isStreak,
+  score: isScored,
+  count: (claim) =>
+    isDuration(claim) ?? (isCounted(claim) || isInFacts(claim) || isMentionCount(claim)),
+};
+
+/** Which of the app's measures a figure could be, by its form and then by the nearest word for one. */
+function topicsOf({ figure, context, thread, evidence }: Claim): Topic[] {
+  const { form, value, of, unit, before, after } = figure;
+  const isDecimal = !Number.isInteger(value);
+  const couldBeScore =
+    value <= 10 &&
+    (/^(?:|point|score|rate|higher|lower|better)$/.test(unit) || (unit === "dai" && isDecimal));
+  if (form === "ratio" && of === 10 && couldBeScore) return ["score", "count"];
+  if (form !== "plain" || /^(?: \w+)? (?:(?:10|[1-9])['’]?s|scores|ratings)\b/.test(after))
+    return ["count"];
+  if (couldBeScore && (isDecimal || unit === "point" || /\ban? $/i.test(before))) return ["score"];
+  if (NUMBERS_A_DAY.test(before)) return ["streak"];
+  for (const [at, text] of [...context, thread.shown.at(-1), evidence.messages[0]].entries()) {
+    const topic = STREAK.test(text ?? "")
+      ? "streak"
+      : couldBeScore && SCORE.test(text ?? "") && "score";
+    if (topic) return at === 0 && !/^(?:miss|slip|entri)/.test(unit) ? [topic] : [topic, "count"];
+  }
+  const topics: Topic[] = couldBeScore ? ["score", "count"] : ["count"];
+  return /\b(?:best|longest|record|went|lasted)\b/i.test(context[0]!)
+    ? ["streak", ...topics]
+    : topics;
+}
+
+function isGrounded(claim: Claim): boolean {
+  const { figure, reading, evidence, thread, pointedTo, spans, tracks, time, words, isPast } =
+    claim;
+  const { history, said, given, asked } = evidence;
+  if (STUDIES.test(reading.bare)) return false;
+  const dated = pointedTo.map(answersText);
+  const others =
+    pointedTo.length > 0
+      ? []
+      : (spans?.flatMap((span) => entriesOver(history.entries, span)) ?? evidence.entries);
+  const proposed = [...given, ...thread.shown];
+  if (isAmount(figure, reading)) {
+    const names = history.tracks.map(({ habit }) => habit.name);
+    // "At 9" is a time or a score.
+    const mayBeScore =
+      figure.unit === "" && figure.form === "plain" && /\bat $/.test(figure.before);
+    return (
+      isInTexts(claim, [...dated, ...said, ...proposed, ...names]) ||
+      isInEntries(claim, others) ||
+      (mayBeScore && isScored(claim))
+    );
+  }
+  if (
+    findsNothing(reading, figure) &&
+    isInTexts(claim, [...said, ...asked.map(({ text }) => text)])
+  )
+    return true;
+
+  const topics = topicsOf(claim);
+  if (topics.some((topic) => GROUNDS[topic](claim)) || isInTexts(claim, dated)) return true;
+  // What the user asserts about their record is theirs to say, and no evidence that it is so.
+  const isMeasured =
+    tracks.length > 0 ||
+    topics[0] === "streak" ||
+    (topics[0] === "score" && (time || /averag/i.test(words)));
+  if (isMeasured) return !time && HEARSAY.test(figure.before) && isInTexts(claim, said);
+  return isInEntries(claim, others) || isInTexts(claim, isPast ? said : [...said, ...proposed]);
+}
+
+export function checkNumbers(
+  reading: Reading,
+  evidence: Evidence,
+  thread: Thread,
+  pointedTo: Reflection[],
+): void {
+  const claimed = reading.figures.filter((figure) => isClaim(figure, reading));
+  if (claimed.length === 0) return;
+  const question = (evidence.messages[0] ?? "").replace(/\bmy week\b/i, "last week");
+  const times = [...reading.times, ...timesIn(question, evidence.history.today)];
+  const mentioned = [...times.flatMap((time) => spansOf(time, evidence)), ...thread.spans];
+  for (const figure of claimed) {
+    const isPast = stanceAt(reading.clauses, figure) === "past";
+    const frame = frameOf(figure, reading, evidence);
+    if (
+      !isGrounded({ ...frame, figure, reading, evidence, thread, pointedTo, mentioned, isPast })
+    ) {
+      const words = reading.sentence.slice(figure.start, figure.end);
+      throw new Unsupported(`a number that the record does not bear out (${words})`);
+    }
+  }
+}

@@ -1,0 +1,71 @@
+import type { Track } from "@habit-coach/core/habits/track";
+import type { Reflection } from "@habit-coach/core/schemas/records";
+
+import { present, type Span } from "../../gather/fact";
+import { activeTracks } from "../../history";
+import { type Evidence, habitsInHand, type Thread } from "../evidence";
+import type { Figure } from "../read/figures";
+import type { Frame } from "../frame";
+import { wordIn } from "../read/places";
+import type { Reading } from "../read/reading";
+import { allTime, spansBefore } from "../read/spans";
+import { ACTIVITIES } from "../read/vocabulary";
+
+/** A number that needs grounds, with all that its sentence says of it. */
+export interface Claim extends Frame {
+  figure: Figure;
+  reading: Reading;
+  evidence: Evidence;
+  thread: Thread;
+  /** The entries that the sentence quotes or dates. */
+  pointedTo: Reflection[];
+  /** Spans that the sentence, the reply or the question has named. */
+  mentioned: Span[];
+  isPast: boolean;
+}
+
+export const OF_THE_JOURNAL = wordIn(`entr(?:y|ies) reflect\\w* journal(?:l?ed|l?ing)
+  check(?:ed)?[_-]ins? (?:wrote|written|writing)(?!_about)`);
+export const OF_SOMETHING_WRITTEN = wordIn(`goals? commitments? intentions? mention\\w*
+  (?:wrote|written)_about lessons? plans?`);
+const EARLIER = wordIn("before previous prior earlier preceding");
+
+/** A number with no habit named is about the habit in hand, unless its clause is about something else. */
+export function habitsMeant({
+  figure,
+  tracks,
+  told,
+  words,
+  side,
+  thread,
+  evidence,
+}: Claim): Track[] {
+  if (told.some((stem) => ACTIVITIES.has(stem))) return [];
+  if (tracks.length > 0) return tracks;
+  // A ratio or a share is seldom right by chance, so it needs less to tie it to a habit.
+  const isTelling = figure.form !== "plain";
+  const isOfTheLog = side !== null || /streak|best|record/i.test(words);
+  if ((told.length > Number(isOfTheLog) && !isTelling) || OF_SOMETHING_WRITTEN.test(words))
+    return [];
+  const inHand = [
+    ...habitsInHand(evidence, thread),
+    ...(isTelling ? habitsInHand(evidence, {}) : []),
+  ];
+  const isOfAnyHabit = told.length === 0 && (isOfTheLog || (isTelling && !/\byou\b/i.test(words)));
+  return inHand.length === 0 && isOfAnyHabit ? activeTracks(evidence.history) : inHand;
+}
+
+/** The spans that a number may cover: the one that it names, or else any that is in play. */
+export function spansMeant(
+  { spans, mentioned, words, compares, evidence }: Claim,
+  gathered: Span[],
+): Span[] {
+  if (spans) return spans;
+  const inPlay = [...mentioned, ...gathered];
+  const earlier = compares || EARLIER.test(words) ? inPlay.flatMap(spansBefore) : [];
+  return [allTime(evidence.history.today), ...inPlay, ...earlier];
+}
+
+/** The spans of the facts about one habit, or about none. */
+export const spansGathered = (facts: Evidence["facts"], track?: Track): Span[] =>
+  present(facts.map(({ habitId, span }) => habitId === track?.habit.id && span));
