@@ -61,7 +61,15 @@ export function hasFalseNumber(sentence: string, grounds: Grounds): boolean {
     !named.some((habit) => isNamed(habit, line)) &&
     journal.habits.some((habit) => isNamed(habit, line));
   const lines = [...given, ...said].filter((line) => !isAboutOther(line)).map(numbersIn);
-  const rest = frame.replace(RATIO, "");
+  // A percentage that restates a ratio beside it stands or falls with that ratio.
+  const shares = [...frame.matchAll(RATIO)].map(
+    ([, part, whole]) => (100 * Number(part)) / Number(whole),
+  );
+  const rest = frame
+    .replace(RATIO, "")
+    .replace(/(\d+(?:\.\d+)?)%/g, (text, value) =>
+      shares.some((share) => Math.abs(share - Number(value)) <= 0.5) ? "" : text,
+    );
   const claims = [
     ...[...frame.matchAll(RATIO)].map(([, part, whole]) =>
       whole === "10" ? [part] : [part, whole],
