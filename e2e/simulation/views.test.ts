@@ -54,6 +54,17 @@ test("a tap that storage refuses is taken back, and a later one still counts", a
   expect([seen.at(-1), countOn(await open(disk))]).toEqual([1, 1]);
 });
 
+test("keys typed while storage is busy share a write, and none is lost", async () => {
+  const { disk, store } = await storeWithHabit();
+  const type = (key: string) => store.locals.update("draft", "", (text) => text + key);
+  const first = type("a");
+  await new Promise((resolve) => queueMicrotask(() => resolve(null)));
+  const before = disk.bytesWritten;
+  await Promise.all([first, ...[..."b".repeat(200)].map(type)]);
+  expect(disk.bytesWritten - before).toBeLessThan(2000);
+  expect((await open(disk)).locals.get("draft", "")).toBe(`a${"b".repeat(200)}`);
+});
+
 const day = fc.integer({ min: -4, max: 4 }).map((step) => shiftDay(NIGHT, step * 200));
 const id = fc.constantFrom("a", "b", "c", "d", "e");
 const edit = fc.oneof(
