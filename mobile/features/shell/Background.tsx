@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { useOnline } from "@/lib/sync/status";
 
-import { type Follower, loadFollowers } from "./followers";
+import { type Follower, loadFollowers, startFollowers } from "./followers";
 import { preloadScreens } from "./preload";
 
 // Long enough for the first screen to be painted before anything competes with it.
@@ -33,10 +33,7 @@ export function Background(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [online, screensLoaded]);
 
-  useEffect(() => {
-    const stops = followers?.map((follower) => follower.start());
-    return () => stops?.forEach((stop) => stop());
-  }, [followers]);
+  useEffect(() => followers && startFollowers(followers), [followers]);
 
   return screensLoaded ? <View testID="screens-loaded" /> : null;
 }

@@ -11,10 +11,9 @@ import { onSessionEnd, restoreSession, useSession } from "@/lib/session/session"
 import { t } from "@/locales";
 
 import { AppProviders } from "./AppProviders";
-import { loadFollowers } from "./followers";
+import { beforeSessionEnds } from "./followers";
 
-// A session can end at launch, before the followers that clean up after it have loaded.
-onSessionEnd(async () => void (await Promise.allSettled([loadFollowers()])));
+onSessionEnd(beforeSessionEnds);
 
 // Not in an effect: storage is read while the router starts.
 void restoreSession();

@@ -1,3 +1,5 @@
+import { getSession, type Session } from "@/lib/session/session";
+
 export interface Follower {
   /** Returns the function that stops it. */
   start(): () => void;
@@ -18,4 +20,18 @@ const FOLLOWERS: (() => Promise<Follower>)[] = [
 
 export function loadFollowers(): Promise<Follower[]> {
   return Promise.all(FOLLOWERS.map((load) => load()));
+}
+
+let ending: Session | undefined;
+
+/** A session can end at launch, before the followers that clean up after it have loaded. */
+export async function beforeSessionEnds(): Promise<void> {
+  ending = getSession();
+  await Promise.allSettled([loadFollowers()]);
+}
+
+/** Not in a session that is ending, where they would undo their own cleaning up. */
+export function startFollowers(followers: readonly Follower[]): () => void {
+  const stops = getSession() === ending ? [] : followers.map((follower) => follower.start());
+  return () => stops.forEach((stop) => stop());
 }
