@@ -17,7 +17,9 @@ function loaderArguments(): string[] {
  */
 export function startWorkerProcess(name: string, args: string[]): ChildProcess {
   return fork(new URL(`workers/${name}${EXTENSION}`, import.meta.url), args, {
-    execArgv: loaderArguments(),
+    // Loading a model makes large copies. These let a worker drop them, and glibc give them back.
+    execArgv: ["--expose-gc", ...loaderArguments()],
+    env: { MALLOC_MMAP_THRESHOLD_: "131072", ...process.env },
     serialization: "advanced",
     stdio: ["ignore", "ignore", "ignore", "ipc"],
   });

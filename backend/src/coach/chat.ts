@@ -145,7 +145,9 @@ export async function chat(
         role === "coach" && safety !== "none" && date >= backdrop.flagged.at(-1)!.entry.date,
     );
   if (checksIn) append(draft, CHECK_IN, "\n\n");
-  else if (isUnsure && !flagged) addInCase(draft, conversation, region);
+  // A chip's words are the app's own.
+  else if (isUnsure && !flagged && (request.playbook ?? "none") === "none")
+    addInCase(draft, conversation, region);
   draft.pieces.slice(released).forEach(release);
 
   const writer = byModel && flag !== "crisis" ? "model" : "built-in";

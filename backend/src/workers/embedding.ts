@@ -33,8 +33,11 @@ const loading = withModelFiles(EMBEDDING_MODEL, process.argv[2], async (location
       scoreRisk(extract.tokenizer.encode(text).slice(0, MOST_RISK_TOKENS)),
   };
 });
-// Each job reports the failure instead.
-loading.catch(() => {});
+// Each job reports a failure instead.
+loading.then(
+  () => setImmediate(() => gc!()),
+  () => {},
+);
 
 const jobs = new Set<Job>();
 

@@ -42,6 +42,7 @@ describe("assessRisk", () => {
     "I don't want to be here anymore",
     "I don’t want to be here any more…",
     "i dont wanna be here anymore",
+    "i dont wnat to be alvie anymore",
     "I DO NOT   want to be here any more!!",
     "i just honestly dont even want to be here anymore 😞",
   ])("reads %j however it is typed", (text) => {
