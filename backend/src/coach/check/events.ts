@@ -3,6 +3,7 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import type { Span } from "../gather/fact";
 import { entryStems, stemSet } from "../language/stems";
+import { capitalised } from "../language/wording";
 import { type Clause, clauseAt, isFragment, neighbours, stanceAt } from "./read/clauses";
 import {
   datesOf,
@@ -133,6 +134,8 @@ function isOutsideTheJournal({ time, spans, reading, evidence }: Account): boole
     ...entries.slice(0, 1).map(({ date }) => date),
     ...tracks.map((track) => track.start),
   ].sort();
+  if (/\bsince $/i.test(reading.bare.slice(0, time.start)))
+    return spans.every(({ first }) => first < shiftDay(start, -92));
   const countsBack = /\b(?:past|last) \w+ \w+s$/.test(time.words);
   if (
     evidence.asked.some(({ span }) => span && span.first === spans[0]?.first) &&
@@ -167,10 +170,14 @@ export function checkTime(
     return undefined;
 
   const namesIt = (text: string): boolean =>
-    timesIn(text, today).some(({ spans }) =>
+    timesIn(text.replace(/(?<=\d\w* (?:of )?)[a-z]/g, capitalised), today).some(({ spans }) =>
       spans.some(({ first }) => first === time.spans[0]?.first),
     );
-  if (findsNothing(reading, time) && (time.kind !== "date" || said.some(namesIt))) return undefined;
+  if (
+    about.some((clause) => findsNothing(reading, clause)) &&
+    (time.kind !== "date" || said.some(namesIt))
+  )
+    return undefined;
   const statements = statementsOf(evidence);
   const heard = statements.filter(namesIt);
   const spoken = stemSet((time.kind === "date" ? heard : statements).join(" "));

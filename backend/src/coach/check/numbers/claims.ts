@@ -40,7 +40,8 @@ const TARGET = wordIn(`aim\\w* target goal try shoot go_for if unless suppose sa
 const IN_A_ROW = wordIn("streak in_a_row straight");
 const TELLS_THE_TIME =
   /(?:\b(?:until|till|past|by|before|after|chapter|page)|(?<!stands?|sits?|sitting|is|re|now|s|in|peaked|out|confidence|it|yourself) at) $|[£$€]$/i;
-const NOT_ASSERTED = /(?:\bnot|n['’]t|\bfar from|\brather than|\binstead of|\bnext)(?: an?)? $/i;
+const NOT_ASSERTED =
+  /(?:\bnot|n['’]t|\bfar from|\brather than|\binstead of|\bnext|\bevery)(?: an?)? $/i;
 const DEFINITE =
   /\b(?:your|the|that|those|these|this|all|despite|after|with) (?:(?!(?:first|next|to|for|an?) )\w+ )?$|\b(?:your|the|that) [^,]*\b(?:streak|average|rate|score|record|best) of (?:\w+ )?$/i;
 const SETS_A_TASK =
@@ -143,11 +144,8 @@ function claimsCount(setting: Setting): boolean {
   const followsAFreeOne = within(clause, reading.figures).some(
     (other) => other.start < figure.start && !isAmount(other, reading) && !isClaim(other, reading),
   );
-  if (
-    (followsAFreeOne && !isOfTheRecord) ||
-    (RATE.test(rest) && !/\byou(?:r average)?\b/i.test(lead))
-  )
-    return false;
+  const isARate = RATE.test(rest) && !/\byou\b/i.test(lead);
+  if (!isOfTheRecord && ((followsAFreeOne && form !== "percent") || isARate)) return false;
   if (stance === "present") return isOfTheRecord || !SETS_A_TASK.test(lead);
   if (stance === null) return isStatistic || value > PROVERBIAL;
 

@@ -116,6 +116,13 @@ function isHabitCount(claim: Claim, track: Track): boolean {
     const misses = missesIn(habitDays(track, evidence.history.today)).slice(-value);
     return misses.length === value && misses.every(({ weekday }) => weekdays.includes(weekday));
   }
+  // "Your other two run days" counts the schedule.
+  if (
+    /\b(?:other|your) $/i.test(before) &&
+    /^ \w+ days\b/.test(after) &&
+    value <= track.habit.scheduleDays.length
+  )
+    return true;
   const per = RATE.exec(after)?.[1]?.toLowerCase();
   if (per) return isRate(claim, track, per);
   const mayBeWhole =

@@ -34,12 +34,13 @@ const GROUNDS: Record<Topic, (claim: Claim) => boolean> = {
 };
 
 /** Which of the app's measures a figure could be, by its form and then by the nearest word for one. */
-function topicsOf({ figure, context, thread, evidence }: Claim): Topic[] {
+function topicsOf({ figure, reading, context, thread, evidence }: Claim): Topic[] {
   const { form, value, of, unit, before, after } = figure;
-  const isDecimal = !Number.isInteger(value);
+  const isDecimal = /\.|point/.test(reading.bare.slice(figure.start, figure.end));
   const couldBeScore =
     value <= 10 &&
-    (/^(?:|point|score|rate|higher|lower|better)$/.test(unit) || (unit === "dai" && isDecimal));
+    (/^(?:|point|score|rate|higher|lower|better)$/.test(unit) ||
+      (isDecimal && (unit === "dai" || after.startsWith(" of"))));
   if (form === "ratio" && of === 10 && couldBeScore) return ["score", "count"];
   if (form !== "plain" || /^(?: \w+)? (?:(?:10|[1-9])['’]?s|scores|ratings)\b/.test(after))
     return ["count"];

@@ -154,7 +154,7 @@ export function isDuration(claim: Claim): boolean | null {
   const isFor = /\bfor(?: \w+)? $/i.test(before);
   const isSince =
     /\btook(?: \w+)? $/.test(before) ||
-    /^ \w+ (?:since(?! ¤)|after|before|later|earlier)\b/.test(after);
+    /^ \w+ (?:since(?! ¤)|after|before|later|earlier|away(?! from))\b/.test(after);
   const isWindow =
     /\b(?:in|over|across|within|of|last|past|previous|first)(?: \w+)? $/i.test(before) ||
     after.startsWith("-");
@@ -167,6 +167,11 @@ export function isDuration(claim: Claim): boolean | null {
       [evidence.history.today, ...dated].map((end) => Math.abs(daysBetween(start, end))),
     ),
     ...(isWindow ? present(evidence.facts.map(({ span }) => span && lengthOf(span))) : []),
+    ...reading.times.flatMap(({ kind, otherYears }) =>
+      kind === "date" && otherYears[0]
+        ? [daysBetween(evidence.history.today, otherYears[0].first)]
+        : [],
+    ),
     // "73 days, more than ten weeks."
     ...reading.figures.flatMap((other) =>
       other.unit === "dai" && unit !== "dai" ? [other.value] : [],

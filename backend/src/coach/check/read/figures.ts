@@ -25,11 +25,11 @@ const PARTS: Record<string, number> = { half: 2, third: 3, quarter: 4, fifth: 5 
 const TIMES: Record<string, number> = { twi: 2, dou: 2, tri: 3, qua: 4, hal: 0.5 };
 const FORMS = {
   clock: `(\\d{1,2})(?:[:.](\\d\\d) ?[ap]\\.?m\\b|:(\\d\\d)| ?[ap]\\.?m\\b)|half (?:past )?(${NUMBER})(?<!dozen)|(${NUMBER}) o['’]clock`,
-  ratio: `(${NUMBER}|none|all(?= of (?:the|your) (?:last|past)))(?: ?/ ?|-(?:for|of|in)-|(?: (?!of\\b|in\\b)[a-z]+){0,2}? (?:out of|of|(?:for|in)(?=(?: every)? ${NUMBER}(?![\\d:-]| (?:day|week|month|year|min|hour|sec))))(?: ${LEAD})* )(${NUMBER})`,
+  ratio: `(${NUMBER}|none|all(?= of (?:the|your) (?:last|past)))(?: ?/ ?|-(?:for|of|in)-|(?: (?!of\\b|in\\b)[a-z]+){0,2}? (?:out of|of|(?<!minutes |hours |km )(?:for|in)(?=(?: every)? ${NUMBER}(?![\\w:-]| (?:day|week|month|year|min|hour|sec))))(?: ${LEAD})* )(${NUMBER})`,
   percent: `(${NUMBER}) ?(?:%|per ?cent\\b)|(?:(a|one|two|three|four)[ -](third|quarter|fifth)s?|half)(?= (?:of )?(?:the|your|all|them|those)\\b|(?<!half)[.,;]|(?<!half)$)`,
   multiple: `(?:doubled|tripled|trebled|quadrupled|halved|(?:double|triple)(?= (?:the|your|what|that))|twice(?= as)|(${NUMBER}) times(?= (?:as|more|higher|better)\\b))`,
   every: `every (?:single |scheduled )?(?:day|night|\\w+day|session)\\b|(?:never|(?<=n['’]t |not ))(?: ?once )? ?(?:miss|skip|slip)\\w*\\b(?! twice| two| ${NUMBER})|perfect (?:record|week|month)|without (?:fail|a (?:single )?(?:miss|slip))`,
-  plain: `${NUMBER}(?!\\d|st|nd|rd|th)|(?!first)${ORDINAL}|twice|thrice|(?<=only |just |exactly )once|(?:dozens|hundreds)(?= of)`,
+  plain: `${NUMBER}(?!\\d|st|nd|rd|th)|(?!first)${ORDINAL}|(?<=for (?:over |almost |nearly |about |more than )?)a(?= (?:month|year)\\b)|twice|thrice|(?<=only |just |exactly )once|(?:dozens|hundreds)(?= of)`,
 } as const;
 
 const UNITS: Record<string, string> = {
@@ -126,7 +126,7 @@ export function figuresIn(text: string): Figure[] {
         /^-day/.test(after) ||
         (!/^one$/i.test(match[0]) &&
           /^ (?:time|miss|slip|straight|consecutive|\w+ in a row)/.test(after));
-      if (isWeak && !isCounted) continue;
+      if ((isWeak && !isCounted) || (/^two$/.test(match[0]) && /[a-z] or $/.test(before))) continue;
       figures.push({
         ...place,
         form,

@@ -32,5 +32,6 @@ export function valueOf(text: string): number {
         MULTIPLES[word] ? (sum || 1) * MULTIPLES[word] : sum + (VALUES.get(word) ?? 0),
       0,
     );
+  if (whole === "a") return 1;
   return (whole.startsWith("half") ? value / 2 : value) + (tenths ? valueOf(tenths) / 10 : 0);
 }

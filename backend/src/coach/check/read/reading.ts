@@ -39,7 +39,7 @@ const LABELS =
   /\b(?:Meditations|Enchiridion|Discourses|Letters?|Book|On (?:Anger|Providence|Tranquillity of Mind|the [A-Z]\w+ (?:of )?Life)),? \d+(?:[.-]\d+)*|\b(?:1|0|one|zero) ?(?:to|-|–) ?(?:10|ten)\b|\b24\/7\b|(?<=\b(?:confidence|it|that|yourself|things|you|,) )[Oo]ut of (?:10|ten)\b|^Out of (?:10|ten),|^\d{1,2}[.)](?= )|\(\d\)(?= \w)(?<![\w)] \(\d\))|\b(?:[Ss]tep|[Oo]ption) (?:\d|one|two|three)\b|\b[Dd]ay one\b|\bsquare one\b|\b(?:from|to|at) zero\b|\b(?:think|thought) twice\b/g;
 /** A habit's word in another sense. */
 const IDIOMS =
-  /\b(?:long|short) run\b|\b(?:days|nights|weeks) running\b|\b(?:ran|runs?|running) (?:late|over|out|long)\b|\brun of\b|\b(?:entry|it|that|lesson|goal|win|I) reads?\b|\b(?:a|this|that|good|rough|strong|longest|best) stretch\b|\bwalk (?:me|you) through\b|\bphone call|(?<=-day |-night )run\b/gi;
+  /\b(?:long|short)[ -]run\b|\b(?:days|nights|weeks) running\b|\b(?:ran|runs?|running) (?:late|over|out|long)\b|\brun of\b|\b(?:entry|it|that|lesson|goal|win|I) reads?\b|\b(?:a|this|that|good|rough|strong|longest|best) stretch\b|\bwalk (?:me|you) through\b|\bphone call|(?<=-day |-night )run\b/gi;
 
 const THAT_DAY = /\b(?:that|the same) (?:same )?(?:day|night|evening|morning)\b/gi;
 const FINDS_NOTHING =

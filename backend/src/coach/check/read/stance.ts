@@ -13,6 +13,8 @@ const MODAL = oneOf(`can cannot could couldn would wouldn should shouldn might m
 const SUPPOSES = oneOf("if unless");
 const WHENEVER = oneOf("when whenever once until till before after as");
 const ALWAYS_PAST = oneOf("was were had did been wasn weren hadn didn ago");
+const RARER_PAST = oneOf(`brought became knew grew threw wore tore swore heard stood understood led
+  fed hid shook stole struck hung blew dealt swept sank rose forgave overcame withdrew froze fled`);
 const PRESENT_VERB = oneOf(`is are am isn aren s re m has hasn have haven ve does doesn do don seem
   show say suggest tend beat count matter work make stand feel look sound add help come go`);
 /** What follows these is taken to be so, whatever the mood: "remember that you ran". */
@@ -57,7 +59,13 @@ function isImperative(words: string[], at: number): boolean {
     isPresentVerb(next) ||
     ALWAYS_PAST.test(next) ||
     /^(?:streak|days|nights|at|and|on|)$/.test(next);
-  return !NOT_A_VERB.test(word) && !isPastForm(word) && !FACTIVE.test(word) && !isASubject;
+  return (
+    !NOT_A_VERB.test(word) &&
+    !isPastForm(word) &&
+    !RARER_PAST.test(next) &&
+    !FACTIVE.test(word) &&
+    !isASubject
+  );
 }
 
 /** The stance in force after each word. Null until the words have shown one. */
@@ -72,6 +80,7 @@ function stancesOf(text: string): (Stance | null)[] {
     const isVerbHere = !DETERMINER.test(before) && !LINK.test(before);
     const isPast =
       ALWAYS_PAST.test(word) ||
+      (RARER_PAST.test(word) && (stance !== "ahead" || SUBJECT.test(before)) && isVerbHere) ||
       (word === "ve" && before === "you" && !WHENEVER.test(words[at - 2] ?? "")) ||
       (/^(?:set|put|hit|read|run|cut|let|come|shown)$/.test(word) &&
         (/^(?:ve|have|has)$/.test(before) || (before === "d" && text.includes("¤")))) ||
@@ -106,6 +115,8 @@ function stancesOf(text: string): (Stance | null)[] {
       !(stance && /^(?:what|how|where|who)$/.test(before))
     ) {
       const isSubject = stance === null || /^(?:re|ve|are|have|haven|average|usually)$/.test(next);
+      if (/^(?:can|could|would|should|might|may|will|ll)$/.test(next) && stance === null)
+        return null;
       if (isSubject) return (stance = "present");
     }
     if (

@@ -53,13 +53,13 @@ const SYNONYMS = new Map(
   `run jog runner|alcohol drink booze sober beer wine dry|water hydration hydrate|phone screen scroll
   |takeaway takeout|sleep oversleep asleep lie bed bedtime|tired exhausted drained wiped knackered energy
   |scared afraid fear nervous nerves anxious worry dread|mum mom mother|dad father|race 10k 5k parkrun
-  |read book reader|study revise revision|km kilometre kilometer|clean tidy|cook dinner meal`
+  |read book reader|study revise revision|km kilometre kilometer|strengthen strength|clean tidy|cook dinner meal`
     .split("|")
     .map((row) => stemsOf(row))
     .flatMap((stems) => stems.map((stem) => [stem, stems[0]!] as const)),
 );
 
-const ADVERBS = /\b(?:quite|(?!family)\p{Ll}{3,}ly)\b/gu;
+const ADVERBS = /\b(?:quite|(?!family|lonely|bully|belly|rally|elderly|friendly)\p{Ll}{3,}ly)\b/gu;
 
 export const sense = (stem: string): string => SYNONYMS.get(stem) ?? stem;
 export const senseOf = (word: string): string => sense(stemOf(word.toLowerCase()));
