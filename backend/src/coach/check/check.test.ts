@@ -161,6 +161,7 @@ describe("invented sentences are dropped", () => {
     "Your average has fallen from 7.7 to 7.1.",
     "Your days average 4.3 when you read.",
     "You've had five perfect 10s.",
+    'If nothing goes wrong", you said of the launch.',
     "Your scores have tripled since last week.",
     "Overload comes up in 23 of your entries.",
     "You ordered takeaway three times this week.",

@@ -13,6 +13,8 @@ const WORDS_LIFTED_FROM_INSTRUCTIONS = 9;
 const LONGEST_SENTENCE = 900;
 const NOISE =
   /<\/?[a-z|][^>]*>|^\s*[{}[\]]|```|\uFFFD|[\u0000-\u0008]|(.)\1{11}|\b(\S+)(?: \2\b){4}/i;
+/** After a mark that was left open, quoted and unquoted words change places. */
+const CLOSES_AN_UNOPENED_QUOTATION = /^[^"“„]*[a-z][.!?]?"(?![\p{L}\d])/u;
 const SCAFFOLDING =
   /^(?:- )?(?:Method|This turn|The app['’]s notes|Their (?:message|notes)|Passages? on offer|Facts|Habits|(?:Related|Latest) entries|Facts for this request|User|Assistant|System)\b.{0,12}:|\), score \d+;|; (?:win|lesson|goal) "|; previous goal |\((?:to do|to avoid), |\b[Tt]he user\b|\bPlan line\b|^The (?:message|instructions?) (?:suggests|says|asks)|\[passage ID/i;
 
@@ -28,7 +30,11 @@ export function isProse(text: string): boolean {
   const letters = text.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
   const visible = text.match(/[^\s\d]/g)?.length ?? 0;
   return (
-    text.length <= LONGEST_SENTENCE && !NOISE.test(text) && letters > 0 && letters >= visible * 0.4
+    text.length <= LONGEST_SENTENCE &&
+    !NOISE.test(text) &&
+    !CLOSES_AN_UNOPENED_QUOTATION.test(text) &&
+    letters > 0 &&
+    letters >= visible * 0.4
   );
 }
 
