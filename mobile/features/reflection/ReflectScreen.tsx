@@ -1,23 +1,32 @@
 import type { Day } from "@habit-coach/core/day";
 import { nightRefusal } from "@habit-coach/core/reflections/nights";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useStore } from "zustand";
 
 import { getRecords } from "@/lib/store/records";
 import { getToday } from "@/lib/time/today";
 
+import { Ending } from "./components/Ending";
 import { NightRefused } from "./components/NightRefused";
 import { Steps } from "./components/Steps";
 import { drafts } from "./drafts";
-import { useReflectionForm } from "./hooks/useReflectionForm";
-import { SummaryScreen } from "./SummaryScreen";
+import { STEPS, useReflectionForm } from "./hooks/useReflectionForm";
 
 /** The Summary takes the steps' place: a navigation would cost as much again as drawing it. */
 function Form({ date }: { date: Day }): ReactElement {
   const store = useReflectionForm(date);
   const finished = useStore(store, (state) => state.finished);
-  return finished ? <SummaryScreen date={date} /> : <Steps store={store} />;
+  const nearTheEnd = useDeferredValue(
+    useStore(store, ({ step }) => step === STEPS),
+    false,
+  );
+  return (
+    <>
+      {!finished && <Steps store={store} />}
+      {(finished || nearTheEnd) && <Ending store={store} />}
+    </>
+  );
 }
 
 function Night({ asked }: { asked: string | undefined }): ReactElement {

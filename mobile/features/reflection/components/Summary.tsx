@@ -1,7 +1,8 @@
-import type { Day } from "@habit-coach/core/day";
+import type { Nights } from "@habit-coach/core/reflections/answers";
 import { lookBack } from "@habit-coach/core/reflections/look-back";
 import { reflectionRisk } from "@habit-coach/core/safety/recent";
-import type { ReactElement } from "react";
+import type { Reflection } from "@habit-coach/core/schemas/records";
+import { memo } from "react";
 
 import { goBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";
@@ -12,25 +13,25 @@ import { Screen } from "@/components/ui/Screen";
 import { Words } from "@/components/ui/Words";
 import { useReadRisk } from "@/features/help/riskReader";
 import { SupportCard } from "@/features/help/SupportCard";
-import { useRecords } from "@/lib/store/records";
 import { shortDate } from "@/lib/text/dates";
 import { useToday } from "@/lib/time/today";
 import { t } from "@/locales";
 
-import { NightMissing } from "./components/NightRefused";
-import { SummaryHero } from "./components/SummaryHero";
-import { TalkButton } from "./components/TalkButton";
-import { WeekCard } from "./components/WeekCard";
-import { openEntry } from "./navigation";
-import { spokenScore } from "./wording";
+import { openEntry } from "../navigation";
+import { spokenScore } from "../wording";
+import { SummaryHero } from "./SummaryHero";
+import { TalkButton } from "./TalkButton";
+import { WeekCard } from "./WeekCard";
 
-export function SummaryScreen({ date }: { date: Day }): ReactElement {
+interface SummaryProps {
+  entry: Reflection;
+  nights: Nights;
+}
+
+export const Summary = memo(function Summary({ entry, nights }: SummaryProps) {
+  const { date } = entry;
   const today = useToday();
   const read = useReadRisk();
-  const nights = useRecords("Reflection");
-  const entry = nights.get(date);
-  if (!entry) return <NightMissing date={date} />;
-
   const risk = reflectionRisk(entry, read);
   if (risk.level === "crisis") {
     return (
@@ -77,4 +78,4 @@ export function SummaryScreen({ date }: { date: Day }): ReactElement {
       )}
     </Page>
   );
-}
+});
