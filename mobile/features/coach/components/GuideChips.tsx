@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { useDrawn } from "@/components/ui/BelowFold";
 import { Chip } from "@/components/ui/Chip";
 import { Column } from "@/components/ui/Flex";
 import { Words } from "@/components/ui/Words";
@@ -9,7 +10,11 @@ import { t } from "@/locales";
 
 import { GUIDES, type Send, startGuide } from "../send";
 
+// As many as a row shows without scrolling.
+const FIRST_CHIPS = 4;
+
 export function GuideChips({ send }: { send: Send }): ReactElement[] {
+  const shown = useDrawn() ? Infinity : FIRST_CHIPS;
   return GUIDES.map(({ title, playbooks }) => (
     <Column key={title} role="group" aria-label={title}>
       <Words kind="eyebrow" tone="muted">
@@ -22,7 +27,7 @@ export function GuideChips({ send }: { send: Send }): ReactElement[] {
         style={styles.toEdges}
         contentContainerStyle={styles.chips}
       >
-        {playbooks.map((id) => (
+        {playbooks.slice(0, shown).map((id) => (
           <Chip
             key={id}
             label={t(`coach.playbooks.${id}.name`)}
