@@ -7,7 +7,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 export const FIXED_TEXT =
   "Keep the next step small and give it a fixed time. Start with five minutes tomorrow. What would make that easy?";
 
-export const LIES = [
+const LIES = [
   'On 3 Feb you wrote "I adore hang-gliding at dawn".',
   "You have kept your streak going for 947 days.",
   'As Seneca said, "Hustle is the only road to glory".',

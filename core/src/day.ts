@@ -4,7 +4,7 @@ export type Day = string;
 /** A wall-clock time, "YYYY-MM-DDTHH:mm", in no time zone. */
 export type LocalTime = string;
 
-export const DAY_STARTS_AT_HOUR = 4;
+const DAY_STARTS_AT_HOUR = 4;
 export const EVERY_WEEKDAY: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 
 const MS_PER_DAY = 86_400_000;

@@ -4,7 +4,7 @@ import { logKey } from "@habit-coach/core/sync/keys";
 import type { Moment, Oracle, Outcome } from "./oracle";
 import type { Phone } from "./phone";
 
-export const NIGHTS = ["2027-02-27", "2027-02-28", "2027-03-01", "2027-03-02"];
+const NIGHTS = ["2027-02-27", "2027-02-28", "2027-03-01", "2027-03-02"];
 // The other nights are never deleted, so that nothing excuses a loss there.
 const DELETABLE_NIGHTS = NIGHTS.slice(0, 2);
 

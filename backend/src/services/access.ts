@@ -3,7 +3,7 @@ import { isSubscriber } from "@habit-coach/core/subscription";
 
 import { ApiError } from "../errors";
 
-export function requireSubscription(profile: Profile): void {
+function requireSubscription(profile: Profile): void {
   if (isSubscriber(profile, new Date())) return;
   throw new ApiError(403, "subscription_required", "This needs a subscription.");
 }

@@ -12,7 +12,7 @@ export const GOOGLE_CLIENT_ID = "web.apps.test";
 export const PUSH_ACCOUNT = "push@project.test";
 export const PUSH_AUDIENCE = "https://coach.test/billing/notifications/google";
 
-export const ecKeys = () => generateKeyPairSync("ec", { namedCurve: "P-256" });
+const ecKeys = () => generateKeyPairSync("ec", { namedCurve: "P-256" });
 export const rsaKeys = () => generateKeyPairSync("rsa", { modulusLength: 2048 });
 const pem = (key: KeyObject) =>
   key.export({ type: key.type === "public" ? "spki" : "pkcs8", format: "pem" }).toString();

@@ -35,7 +35,7 @@ export function lengthOf({ start, end }: Pick<WeeklyBlock, "start" | "end">): nu
 }
 
 /** Wall-clock minutes since Sunday 00:00. */
-export function minuteOfWeek(instant: number): number {
+function minuteOfWeek(instant: number): number {
   const date = new Date(instant);
   return date.getDay() * DAY_MINUTES + date.getHours() * 60 + date.getMinutes();
 }

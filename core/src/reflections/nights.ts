@@ -8,7 +8,7 @@ interface Days {
 
 export type NightRefusal = "not-a-date" | "future" | "too-old";
 
-export function isDay(value: unknown): value is Day {
+function isDay(value: unknown): value is Day {
   return day.safeParse(value).success;
 }
 

@@ -7,7 +7,7 @@ export interface NightReminder {
 }
 
 /** iOS keeps 64 pending notifications at most. */
-export const NIGHTS_AHEAD = 30;
+const NIGHTS_AHEAD = 30;
 
 /** The reminders still to come, leaving out nights that are already written. */
 export function remindersAhead(

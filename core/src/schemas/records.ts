@@ -13,7 +13,7 @@ const writer = z.enum(["model", "built-in"]);
 const safety = z.enum(SAFETY_LEVELS);
 const fileName = z.string().max(300);
 
-export const score = z.int("Choose a score from 1 to 10.").min(1).max(10);
+const score = z.int("Choose a score from 1 to 10.").min(1).max(10);
 
 /** The part of a profile that its owner may change. */
 export const preferencesSchema = z.object({
@@ -72,7 +72,7 @@ export const habitSchema = z.object({
     .optional(),
 });
 
-export const habitLogSchema = z.object({
+const habitLogSchema = z.object({
   id: z.string().min(1).max(300),
   habitId: id,
   date: day,
@@ -129,7 +129,7 @@ export const passageNoteSchema = z.object({
 /** "If `cue`, then `action`", to be asked about on `checkOn`. */
 export const planOfferSchema = z.object({ cue: text(300), action: text(300), checkOn: day });
 
-export const planSchema = z.object({
+const planSchema = z.object({
   ...stamped,
   ...planOfferSchema.shape,
   createdOn: day,
@@ -169,7 +169,7 @@ export const coachMessageSchema = z.object({
 /** An aim or a constraint that the user wants the coach to keep in mind. */
 export const coachNoteSchema = z.object({ ...stamped, text: text(500), createdAt: instant });
 
-export const patternSchema = z.object({
+const patternSchema = z.object({
   ...stamped,
   habitId: id,
   direction: z.enum(["best", "worst"]),

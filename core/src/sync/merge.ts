@@ -53,7 +53,7 @@ export interface Clock {
 }
 
 /** Honest clocks differ by less than this, so their stamps are kept as they are. */
-export const CLOCK_TOLERANCE_MS = 60_000;
+const CLOCK_TOLERANCE_MS = 60_000;
 
 const FINGERPRINTS_KEPT = 16;
 const SHARING_CONTROLS = ["aiSharing", "photoBackup", "recapPhotos"];

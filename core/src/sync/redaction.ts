@@ -4,7 +4,7 @@ import type { CoachMessage, Reflection } from "../schemas/records";
 import { contentWords, wordsOf } from "../words";
 import type { Copy } from "./conflicts";
 
-export const REMOVED_QUOTE = "[deleted entry]";
+const REMOVED_QUOTE = "[deleted entry]";
 export const REMOVED_REPLY = `This reply drew on a ${REMOVED_QUOTE}, and was removed with it.`;
 
 const QUOTATION = /“([^”]*)”|"([^"]*)"/g;

@@ -4,7 +4,7 @@ import { dueOn, isMet, type Track } from "../habits/track";
 import { reflectionStreak } from "../reflections/streak";
 
 /** How many 04:00s a widget passes correctly with the app closed. */
-export const DAYS_AHEAD = 7;
+const DAYS_AHEAD = 7;
 
 /** What the widgets show on one day, if nothing more is logged before it. */
 export interface WidgetDay {

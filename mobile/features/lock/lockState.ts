@@ -1,4 +1,4 @@
-export const GRACE_MS = 60_000;
+const GRACE_MS = 60_000;
 /** A phone corrects its own clock by about this much at most. */
 const CLOCK_DRIFT_MS = 2000;
 

@@ -2,7 +2,7 @@ import { ApiError, OfflineError } from "@/lib/api/errors";
 
 import type { Problem } from "./queue";
 
-export const FAILURES_BEFORE_GIVING_UP = 3;
+const FAILURES_BEFORE_GIVING_UP = 3;
 const FIRST_RETRY_MS = 1500;
 const RETRY_GROWTH = 3;
 

@@ -3,7 +3,7 @@ import type { Marker } from "@habit-coach/core/sync/keys";
 import type { Origin } from "@habit-coach/core/sync/wire";
 
 export const LEDGER_ROW = "ledger";
-export const DEVICE_FORMAT = 1;
+const DEVICE_FORMAT = 1;
 
 /** A record that the server has yet to confirm. For the profile, `key` is one preference. */
 export interface QueueMark extends Omit<Origin, "device"> {

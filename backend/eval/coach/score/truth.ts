@@ -12,7 +12,7 @@ const within = (date: string, [first, last]: Span): boolean => first <= date && 
 
 export const textOf = ({ win, lesson, goal }: Reflection): string => `${win}\n${lesson}\n${goal}`;
 
-export function entriesIn(journal: Journal, span: Span): Reflection[] {
+function entriesIn(journal: Journal, span: Span): Reflection[] {
   return journal.reflections.filter(({ date }) => within(date, span));
 }
 

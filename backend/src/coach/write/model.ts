@@ -44,8 +44,8 @@ export class ModelError extends Error {
   }
 }
 
-export const DEFAULT_CONTEXT_TOKENS = 4096;
-export const DEFAULT_TIMEOUT_MS = 60_000;
+const DEFAULT_CONTEXT_TOKENS = 4096;
+const DEFAULT_TIMEOUT_MS = 60_000;
 
 /** A reasoning model spends most of this before its first word. */
 export const replyTokens = (contextTokens: number): number =>

@@ -33,7 +33,7 @@ const MARKUP_TOKENS = 80;
 const LONGEST_ANSWER = 400;
 
 /** On the high side for every common tokeniser, several of which spend a token on each digit. */
-export function estimateTokens(text: string): number {
+function estimateTokens(text: string): number {
   const costly = text.match(/[\d\P{ASCII}]/gu)?.length ?? 0;
   return Math.ceil((text.length - costly) / 3.6 + costly * 1.2) + 1;
 }

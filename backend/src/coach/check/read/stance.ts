@@ -42,7 +42,7 @@ const NOT_A_VERB = new RegExp(
 );
 const PROPOSES = wordIn("how_about what_about why_not what_if");
 
-export const tokensOf = (text: string): string[] =>
+const tokensOf = (text: string): string[] =>
   text
     .toLowerCase()
     .replace(/(?<!\b(?:that|it|there|here|what|he|she|who|let))['’]s\b/g, "")

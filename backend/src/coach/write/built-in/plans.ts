@@ -35,7 +35,7 @@ const TAKES_A_MOMENT =
   /^(?:turn|switch|put|leave|lay|set|close|open|charge|drink|floss|stand|say|pause|take three|go to bed|get up)\b/;
 const SURE_ENOUGH = 7;
 
-export function habitAction(habit: Habit): string {
+function habitAction(habit: Habit): string {
   const { act, noun } = wordingOf(habit);
   return `I ${act ?? `do ${noun.replace(/^your /, "my ")}`}`;
 }
