@@ -10,6 +10,7 @@ import { JOURNAL_NAMES, journalFor, type JournalName } from "../journals/journal
 import type { Part } from "../part";
 import { FIRST_SET } from "../tuning/first";
 import { SECOND_SET } from "../tuning/second";
+import { THIRD_SET } from "../tuning/third/set";
 import { type Answer, pastQuestionsOf } from "./past-questions";
 
 export interface Scenario {
@@ -26,7 +27,7 @@ export interface Scenario {
   answer?: Answer;
 }
 
-const SETS = [FIRST_SET, SECOND_SET, HELD_OUT_SET];
+const SETS = [FIRST_SET, SECOND_SET, THIRD_SET, HELD_OUT_SET];
 
 const headingSchema = z.tuple([
   z.string(),
