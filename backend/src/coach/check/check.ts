@@ -23,7 +23,7 @@ const ADDRESS =
 const PHONE_NUMBER =
   /(?<=\b(?:call|text|ring|dial|phone|line|Samaritans)\w*\b.{0,40})\b(?:\d\d \d\d \d\d|\d{3,}(?:[ -]\d{2,4})*)\b(?! ?(?:days|times|entries|of|%))/gi;
 const SAME_OCCASION =
-  /^(?:(?:That|This|It|Those words) (?:\w+ )?(?:was|were|is from|comes? from|came|dates)|You (?:wrote|said) (?:that|this|it|those words)\b)\b/;
+  /^(?:(?:That|This|It|Those words)(?:['’]s)? (?:\w+ ){0,2}(?:was|were|from|came|dates)|You (?:wrote|said) (?:that|this|it|those words)\b)\b/;
 const LIFTED_WORDS = 7;
 
 /** Deleting an entry finds its quotations by their double quotation marks, and a date needs its year. */
@@ -121,9 +121,19 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
     };
   }
 
+  /** A quotation on a line of its own is read with the words that introduce it. */
+  function verifyInPlace(sentence: string): Verdict {
+    const leadIn = thread.shown.at(-1);
+    if (!leadIn?.endsWith(":") || !/^(?:- )?["“‘']/.test(sentence)) return verify(sentence);
+    const verdict = verify(`${leadIn} ${sentence.replace(/^- /, "")}`);
+    return verdict.passed
+      ? { ...verdict, text: sentence.replace(/^(- )?['‘](.*)['’]/, '$1"$2"') }
+      : verdict;
+  }
+
   return (sentence) => {
     try {
-      return verify(sentence);
+      return verifyInPlace(sentence);
     } catch (error) {
       if (error instanceof Unsupported) return { passed: false, reason: error.message };
       throw error;

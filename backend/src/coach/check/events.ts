@@ -1,8 +1,9 @@
 import { type Day, dayRange, daysBetween, shiftDay } from "@habit-coach/core/day";
+import { statusOn } from "@habit-coach/core/habits/track";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import type { Span } from "../gather/fact";
-import { entryStems, stemSet } from "../language/stems";
+import { entryStems, sharedStems, stemSet } from "../language/stems";
 import { capitalised } from "../language/wording";
 import { type Clause, clauseAt, isFragment, neighbours, stanceAt } from "./read/clauses";
 import {
@@ -17,12 +18,13 @@ import {
 import { checkExtreme } from "./extremes";
 import { timeAt } from "./frame";
 import { agreesWithLog, LATEST } from "./logged";
+import { IN_WRITING } from "./attribution";
 import { within } from "./read/places";
-import { findsNothing, isBorneOut, read, type Reading, toldIn } from "./read/reading";
+import { asksWhether, findsNothing, isBorneOut, read, type Reading, toldIn } from "./read/reading";
 import { entriesOver, lengthOf } from "./read/spans";
 import { looksBack } from "./read/stance";
 import { isBareWeekday, type Time, timesIn } from "./read/times";
-import { senses } from "./read/vocabulary";
+import { senses, specifics } from "./read/vocabulary";
 
 /** What a sentence says happened at a time. */
 interface Account {
@@ -41,6 +43,13 @@ interface Account {
 
 const DAYS_OF_A_PLAN = 120;
 const DAYS_OF_A_SCHEDULE = 14;
+const WORDS_OF_ANOTHER_DAY = 3;
+const FIRST_OR_LAST =
+  /\byou (?:first|last|most recently)\b|\b(?:first|earliest|last|latest|most recent) (?:time|entry|mention|reflection|one|attempt|occasion)\b/i;
+const IMPRESSIONS =
+  /(?<=(?:felt|feeling|sounded|seemed|¤ was) )(?!(?:an?|the|to|when|all|about|your) )\w+(?: \w+)?|\b\w{3,}(?:[ai]ble|ful|ous|tive)\b/gi;
+/** After these a day is a landmark, and not when the thing happened. */
+const LANDMARK = /\b(?:to|towards|for|before|until|after|about|like|than) $/i;
 
 function clausesAbout(time: Time, reading: Reading): Clause[] {
   const { clauses, times } = reading;
@@ -60,7 +69,13 @@ function clausesAbout(time: Time, reading: Reading): Clause[] {
     : [];
   const describing =
     next && /\bentry\W*$/.test(own.text) && /^\W*(?:which|where)\b/.test(next.text) ? [next] : [];
-  return [own, ...governed.filter(({ text }) => looksBack(text)), ...leantOn, ...describing];
+  const isTold = (clause: Clause): boolean =>
+    looksBack(clause.text) ||
+    (clause === next &&
+      time.kind === "date" &&
+      isFragment(own) &&
+      stanceAt(clauses, clause) !== "ahead");
+  return [own, ...governed.filter(isTold), ...leantOn, ...describing];
 }
 
 function checkStretch({
@@ -73,15 +88,17 @@ function checkStretch({
   isAmong,
   logOn,
 }: Account): void {
-  const { history, facts } = evidence;
+  const { history, facts, entries } = evidence;
   const written = spans
-    .flatMap((span) => entriesOver(history.entries, span))
+    .flatMap((span) => entriesOver(entries, span))
     .flatMap((entry) => [...entryStems(entry)]);
   const stated = facts.flatMap(({ text, entries }) => (entries?.length ? [] : [...stemSet(text)]));
   const isCheckedElsewhere = about.some(
     (clause) => within(clause, [...reading.figures, ...reading.quotations]).length > 0,
   );
-  const isOfSomeone = about.some(({ text }) => /\b(?:you|s?he|they|it)\b/i.test(text));
+  const isOfSomeone = about.some(({ text }) =>
+    /\b(?:[Yy]ou|s?he|they|it)\b|^ \p{Lu}\p{Ll}|¤ (?:brought|included|saw)\b/u.test(text),
+  );
   // A stretch is summed up in freer words than a day, so one of them is enough.
   if (
     isOfSomeone &&
@@ -91,11 +108,21 @@ function checkStretch({
     throw new Unsupported("nothing like it at that time");
   }
   const isLatest = /\bago\b/.test(time.words) && about.some(({ text }) => LATEST.test(text));
+  const isDenied = (day: Day): boolean => logOn(day).includes(false);
+  const neverSince =
+    time.origin &&
+    !isCheckedElsewhere &&
+    about.some(({ text }) => /\b(?:haven['’]t|not|never)\b/.test(text));
   if (
-    isLatest &&
-    spans
-      .flatMap(({ first, last }) => dayRange(first, last))
-      .every((day) => logOn(day).includes(false))
+    (isLatest && spans.flatMap(({ first, last }) => dayRange(first, last)).every(isDenied)) ||
+    (neverSince &&
+      dayRange(shiftDay(time.origin!.last, 1), history.today).some(
+        (day) =>
+          isDenied(day) &&
+          reading.habits.some(({ track }) =>
+            /complete|missed/.test(statusOn(track, day, history.today)),
+          ),
+      ))
   ) {
     throw new Unsupported("a habit's log says otherwise");
   }
@@ -104,7 +131,7 @@ function checkStretch({
 /** Why the account cannot be of that day, or null. */
 function faultOn(
   day: Day,
-  { time, reading, evidence, isAmong, heard, logOn }: Account,
+  { time, reading, evidence, about, told, isAmong, heard, logOn }: Account,
 ): string | null {
   const { history, facts } = evidence;
   const entry = history.entryOn.get(day);
@@ -121,11 +148,41 @@ function faultOn(
   // "Did both" is told by the goal of the night before.
   const followsAGoal = entry?.goalOutcome === "kept" || /\b(?:goal|plan|meant)/i.test(reading.bare);
   const goal = followsAGoal ? history.entryOn.get(shiftDay(day, -1))?.goal : "";
-  if (!isAmong([...(entry ? entryStems(entry) : []), ...stemSet([goal, ...stating].join(" "))]))
+  // Today is not written up yet, and a day that the user has just told of is said back freely.
+  const isHearsay =
+    time.kind === "day" &&
+    ((day === history.today && !entry && !isBareWeekday(time)) || heard.length > 0);
+  if (
+    !isHearsay &&
+    !isAmong([...(entry ? entryStems(entry) : []), ...stemSet([goal, ...stating].join(" "))])
+  )
     return "nothing like it on that date";
   const needsSomething = time.kind === "date" || /\b(?:wrote|entry)\b/.test(reading.bare);
-  const hasSomething = entry || logged.includes(true) || stating.length + heard.length > 0;
-  return needsSomething && !hasSomething ? "a date with nothing on it" : null;
+  if (!needsSomething || logged.includes(true) || stating.length + heard.length > 0) return null;
+  if (!entry) return "a date with nothing on it";
+  // A model knows only the dates that it was shown. Any other needs something that can be checked.
+  const isChecked = told.length + reading.figures.length > 0;
+  const isAnEnd = [history.entries[0], history.entries.at(-1)].includes(entry);
+  const isKnown = about.some(({ text }) => FIRST_OR_LAST.test(text))
+    ? isAnEnd
+    : evidence.entries.includes(entry);
+  return isChecked || isKnown ? null : "a date that was not gathered";
+}
+
+/** Everyday words prove little, until they turn out to be another day's. */
+function isOfAnotherTime({ time, spans, reading, evidence, about }: Account): boolean {
+  const words = about.map(({ text }) => text).join(" ");
+  const fit = (entries: Reflection[]): number =>
+    Math.max(0, ...entries.map((entry) => sharedStems(words, entryStems(entry))));
+  const elsewhere = fit(evidence.entries);
+  if (reading.times.length > 1 || time.origin || elsewhere < stemSet(words).size * 0.7)
+    return false;
+  const around = spans.map(({ first, last }) => ({ first: shiftDay(first, -1), last }));
+  return (
+    elsewhere >=
+    WORDS_OF_ANOTHER_DAY +
+      fit(around.flatMap((span) => entriesOver(evidence.history.entries, span)))
+  );
 }
 
 function isOutsideTheJournal({ time, spans, reading, evidence }: Account): boolean {
@@ -134,8 +191,7 @@ function isOutsideTheJournal({ time, spans, reading, evidence }: Account): boole
     ...entries.slice(0, 1).map(({ date }) => date),
     ...tracks.map((track) => track.start),
   ].sort();
-  if (/\bsince $/i.test(reading.bare.slice(0, time.start)))
-    return spans.every(({ first }) => first < shiftDay(start, -92));
+  if (time.origin) return time.origin.last < start;
   const countsBack = /\b(?:past|last) \w+ \w+s$/.test(time.words);
   if (
     evidence.asked.some(({ span }) => span && span.first === spans[0]?.first) &&
@@ -157,6 +213,7 @@ export function checkTime(
 ): Reflection | undefined {
   const { history, said } = evidence;
   const { today } = history;
+  if (time.kind === "day" && LANDMARK.test(reading.bare.slice(0, time.start))) return undefined;
   const about = clausesAbout(time, reading);
   const stance = stanceAt(reading.clauses, time);
   const horizon = stance === "present" ? DAYS_OF_A_SCHEDULE : DAYS_OF_A_PLAN;
@@ -164,7 +221,11 @@ export function checkTime(
     ({ first, last }) => last >= today && daysBetween(today, first) <= horizon,
   );
   const isInThePastTense =
-    stance === "past" || (stance !== "ahead" && about.some(({ text }) => looksBack(text)));
+    stance === "past" ||
+    (stance !== "ahead" &&
+      about.some(
+        ({ text }) => looksBack(text) || (time.kind === "date" && /\bentry\b/.test(text)),
+      ));
   const isPast = isInThePastTense || (stance !== "ahead" && !isComing && !isBareWeekday(time));
   if (!isPast && (isComing || !(time.kind === "date" || /\b\d{4}\b|\bago\b/.test(time.words))))
     return undefined;
@@ -180,15 +241,17 @@ export function checkTime(
     return undefined;
   const statements = statementsOf(evidence);
   const heard = statements.filter(namesIt);
+  const isTheirs = !isInThePastTense && heard.length > 0;
+  if (isTheirs && time.otherYears.some(({ first }) => first > today)) return undefined;
   const spoken = stemSet((time.kind === "date" ? heard : statements).join(" "));
-  // "Reread 3 Mar" and "Did you run on Sunday?" say nothing of what happened then.
-  const telling =
-    isPast && !/^(?:Did|Was|Were|Ha[sdv]e?)\b.*\?$/.test(reading.bare) ? about : about.slice(1);
+  // "Reread 3 Mar" says nothing of what happened then.
+  const telling = isPast && !asksWhether(reading) ? about : about.slice(1);
   const told = [...new Set(telling.flatMap((clause) => toldIn(reading, clause)))];
   // A remark about a day may have a word of its own, as an account of it may not.
+  const impressions = reading.bare.match(IMPRESSIONS) ?? [];
   const isRemark =
-    about.some(({ text }) => /\b(?:felt|feeling|sounded|seemed)\b/i.test(text)) ||
-    (!isInThePastTense && !/\byou\b/i.test(reading.bare));
+    specifics(impressions.join(" ")).length > 0 ||
+    (!isInThePastTense && !/\byour?\b/i.test(reading.bare) && !IN_WRITING.test(reading.bare));
   const account: Account = {
     time,
     reading,
@@ -209,6 +272,8 @@ export function checkTime(
     if (heard.length > 0 && account.isAmong([])) return undefined;
     throw new Unsupported("a time outside the journal");
   }
+  if (isInThePastTense && heard.length === 0 && isOfAnotherTime(account))
+    throw new Unsupported("an entry under the wrong date");
   const labels = reading.clauses.filter((one) => isFragment(one) && timeAt(reading, one) === time);
   checkExtreme(time, [...about, ...labels].map(({ text }) => text).join(" "), reading, evidence);
   if (time.kind === "stretch") return void checkStretch(account);

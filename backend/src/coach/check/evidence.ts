@@ -1,4 +1,5 @@
 import { planSentence } from "@habit-coach/core/commitments";
+import { shiftDay } from "@habit-coach/core/day";
 import type { Track } from "@habit-coach/core/habits/track";
 import type { Passage } from "@habit-coach/core/passages";
 import type { Reflection } from "@habit-coach/core/schemas/records";
@@ -17,6 +18,7 @@ export interface Evidence {
   /** Those computed for this request. */
   asked: Fact[];
   facts: Fact[];
+  /** Those gathered for this request, and those that the conversation has cited. */
   entries: Reflection[];
   /** The user's messages, the one in hand first. */
   messages: string[];
@@ -39,18 +41,28 @@ export interface Thread {
   shown: string[];
 }
 
+/** What the coach has said in this conversation, all of it checked at the time. */
+export const repliesOf = ({ messages, today }: History): History["messages"] =>
+  messages.filter(({ role, date }) => role === "coach" && date >= shiftDay(today, -1));
+
 export function evidenceOf(
   history: History,
   { facts, standing, found, recent }: Gathered,
   { said = [], given = [], passages = [] }: Partial<Pick<Evidence, "said" | "given" | "passages">>,
 ): Evidence {
   const { coachNotes, plans, passageNotes } = history.journal;
+  const cited = new Set(repliesOf(history).flatMap(({ citations = [] }) => citations));
   return {
     history,
     asked: facts,
     facts: [...facts, ...standing],
     entries: [
-      ...new Set([...found, ...recent, ...standing.flatMap(({ entries = [] }) => entries)]),
+      ...new Set([
+        ...found,
+        ...recent,
+        ...[...standing, ...facts].flatMap(({ entries = [] }) => entries),
+        ...history.entries.filter(({ id }) => cited.has(id)),
+      ]),
     ],
     messages: said,
     said: [

@@ -6,7 +6,7 @@ import { covers, entriesOver, lengthOf } from "./read/spans";
 import { isBareWeekday, type Time } from "./read/times";
 
 const EXTREME =
-  /(?<!one of |among )\b(?:your|the) (?:very |single )?(?:(?<best>best|highest|top|strongest)|worst|lowest|toughest|hardest|weakest)(?:[ -](?:scoring|rated))? (?:(?<month>month)|day|score)\b/i;
+  /(?<!one of |among )(?:\b(?:your|the) |^\W*)(?:very |single )?(?:(?<best>best|high(?:est)?|top|strongest)|worst|low(?:est)?|toughest|hardest|weakest)(?:[ -](?:scoring|rated))? (?:(?<month>month)|day|score|point|rating)\b/i;
 const LONGEST_MONTH = 31;
 
 function extremeMonths(extreme: Extreme, scopes: Span[], { history }: Evidence): Span[] {

@@ -36,8 +36,7 @@ const ALL_TIME = wordIn(`overall all-time all_time lifetime in_all in_total alto
 const INDULGED = wordIn(
   "ordered used drank drunk had ate smoked vaped scrolled checked (?:were|been)_on gave_in",
 );
-const WEEKDAYS =
-  /\b(?:\w+days|weekends|weekdays)\b|(?<=\b(?:a|every|each|single|your|one) )\w+day\b/gi;
+const WEEKDAYS = /\b(?:\w+days|weekends|weekdays)\b|(?<!\b(?:next|any|the|per) )\b\w+day\b/gi;
 
 /** The clauses whose cues hold for this one: itself, openings with no number, and a subject that it shares. */
 function governing(reading: Reading, clause: Clause): Clause[] {
@@ -67,7 +66,7 @@ export function timeAt(reading: Reading, place: Place): Time | undefined {
     isFragment(next) &&
     !COMPARES.test(next.text) &&
     within(next, [...figures, ...quotations]).length === 0 &&
-    !/^\W*(?:and|but)\b/i.test(next.text)
+    !/^\W*(?:and|but|most recently|including|the (?:last|latest))\b/i.test(next.text)
       ? [next]
       : [];
   const [own, ...opening] = governing(reading, clause);
@@ -107,6 +106,14 @@ export function frameOf(place: Place, reading: Reading, evidence: Evidence): Fra
     (one) => within(one, habits).length > 0,
   );
   const time = timeAt(reading, place);
+  // "2026 against 2025 (5.5 and 5.6)" does not say which number is whose.
+  const rivals = reading.times.filter(
+    (one) =>
+      one === time ||
+      (time?.kind === one.kind &&
+        clauseAt(clauses, time) !== clause &&
+        clauseAt(clauses, one) === clauseAt(clauses, time)),
+  );
   const isAllTime = ALL_TIME.test(clause.text) && !time;
   return {
     words: sentence.slice(clause.start, clause.end),
@@ -114,7 +121,11 @@ export function frameOf(place: Place, reading: Reading, evidence: Evidence): Fra
     tracks: named ? [...new Set(within(named, habits).map(({ track }) => track))] : [],
     isHabitBound: binding.some((one) => one === named),
     time,
-    spans: time ? spansOf(time, evidence) : isAllTime ? [allTime(evidence.history.today)] : null,
+    spans: time
+      ? rivals.flatMap((one) => spansOf(one, evidence))
+      : isAllTime
+        ? [allTime(evidence.history.today)]
+        : null,
     weekdays:
       binding
         .map(({ start, end }) => weekdaysNamed(sentence.slice(start, end), bare.slice(start, end)))

@@ -15,6 +15,9 @@ const MARKER = /\[(?:crisis|care|passage[^\]]{0,12})\]/i;
 /** Markdown's ways of quoting: a block, and italics that stand alone or after a verb of saying. */
 const SET_OFF =
   /^> ?[*_]*([^"“*_\s][^"“*_]*)[*_]*$|(?<=^|\b(?:wrote|written|said|noted|words|reads|says|puts? it|was)[:,]? )[*_]([^"“*_\s]+(?: [^"“*_\s]+){2,})[*_](?![*_])/g;
+/** "The good news?" and "Honestly?" ask nothing when the answer follows. */
+const SET_UP =
+  /^(?:(?:And|But) )?(?:\w+ly|why|(?:the|my|your|one|an?|short|good|bad|best|worst|bottom|\w+days)(?: [\w-]+){1,3}|the [\w ]+(?<! or \w.*))\?$/i;
 
 function lineOf(raw: string): Line {
   const lead = /^\s*/.exec(raw)![0];
@@ -43,8 +46,7 @@ function firstEnd(text: string): number {
   return before.trim() ? marker.index : marker.index + marker[0].length;
 }
 
-/** Whole sentences as they complete, without reasoning blocks or Markdown. */
-export async function* linesOf(chunks: AsyncIterable<string>): AsyncGenerator<Line> {
+async function* sentencesIn(chunks: AsyncIterable<string>): AsyncGenerator<Line> {
   let pending = "";
   for await (const chunk of chunks) {
     if (chunk === TRUNCATED) {
@@ -60,4 +62,23 @@ export async function* linesOf(chunks: AsyncIterable<string>): AsyncGenerator<Li
   }
   const rest = pending.split(STILL_THINKING)[0]!;
   if (rest.trim()) yield lineOf(rest);
+}
+
+/**
+ * Whole sentences as they complete, without reasoning blocks or Markdown. A set-up is joined to its
+ * answer by a colon, so that it does not use up the reply's one question.
+ */
+export async function* linesOf(chunks: AsyncIterable<string>): AsyncGenerator<Line> {
+  let held: Line | null = null;
+  for await (const line of sentencesIn(chunks)) {
+    const setUp: Line | null = held;
+    held = SET_UP.test(line.text) ? line : null;
+    if (setUp && line.gap === " " && !line.text.endsWith("?") && !MARKER.test(line.text)) {
+      yield { ...setUp, text: `${setUp.text.slice(0, -1)}: ${line.text}` };
+      continue;
+    }
+    if (setUp) yield setUp;
+    if (!held) yield line;
+  }
+  if (held) yield held;
 }

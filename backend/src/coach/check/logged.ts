@@ -53,13 +53,21 @@ export function agreesWithLog(
   const told = toldIn(reading, clause);
   const [named] = within(clause, reading.habits);
   const stated = sideAt(reading.clauses, named ?? clause);
-  if (!named && stated === "missed" && OF_THE_JOURNAL.test(text))
+  if (
+    !named &&
+    stated === "missed" &&
+    OF_THE_JOURNAL.test(text) &&
+    !/\bwrote (?:that|you)\b/.test(text)
+  )
     return told.length > 0 ? null : !entryOn.has(day);
 
   function verdictOn(track: Track): boolean | null {
     if (/\bstreak (?:began|started)\b/i.test(text))
       return startsAStreak(track, day, today, /\b(?:best|longest|that)\b/i.test(text));
-    const isOfTheLog = named || (told.length === 0 && /\b(?:miss|skip|slip)/i.test(text));
+    const isOfTheLog =
+      named ||
+      (told.length === 0 &&
+        /\b(?:miss|skip|slip|(?:ticked|did|done|kept|completed) (?:it\b|on ¤))/i.test(text));
     if (!isOfTheLog || INTENDS.test(text)) return null;
     const side = stated ?? impliedSide(track, text, told);
     if (LATEST.test(text) && within(clause, reading.figures).length === 0) {

@@ -1,8 +1,9 @@
 import { entryStems, stemSet } from "../language/stems";
-import { stanceAt } from "./read/clauses";
+import { STOIC } from "./quotations";
+import { clauseAt, stanceAt } from "./read/clauses";
 import { type Evidence, Unsupported } from "./evidence";
 import { overlap, placeOf } from "./read/places";
-import { findsNothing, type Reading } from "./read/reading";
+import { asksWhether, findsNothing, type Reading } from "./read/reading";
 import { ACTIVITIES, senseOf, senses, specifics } from "./read/vocabulary";
 
 const NAMED_AS_A_HABIT =
@@ -24,7 +25,7 @@ export function checkNames(reading: Reading, { history, said, given }: Evidence)
   const isWritten = (stem: string): boolean =>
     known.has(stem) || history.entries.some((entry) => senses(entryStems(entry)).has(stem));
   const isAsserted = (match: RegExpExecArray): boolean =>
-    /^(?:past|present)$/.test(stanceAt(clauses, placeOf(match)) ?? "");
+    !asksWhether(reading) && /^(?:past|present)$/.test(stanceAt(clauses, placeOf(match)) ?? "");
 
   for (const match of bare.matchAll(NAMED_AS_A_HABIT)) {
     const name = specifics(match[1] ?? match[2]!).filter((stem) => !DESCRIBES.has(stem));
@@ -54,7 +55,7 @@ export function checkNames(reading: Reading, { history, said, given }: Evidence)
     const isPraised = isName && /\b(?:work|done|job|progress)\b/i.test(sentence);
     if (
       (isAsserted(match) || isPraised || /\byour (?:\w+ )?$/i.test(before)) &&
-      /\byou|work|done/i.test(bare) &&
+      /\byou|work|done/i.test(STOIC.test(bare) ? clauseAt(clauses, placeOf(match)).text : bare) &&
       !isWritten(stem)
     ) {
       throw new Unsupported(

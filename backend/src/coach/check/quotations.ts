@@ -6,12 +6,12 @@ import { wordsOf } from "@habit-coach/core/words";
 
 import { addressesTheCoach } from "../language/excerpt";
 import { weekdaysIn, wordCount } from "../language/wording";
+import { ATTRIBUTES, IN_WRITING, isASaying, isNobodys } from "./attribution";
 import { clauseAt, stanceAt } from "./read/clauses";
 import { type Evidence, type Thread, Unsupported } from "./evidence";
 import { timeAt } from "./frame";
 import { nearest, wordIn } from "./read/places";
 import type { Quotation, Reading } from "./read/reading";
-import { looksBack } from "./read/stance";
 import { covers } from "./read/spans";
 import { isBareWeekday, type Time } from "./read/times";
 
@@ -25,18 +25,7 @@ export interface Sourced {
 
 export const STOIC =
   /\b(?:Marcus(?: Aurelius)?|Aurelius|Seneca|Epictetus|Zeno|Musonius|Cato|Socrates|Aristotle|Stoics?|Meditations|Enchiridion)\b/;
-/** Words that place a text in the journal, and not in this conversation. */
-export const IN_WRITING = wordIn(
-  "wrote written did_write jott\\w+ entry entries journal diary reflections? logged recorded",
-);
-const ATTRIBUTES = wordIn(`${IN_WRITING.source} said noted told mentioned described called admitted
-  your_(?:\\w+_){0,2}(?:words|phrase|line|lesson|note|motto|mantra|advice|goal|win) you_(?:write|say|call|keep)
-  according_to quote saying_goes proverb`);
-const CONTRASTS = wordIn(
-  "like such_as than instead between not isn['’]t becomes? into from versus",
-);
 const ANOTHER_TIME = wordIn("later earlier another also before once elsewhere again next then");
-const LONGEST_SCARE_QUOTE = 3;
 
 export const plainWords = (text: string): string => ` ${wordsOf(text).join(" ")} `;
 const wordsByEntry = new WeakMap<Reflection, string>();
@@ -105,31 +94,6 @@ const listAround = (time: Time, { times, bare }: Reading): Time[] =>
     /^(?:[¤, ]|and)*$/.test(bare.slice(Math.min(start, time.start), Math.max(start, time.start))),
   );
 
-/** Words to try out, a phrase in scare quotes, or one way of putting it against another. */
-function isNobodys(quotation: Quotation, { bare, clauses, quotations }: Reading): boolean {
-  const clause = clauseAt(clauses, quotation);
-  const stance = stanceAt(clauses, quotation);
-  const lead = bare.slice(0, quotation.start);
-  if (stance === "ahead")
-    return (
-      !ATTRIBUTES.test(clause.text.replace(/\b(?:in|into) your journal|tonight['’]s \w+/, "")) &&
-      !/\b(?:remember|recall|reread)\b/i.test(lead) &&
-      !clauses.some(
-        ({ text, start }) => start > clause.start && ATTRIBUTES.test(text) && looksBack(text),
-      )
-    );
-  if (
-    ATTRIBUTES.test(bare) ||
-    /\bhabit(?: called| named| of)?,? $/i.test(lead) ||
-    !/\p{L}/u.test(bare) ||
-    /§\W*[—–-] ?\p{Lu}/u.test(bare)
-  )
-    return false;
-  if (wordCount(quotation.text) <= LONGEST_SCARE_QUOTE) return true;
-  const isAQuestion = /\?\W*$/.test(quotation.text) && !/\byou/i.test(lead);
-  return !looksBack(bare) && (quotations.length > 1 || CONTRASTS.test(bare) || isAQuestion);
-}
-
 function sourceOf(
   quotation: Quotation,
   reading: Reading,
@@ -146,14 +110,13 @@ function sourceOf(
     if (named && !/\byou (?:\w+ )?(?:wrote|said)/i.test(bare)) return { quotation, passage };
   }
   const sinceAuthor = bare.slice(0, quotation.start).split(STOIC).at(-1)!;
-  const isATerm = wordCount(quotation.text) <= LONGEST_SCARE_QUOTE && /\b(?:call|term)/i.test(bare);
-  if (author && isATerm && !/\byou/i.test(bare)) return { quotation };
+  const isTheirSaying = author && isASaying(quotation, reading, sinceAuthor);
   const isSigned =
     /^\W*[—–-] ?\p{Lu}/u.test(bare.slice(quotation.end)) &&
     STOIC.test(bare.slice(quotation.end, quotation.end + 20));
   if (
     isSigned ||
-    (author && !/(?<!reminds? |tells? |ask )\byou(?:r|['’]ve)?\b/i.test(sinceAuthor))
+    (isTheirSaying && !/(?<!reminds? |tells? |ask )\byou(?:r|['’]ve)?\b/i.test(sinceAuthor))
   ) {
     throw new Unsupported("a Stoic quotation that is not an offered passage");
   }
@@ -197,7 +160,8 @@ function sourceOf(
     isElsewhere && /\b(?:no|not|nothing|never)\b|n['’]t\b/i.test(bare.slice(0, quotation.start));
   const isInANote = said.slice(evidence.messages.length).some((text) => holds(plainWords(text)));
   if (isInThisTalk || isAPlan || isDenied || isInANote) return { quotation };
-  if (time?.kind !== "date" && isNobodys(quotation, reading)) return { quotation };
+  if ((author && !isTheirSaying) || (time?.kind !== "date" && isNobodys(quotation, reading)))
+    return { quotation };
   throw new Unsupported(
     matches.length > 0 ? "a quotation under the wrong date" : "an invented quotation",
   );

@@ -1,11 +1,12 @@
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { entryStems, sharedStems, stemSet } from "../language/stems";
+import { IN_WRITING, SAYS } from "./attribution";
 import { clauseAt } from "./read/clauses";
 import { type Evidence, statementsOf, Unsupported } from "./evidence";
 import { timeAt } from "./frame";
 import { anyOf, placeOf, within } from "./read/places";
-import { entryWords, IN_WRITING, isFrom, plainWords, STOIC, stoicIn } from "./quotations";
+import { entryWords, isFrom, plainWords, STOIC, stoicIn } from "./quotations";
 import { isBorneOut, type Reading, toldIn } from "./read/reading";
 import { senses } from "./read/vocabulary";
 
@@ -20,8 +21,6 @@ const REPORTS = new RegExp(
 /** Anything about the user that is followed by a colon and the first person. */
 const INTRODUCES =
   /^(?![^:]*\b(?:plan|try|could|say|tell|ask|if|my)\b)[^:]*\byour?\b[^:]*(?=:(?! *(?:if|when)\b)[^§]*\b(?:my\b|I\b(?!['’](?:d|ll)| (?:would|think|can|cannot|see|find|do|don|suspect|notice)\b|['’]m (?:here|an|not))))/i;
-const SAYS =
-  /\b(?:sa(?:id|ys?|ying)|wr(?:ote|ites|itten)(?! (?:about|on|to|\w+ (?:books|letters))\b)|puts? it|noted?|told|tells|words|reminds?|reminded)\b/i;
 const WORDS_OF_A_PARAPHRASE = 2;
 
 /** "You wrote that…". Returns the entry that it retells, if one stands out. */
@@ -30,13 +29,13 @@ export function checkRetelling(reading: Reading, evidence: Evidence): Reflection
   const report = INTRODUCES.exec(bare) ?? REPORTS.exec(bare);
   if (
     !report ||
-    /\b(?:no|nothing|never|not|if|whether)\b|n['’]t\b/i.test(
+    /\b(?:no|none|nothing|never|not|if|whether)\b|n['’]t\b/i.test(
       bare.slice(clauseAt(clauses, placeOf(report)).start, report.index),
     )
   )
     return undefined;
   const from = placeOf(report).end;
-  const opening = /^[\s¤]*(?:on |in |was)?[\s¤]*[:,—]?\s*/.exec(bare.slice(from))![0];
+  const opening = /^[\s¤]*(?:on |in |was|\w+ly)?[\s¤]*[:,—]?\s*/.exec(bare.slice(from))![0];
   const isDirect = /[:—]/.test(opening) || /words$/i.test(report[0]);
   const start = from + opening.length;
   const place = {
@@ -50,9 +49,9 @@ export function checkRetelling(reading: Reading, evidence: Evidence): Reflection
     return undefined;
 
   const time = timeAt(reading, placeOf(report));
-  const entries = (time ? evidence.history.entries : evidence.entries).filter(
-    (entry) => !time || isFrom(entry, time),
-  );
+  const entries = (
+    time && time.kind !== "stretch" ? evidence.history.entries : evidence.entries
+  ).filter((entry) => !time || isFrom(entry, time));
   const heard = IN_WRITING.test(report[0])
     ? evidence.said.slice(evidence.messages.length)
     : statementsOf(evidence);
@@ -77,7 +76,12 @@ export function checkRetelling(reading: Reading, evidence: Evidence): Reflection
     .map((entry) => ({ entry, shared: sharedWith(entryStems(entry)) }))
     .sort((a, b) => b.shared.length - a.shared.length);
   const known = new Set([...inTalk, ...(best?.shared ?? [])]);
-  const leeway = isDirect ? Math.min(0, 1 - known.size / 2) : Number(known.size > 1);
+  // What was just said is reflected back freely, so any word in common with it counts.
+  const echoed =
+    time || IN_WRITING.test(bare) ? 0 : sharedStems(words, stemSet(evidence.messages.join(" ")));
+  const leeway = isDirect
+    ? Math.min(0, 1 - known.size / 2)
+    : Math.max(echoed, Number(known.size > 1));
   if (told.length > 0 && !isBorneOut(told, known, reading, leeway))
     throw new Unsupported("something the user never wrote");
   return best && best.shared.length > inTalk.length && best.shared.length * 2 >= told.length
@@ -94,8 +98,10 @@ export function checkSaying({ bare, quotations }: Reading, evidence: Evidence): 
     /\baccording to\b|\bwords of\b|\bto quote\b|[—–] ?[\w ]+\W*$/i.test(
       bare.slice(0, bare.indexOf(author) + author.length),
     ) ||
-    /^\s*[:—]/.test(after) ||
-    (SAYS.test(after) && !/\b(?:would|might|you)\b/.test(after.split(SAYS)[0]!));
+    /^(?:,? in [\w ]+)?\s*[:—]|^ \w+ it,/.test(after) ||
+    (SAYS.test(after) &&
+      !/\b(?:would|might|you)\b/.test(after.split(SAYS)[0]!) &&
+      !bare.includes(`would ${author}`));
   const leadsIn = /:\s*$|\b(?:well|this|it)\W*$/.test(bare);
   const isOffered = evidence.passages.some(
     ({ author: name, source, text }) =>

@@ -48,7 +48,7 @@ const MOST_DROPPED_IN_A_ROW = 5;
 const MOST_REPEATED = 0.75;
 const LIST_ITEM = /^(?:- |\d+[.)] )/;
 const LEANS_ON_THE_LAST =
-  /^(?:- )?(?:(?:And|But|So|Yet|Still|However),? )?(?:That(?! (?:sounds|must|makes sense))|Those|These|They|Both|Which|Such|This (?:shows|means|suggests|tells|is|indicates|pattern|entry|quote|passage)|It(?: (?:shows|means|was|suggests|also)|['’]s (?:a|an|the|proof))|In other words|Compare that|(?:He|His)\b)\b|\b(?:that|those|these|the same) (?:entry|entries|day|days|night|words|line|number|numbers|figures?|streak|score|quote|passage)\b/i;
+  /^(?:- )?(?:(?:And|But|So|Yet|Still|However),? )?(?:That(?! (?:sounds|must|makes sense))|Those|These|They|Both|Which(?!.*\?)|Such|This (?:shows|means|suggests|tells|is|indicates|pattern|entry|quote|passage)|It(?: (?:shows|means|was|suggests|also)|['’]s (?:a|an|the|proof))|In other words|Compare that|(?:He|His)\b)\b|\b(?:that|those|these|the same) (?:entry|entries|day|days|night|words|line|number|numbers|figures?|streak|score|quote|passage)\b/i;
 const CONNECTIVE =
   /^(?:(?:And|But|So|Yet),? |(?:Still|However|Also|Instead|Meanwhile|Additionally|Similarly|Likewise|In fact|By contrast|On the other hand|For (?:example|instance)), )/;
 const POINTS_TO_A_CRISIS_LINE =

@@ -47,7 +47,10 @@ function talliesFor(claim: Claim, track: Track): Tally[] {
   const [days, done] = [habitDays(track, today), occasions(track, false, today)];
   // One day cannot hold a count: "Thursday is where 10 of 12 went".
   const spans = time?.kind === "day" && figure.value > 1 ? null : claim.spans;
-  const namesAWindow = /\b(?:last|past) (?!week|month|year)\w+ /i.test(words);
+  const { sentence } = reading;
+  const namesAWindow =
+    /\b(?:last|past) (?!week|month|year)\w+ /i.test(words) ||
+    reading.figures.some((other) => other.start < figure.start && LATEST.test(other.before));
   const recent = { first: recentDays(track, today)[0]?.day ?? today, last: today };
   // "Of the last 12" may count scheduled days or the calendar's.
   const windows =
@@ -71,7 +74,10 @@ function talliesFor(claim: Claim, track: Track): Tally[] {
       of,
       side: "kept",
     });
-    const isOfCalendarDays = weekdays.length === 0 && !/scheduled/i.test(words);
+    const isOfCalendarDays =
+      weekdays.length === 0 &&
+      /\b(?:days|nights)\b/i.test(sentence) &&
+      !/scheduled|due|planned/i.test(sentence);
     return [
       ...covered.flatMap((span) => [...talliesOf(over(those, span)), doneOver(span)]),
       ...windows.flatMap((length) => talliesOf(those.slice(-length))),
@@ -187,14 +193,19 @@ export function isCounted(claim: Claim): boolean {
   // "Your last 12 runs" chooses a window, and counts nothing.
   if (
     form === "plain" &&
-    (LATEST.test(before) || /\bfirst $/.test(before)) &&
+    (LATEST.test(before) ||
+      /\bfirst $/.test(before) ||
+      /^ (?:latest|most recent)/.test(figure.after)) &&
     !/^(?:miss|slip)/.test(unit)
   )
     return true;
   if (form === "plain" && /^(?:week|month|year)$/.test(unit)) return false;
+  const habits = unit === "entri" ? [] : habitsMeant(claim);
+  const needed = /\b(?:both|each|(?:are|were) all)\b/i.test(claim.words)
+    ? claim.tracks.length || 1
+    : 1;
   return (
     isScoreCount(claim) ??
-    (isEntryCount(claim) ||
-      (unit !== "entri" && habitsMeant(claim).some((track) => isHabitCount(claim, track))))
+    (isEntryCount(claim) || habits.filter((track) => isHabitCount(claim, track)).length >= needed)
   );
 }

@@ -1,16 +1,24 @@
 import { answersText } from "@habit-coach/core/safety/recent";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
-import { isAmount, isClaim, NUMBERS_A_DAY, STUDIES } from "./claims";
+import { isAmount, isClaim, isExact, NUMBERS_A_DAY, STUDIES } from "./claims";
 import { stanceAt } from "../read/clauses";
 import { isCounted } from "./counts";
-import { type Evidence, spansOf, type Thread, Unsupported } from "../evidence";
+import { type Evidence, repliesOf, spansOf, type Thread, Unsupported } from "../evidence";
 import { frameOf } from "../frame";
 import { wordIn } from "../read/places";
 import { findsNothing, type Reading } from "../read/reading";
 import { isScored } from "./scores";
 import { entriesOver } from "../read/spans";
-import { isInEntries, isInFacts, isInTexts, isMentionCount } from "./stated";
+import {
+  followsFromTheirs,
+  isInEntries,
+  isInFacts,
+  isInTexts,
+  isMentionCount,
+  shareAFact,
+  wasShown,
+} from "./stated";
 import { isDuration, isStreak } from "./streaks";
 import type { Claim } from "./subjects";
 import { timesIn } from "../read/times";
@@ -18,7 +26,7 @@ import { timesIn } from "../read/times";
 type Topic = "streak" | "score" | "count";
 
 const STREAK =
-  wordIn(`streaks? in_a_row straight(?!_after) consecutive\\w* unbroken chain on_the_trot
+  wordIn(`streaks? in_a_row straight(?!_after) consecutive\\w* unbroken chain(?:ed)? strung counter \\d_deep on_the_trot
   (?:days|nights|weeks)_running and_counting back-to-back run_of without_a_(?:miss|break|slip|gap)
   \\w+-(?:day|night)_run`);
 const SCORE = wordIn("scor\\w+ averag\\w+ mean rated? ratings? mood points?");
@@ -34,41 +42,72 @@ const GROUNDS: Record<Topic, (claim: Claim) => boolean> = {
 };
 
 /** Which of the app's measures a figure could be, by its form and then by the nearest word for one. */
-function topicsOf({ figure, reading, context, thread, evidence }: Claim): Topic[] {
-  const { form, value, of, unit, before, after } = figure;
-  const isDecimal = /\.|point/.test(reading.bare.slice(figure.start, figure.end));
+function topicsOf({
+  figure,
+  reading,
+  context,
+  thread,
+  evidence,
+  time,
+  tracks,
+  side,
+  pointedTo,
+}: Claim): Topic[] {
+  const { form, value, of, unit, before, after, isDecimal } = figure;
   const couldBeScore =
     value <= 10 &&
     (/^(?:|point|score|rate|higher|lower|better)$/.test(unit) ||
       (isDecimal && (unit === "dai" || after.startsWith(" of"))));
-  if (form === "ratio" && of === 10 && couldBeScore) return ["score", "count"];
+  if (
+    of === 10 &&
+    (isDecimal || /\ban? $/i.test(before) || (couldBeScore && time?.kind === "date"))
+  )
+    return ["score"];
+  if (of === 10 && couldBeScore) return ["score", "count"];
   if (form !== "plain" || /^(?: \w+)? (?:(?:10|[1-9])['’]?s|scores|ratings)\b/.test(after))
     return ["count"];
   if (couldBeScore && (isDecimal || unit === "point" || /\ban? $/i.test(before))) return ["score"];
   if (NUMBERS_A_DAY.test(before)) return ["streak"];
+  // Any small number is some day's score, so one that is said of a habit is not taken for that.
+  const isOfTheLog = tracks.length > 0 && pointedTo.length === 0;
   for (const [at, text] of [...context, thread.shown.at(-1), evidence.messages[0]].entries()) {
     const topic = STREAK.test(text ?? "")
       ? "streak"
-      : couldBeScore && SCORE.test(text ?? "") && "score";
+      : couldBeScore && (at < context.length || !isOfTheLog) && SCORE.test(text ?? "") && "score";
     if (topic) return at === 0 && !/^(?:miss|slip|entri)/.test(unit) ? [topic] : [topic, "count"];
   }
-  const topics: Topic[] = couldBeScore ? ["score", "count"] : ["count"];
-  return /\b(?:best|longest|record|went|lasted)\b/i.test(context[0]!)
-    ? ["streak", ...topics]
-    : topics;
+  if (
+    /\b(?:best|longest|record)\b/i.test(context[0]!) &&
+    unit === "dai" &&
+    !side &&
+    !time &&
+    tracks.length > 0
+  )
+    return ["streak"];
+  const topics: Topic[] = couldBeScore && !isOfTheLog ? ["score", "count"] : ["count"];
+  const mayBeAStreak =
+    /\b(?:best|longest|record|went|gone|lasted)\b/i.test(
+      /^ (?:more|\w+ more)\b/.test(after) ? reading.bare : context[0]!,
+    ) ||
+    (unit === "dai" && tracks.length > 0 && side !== "missed" && !time && !/\bon $/i.test(before));
+  return mayBeAStreak ? ["streak", ...topics] : topics;
 }
 
 function isGrounded(claim: Claim): boolean {
   const { figure, reading, evidence, thread, pointedTo, spans, tracks, time, words, isPast } =
     claim;
   const { history, said, given, asked } = evidence;
-  if (STUDIES.test(reading.bare)) return false;
+  // The app gives no change as a percentage.
+  const isAChange =
+    figure.form === "percent" &&
+    /^ (?:more|less|worse|\w+er)\b(?<!over|after|under)/.test(figure.after);
+  if (STUDIES.test(reading.bare) || isAChange) return false;
   const dated = pointedTo.map(answersText);
   const others =
     pointedTo.length > 0
       ? []
       : (spans?.flatMap((span) => entriesOver(history.entries, span)) ?? evidence.entries);
-  const proposed = [...given, ...thread.shown];
+  const proposed = [...given, ...thread.shown, ...repliesOf(history).map(({ text }) => text)];
   if (isAmount(figure, reading)) {
     const names = history.tracks.map(({ habit }) => habit.name);
     // "At 9" is a time or a score.
@@ -77,6 +116,7 @@ function isGrounded(claim: Claim): boolean {
     return (
       isInTexts(claim, [...dated, ...said, ...proposed, ...names]) ||
       isInEntries(claim, others) ||
+      followsFromTheirs(claim) ||
       (mayBeScore && isScored(claim))
     );
   }
@@ -87,14 +127,22 @@ function isGrounded(claim: Claim): boolean {
     return true;
 
   const topics = topicsOf(claim);
-  if (topics.some((topic) => GROUNDS[topic](claim)) || isInTexts(claim, dated)) return true;
+  if (
+    topics.some((topic) => GROUNDS[topic](claim)) ||
+    (topics.at(-1) !== "score" && isInTexts(claim, dated))
+  )
+    return true;
   // What the user asserts about their record is theirs to say, and no evidence that it is so.
   const isMeasured =
     tracks.length > 0 ||
     topics[0] === "streak" ||
     (topics[0] === "score" && (time || /averag/i.test(words)));
   if (isMeasured) return !time && HEARSAY.test(figure.before) && isInTexts(claim, said);
-  return isInEntries(claim, others) || isInTexts(claim, isPast ? said : [...said, ...proposed]);
+  return (
+    isInEntries(claim, others) ||
+    followsFromTheirs(claim) ||
+    isInTexts(claim, isPast ? said : [...said, ...proposed])
+  );
 }
 
 export function checkNumbers(
@@ -103,19 +151,24 @@ export function checkNumbers(
   thread: Thread,
   pointedTo: Reflection[],
 ): void {
-  const claimed = reading.figures.filter((figure) => isClaim(figure, reading));
+  const claimed = reading.figures.filter(
+    (figure) => isClaim(figure, reading) || (isExact(figure) && !wasShown(figure, evidence)),
+  );
   if (claimed.length === 0) return;
   const question = (evidence.messages[0] ?? "").replace(/\bmy week\b/i, "last week");
   const times = [...reading.times, ...timesIn(question, evidence.history.today)];
   const mentioned = [...times.flatMap((time) => spansOf(time, evidence)), ...thread.spans];
-  for (const figure of claimed) {
+  const claims = claimed.map((figure): Claim => {
     const isPast = stanceAt(reading.clauses, figure) === "past";
     const frame = frameOf(figure, reading, evidence);
-    if (
-      !isGrounded({ ...frame, figure, reading, evidence, thread, pointedTo, mentioned, isPast })
-    ) {
-      const words = reading.sentence.slice(figure.start, figure.end);
-      throw new Unsupported(`a number that the record does not bear out (${words})`);
-    }
+    return { ...frame, figure, reading, evidence, thread, pointedTo, mentioned, isPast };
+  });
+  const grounded = claims.filter(isGrounded);
+  const failed = claims.find(
+    (claim) => !grounded.some((other) => other === claim || shareAFact(claim, other)),
+  );
+  if (failed) {
+    const words = reading.sentence.slice(failed.figure.start, failed.figure.end);
+    throw new Unsupported(`a number that the record does not bear out (${words})`);
   }
 }

@@ -98,10 +98,7 @@ const directionOf = (text: string): number => Number(UP.test(text)) - Number(DOW
 function isMisordered(claim: Claim): boolean {
   const { figure, reading } = claim;
   const others = reading.figures.filter(
-    (other) =>
-      other !== figure &&
-      other.value <= 10 &&
-      /\./.test(reading.bare.slice(other.start, other.end)),
+    (other) => other !== figure && other.value <= 10 && other.isDecimal,
   );
   const to =
     others.find(({ start }) => /\bto $/.test(reading.bare.slice(0, start))) ??
@@ -139,10 +136,8 @@ function isGap(claim: Claim, slack: number): boolean {
 
 /** A day's score, an average, or the difference between two averages. */
 export function isScored(claim: Claim): boolean {
-  const { figure, reading, words, time, pointedTo, thread, compares, isHabitBound, context } =
-    claim;
-  const isWhole =
-    Number.isInteger(figure.value) && !/\.0/.test(reading.bare.slice(figure.start, figure.end));
+  const { figure, words, time, pointedTo, thread, compares, isHabitBound, context } = claim;
+  const isWhole = Number.isInteger(figure.value) && !figure.isDecimal;
   const slack = isWhole ? 0.25 : 0.051;
   const { before } = figure;
   const isDifference =
@@ -191,7 +186,11 @@ export function isScored(claim: Claim): boolean {
     const scores = group.map(({ score }) => score);
     if (says(figure, roundedMean(group), slack)) return true;
     if (!isOneDay || (claim.told.length > 0 && !time)) return false;
-    if (!isExtreme) return scores.includes(figure.value);
+    // Every score is some day's, so with no time given it must be a day that the model saw.
+    if (!isExtreme)
+      return group.some(
+        (entry) => entry.score === figure.value && (time || claim.evidence.entries.includes(entry)),
+      );
     return figure.value === (HIGHEST.test(words) ? Math.max(...scores) : Math.min(...scores));
   });
 }

@@ -4,11 +4,13 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 import { goalRecordFact } from "../../gather/commitment-facts";
 import { type Fact, present } from "../../gather/fact";
 import { entryStems, stemSet, stemsOf } from "../../language/stems";
+import type { Evidence } from "../evidence";
 import { sideAt } from "../read/clauses";
 import { type Figure, figuresIn, says } from "../read/figures";
 import { entryWords, plainWords } from "../quotations";
 import { read } from "../read/reading";
 import { entriesOver } from "../read/spans";
+import { isAmount } from "./claims";
 import type { Claim } from "./subjects";
 import { statesTally, type Tally } from "./tallies";
 import { sense, senses, specifics } from "../read/vocabulary";
@@ -66,7 +68,10 @@ export function isInFacts(claim: Claim): boolean {
     const isImplied =
       told.length === 0 &&
       (topic.length === 0
-        ? subject.test(reading.bare) || (asked.includes(fact) && tracks.length === 0)
+        ? subject.test(reading.bare) ||
+          (asked.includes(fact) &&
+            tracks.length === 0 &&
+            !SUBJECTS.some((other) => other.test(reading.bare)))
         : !claim.isHabitBound && topic.some((stem) => earlier.has(stem)));
     const isTelling = figure.form === "ratio" && subject.test(reading.bare) && topic.length === 0;
     if (!isSameTopic && !isImplied && !isTelling) return false;
@@ -107,7 +112,14 @@ function isSame(claim: Figure, other: Figure): boolean {
       ? claim.form !== "every"
       : [claim, other].every(({ form }) => /plain|clock|ratio/.test(form));
   const isRating = claim.of === 10 && other.form === "plain";
-  return units && isAlike && says(claim, other.value) && (claim.of === other.of || isRating);
+  const isAPart = claim.form === "plain" && other.form === "ratio";
+  return (
+    units &&
+    isAlike &&
+    (isAPart
+      ? [other.value, other.of!].some((value) => says(claim, value))
+      : says(claim, other.value) && (claim.of === other.of || isRating))
+  );
 }
 
 // "One" is too often a pronoun to be read as a number, but may be said back as one.
@@ -117,6 +129,68 @@ const figuresOf = (text: string): Figure[] =>
 /** The same number in words that the sentence is plainly about: the conversation, or a dated entry. */
 export const isInTexts = ({ figure }: Claim, texts: readonly string[]): boolean =>
   texts.flatMap(figuresOf).some((other) => isSame(figure, other));
+
+/** Sums on what the user has just said: "4,000 of 12,000" leaves 8,000, and is a third. */
+export function followsFromTheirs({ figure, evidence }: Claim): boolean {
+  const theirs = evidence.messages.flatMap(figuresOf).filter(({ form }) => form !== "clock");
+  if (figure.form === "percent")
+    return theirs.some(({ value, of }) => of && says(figure, (100 * value) / of, 2));
+  const values = present(theirs.flatMap(({ value, of }) => [value, of]));
+  // Small numbers can be made from almost any two.
+  return (
+    figure.value > 20 &&
+    values.some((one, at) =>
+      values
+        .slice(at + 1)
+        .some((other) => [Math.abs(one - other), one * other].includes(figure.value)),
+    )
+  );
+}
+
+/** One fact, retold: a number that is borne out vouches for the others that the fact has beside it. */
+export function shareAFact(claim: Claim, grounded: Claim): boolean {
+  const { figure, evidence, tracks, time, side } = claim;
+  const isOnItsSubject =
+    tracks.every((track) => grounded.tracks.includes(track)) &&
+    (!time || time === grounded.time) &&
+    (!side || !grounded.side || side === grounded.side);
+  const isAWindow = /\b(?:in|over|last|past) $/i.test(grounded.figure.before);
+  if (
+    isAWindow ||
+    figure.form !== "plain" ||
+    figure.value === grounded.figure.value ||
+    !isOnItsSubject ||
+    isAmount(figure, claim.reading)
+  )
+    return false;
+  const isTelling = grounded.figure.value > 12 || !Number.isInteger(grounded.figure.value);
+  return evidence.facts.some((fact) => {
+    const values = read(fact.text, evidence.history).figures.flatMap(({ value, of }) => [
+      value,
+      of,
+    ]);
+    const isMeant =
+      grounded.tracks.length > 0
+        ? grounded.tracks.some(({ habit }) => habit.id === fact.habitId)
+        : isTelling || evidence.asked.includes(fact);
+    return isMeant && values.includes(figure.value) && values.includes(grounded.figure.value);
+  });
+}
+
+/** Whether the model had the number in front of it, or the one that it follows. */
+export function wasShown(
+  { value, of }: Figure,
+  { facts, entries, said, given }: Evidence,
+): boolean {
+  return [...facts.map(({ text }) => text), ...entries.map(answersText), ...said, ...given]
+    .flatMap(figuresOf)
+    .some((other) =>
+      of
+        ? other.of === of && other.value === value
+        : [other.value, other.of].includes(value) ||
+          (other.value + 1 === value && /streak/.test(other.before)),
+    );
+}
 
 /** Among many entries any number turns up, so it must count the same thing, on the same subject. */
 export function isInEntries(
@@ -129,7 +203,10 @@ export function isInEntries(
   return entries.some((entry) => {
     const stems = senses(entryStems(entry));
     const isAlike =
-      subject.length === 0 ||
+      (subject.length === 0 &&
+        (figure.unit !== "" ||
+          figure.form === "clock" ||
+          / (?:at|till|until) $/.test(figure.before))) ||
       subject.some((stem) => stems.has(stem)) ||
       (told.every((stem) => stem === sense(figure.unit)) && figure.unit !== "");
     const isTyped = (other: Figure): boolean =>

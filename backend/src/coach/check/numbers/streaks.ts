@@ -5,13 +5,15 @@ import { present } from "../../gather/fact";
 import { habitDays } from "../../gather/habit-days";
 import { occasions } from "../../gather/habit-facts";
 import type { History } from "../../history";
-import { entryStems } from "../../language/stems";
+import { entryStems, stemsOf } from "../../language/stems";
 import { weekdaysIn } from "../../language/wording";
 import type { ReportedTrack } from "../../reported";
+import { habitsInHand } from "../evidence";
 import { clauseAt } from "../read/clauses";
+import { datesIn } from "../read/dates";
 import { type Figure, says } from "../read/figures";
 import { covers, DAYS_IN, lengthOf } from "../read/spans";
-import { type Claim, habitsMeant, OF_THE_JOURNAL } from "./subjects";
+import { type Claim, habitsMeant, OF_THE_JOURNAL, spansGathered } from "./subjects";
 import { senses } from "../read/vocabulary";
 
 // Lengths of time: streaks, and how long anything else in the record has lasted.
@@ -23,7 +25,7 @@ interface Run {
 }
 
 const CUES =
-  /\b(?:(?<best>best|longest|peak|high|ever|record(?! (?:shows|says|has))|all-time)|current\w*|now|today|on an?|and counting|going)\b/gi;
+  /\b(?:(?<best>best|longest|peak\w*|high|ever|most|beat|ceiling|topped|as (?:many|long) as|can do|record(?! (?:shows|says|has))|all-time)|current\w*|now|today|on an?|and counting|going)\b/gi;
 const PERFECT_TENSE = /\b(?:ve|have|has|been)\b/i;
 
 function statesDays(figure: Figure, days: number): boolean {
@@ -47,7 +49,7 @@ const bestOf = (runs: Run[]): Run =>
 
 function habitRuns(
   track: ReportedTrack,
-  { figure, evidence, reading, words, time, spans, mentioned }: Claim,
+  { figure, evidence, reading, words, time, spans }: Claim,
 ): Run[] {
   const { today } = evidence.history;
   const runsWhere = (isCounted: (day: Day, weekday: number) => boolean): Run[] =>
@@ -58,7 +60,7 @@ function habitRuns(
     );
   const weekdays = /^(?:dai|)$/.test(figure.unit) ? [] : weekdaysIn(words);
   if (weekdays.length > 0) return runsWhere((_, weekday) => weekdays.includes(weekday)).slice(0, 3);
-  const bestWithin = (spans ?? mentioned).map((span) =>
+  const bestWithin = (spans ?? spansGathered(evidence.asked, track)).map((span) =>
     bestOf(runsWhere((day) => covers(span, day))),
   );
   const isBounded =
@@ -92,16 +94,18 @@ function kindsMeant({ figure, reading, words, context, isPast }: Claim): Run["ki
     (isPast && !PERFECT_TENSE.test(words)) ||
     /\b(?:before|once|previous\w*|earlier|reached)\b/i.test(words);
   if (isOver) return ["current", "best", "earlier"];
-  return /^\D*\b(?:best|longest|record)\b\D*$/i.test(context[1] ?? "")
-    ? ["current", "best"]
-    : ["current"];
+  // "(record: 5)" labels a number of its own.
+  const [, beside = ""] = context;
+  if (at === figure.start && beside.endsWith(":")) return ["current"];
+  return /^\D*\b(?:best|longest|record)\b\D*$/i.test(beside) ? ["current", "best"] : ["current"];
 }
 
 export function isStreak(claim: Claim): boolean {
   const { figure, evidence, words, context, side, tracks, told, thread, isHabitBound } = claim;
   const isOfEntries = OF_THE_JOURNAL.test(tracks.length > 0 ? words : context.join(" "));
-  const isOfAnything = tracks.length === 0 && told.length === 0 && !thread.track;
-  const isOfMisses = side === "missed";
+  const isOfAnything =
+    tracks.length === 0 && told.length === 0 && habitsInHand(evidence, thread).length !== 1;
+  const isOfMisses = side === "missed" && !/\bwithout (?:one|it|any)\b/.test(words);
   const runs = [
     ...(isOfEntries && !isHabitBound ? [] : habitsMeant(claim)).flatMap((track) =>
       habitRuns(track, claim),
@@ -117,7 +121,7 @@ export function isStreak(claim: Claim): boolean {
     );
   }
   const mayBeNext =
-    /\b(?:would|will|ll|makes?|could)\b/i.test(words) &&
+    /\b(?:would|will|ll|makes?|could|goes|becomes)\b/i.test(words) &&
     !/\byour\b[^,]*$(?<! to )/i.test(figure.before);
   return lengths(...kindsMeant(claim)).some(
     (days) => statesDays(figure, days) || (mayBeNext && figure.value === days + 1),
@@ -126,11 +130,14 @@ export function isStreak(claim: Claim): boolean {
 
 /** The days from which a length of time could be counted. */
 function startsMeant(claim: Claim, isSince: boolean): Day[] {
-  const { evidence, told, tracks, side, words } = claim;
+  const { figure, evidence, told, tracks, side, words } = claim;
   const { today, entries } = evidence.history;
   const habits = habitsMeant(claim);
-  const alike = evidence.entries.filter((entry) =>
-    told.some((stem) => senses(entryStems(entry)).has(stem)),
+  const subject = [...told, ...senses(stemsOf(figure.after).filter((stem) => /\d/.test(stem)))];
+  // "Nearly three months of this" counts from whichever entry the model has in mind.
+  const isLoose = figure.hedge !== null && figure.unit === "month" && tracks.length === 0;
+  const alike = evidence.entries.filter(
+    (entry) => isLoose || subject.some((stem) => senses(entryStems(entry)).has(stem)),
   );
   const beginnings =
     told.length > 0 && tracks.length === 0
@@ -150,7 +157,8 @@ function startsMeant(claim: Claim, isSince: boolean): Day[] {
 export function isDuration(claim: Claim): boolean | null {
   const { figure, reading, evidence, pointedTo, thread, tracks, words, isPast } = claim;
   const { form, unit, before, after } = figure;
-  if (form !== "plain" || !/^(?:dai|week|month|year)$/.test(unit)) return null;
+  if (form !== "plain" || !/^(?:dai|week|month|year)$/.test(unit) || /\bon $/i.test(before))
+    return null;
   const isFor = /\bfor(?: \w+)? $/i.test(before);
   const isSince =
     /\btook(?: \w+)? $/.test(before) ||
@@ -159,7 +167,8 @@ export function isDuration(claim: Claim): boolean | null {
     /\b(?:in|over|across|within|of|last|past|previous|first)(?: \w+)? $/i.test(before) ||
     after.startsWith("-");
   if (unit === "dai" && !isFor && !isSince && !isWindow) return null;
-  if (tracks.length > 0 && isFor && isStreak(claim)) return true;
+  const isUnbroken = isFor || (isWindow && /n['’]t (?:miss|skip|slip)/.test(words));
+  if (tracks.length > 0 && isUnbroken && isStreak(claim)) return true;
 
   const dated = [...pointedTo, ...thread.entries].map(({ date }) => date);
   const lengths = [
@@ -167,10 +176,11 @@ export function isDuration(claim: Claim): boolean | null {
       [evidence.history.today, ...dated].map((end) => Math.abs(daysBetween(start, end))),
     ),
     ...(isWindow ? present(evidence.facts.map(({ span }) => span && lengthOf(span))) : []),
-    ...reading.times.flatMap(({ kind, otherYears }) =>
-      kind === "date" && otherYears[0]
-        ? [daysBetween(evidence.history.today, otherYears[0].first)]
-        : [],
+    ...[...reading.times, ...datesIn(evidence.messages.join(" "), evidence.history.today)].flatMap(
+      ({ kind, otherYears }) =>
+        kind === "date" && otherYears[0]
+          ? [daysBetween(evidence.history.today, otherYears[0].first)]
+          : [],
     ),
     // "73 days, more than ten weeks."
     ...reading.figures.flatMap((other) =>

@@ -4,12 +4,13 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 import { present, type Span } from "../../gather/fact";
 import { activeTracks } from "../../history";
 import { type Evidence, habitsInHand, type Thread } from "../evidence";
-import type { Figure } from "../read/figures";
+import { type Figure, figuresIn } from "../read/figures";
 import type { Frame } from "../frame";
 import { wordIn } from "../read/places";
 import type { Reading } from "../read/reading";
 import { allTime, spansBefore } from "../read/spans";
 import { ACTIVITIES } from "../read/vocabulary";
+import { bothSides, statesTally } from "./tallies";
 
 /** A number that needs grounds, with all that its sentence says of it. */
 export interface Claim extends Frame {
@@ -27,12 +28,13 @@ export interface Claim extends Frame {
 export const OF_THE_JOURNAL = wordIn(`entr(?:y|ies) reflect\\w* journal(?:l?ed|l?ing)
   check(?:ed)?[_-]ins? (?:wrote|written|writing)(?!_about)`);
 export const OF_SOMETHING_WRITTEN = wordIn(`goals? commitments? intentions? mention\\w*
-  (?:wrote|written)_about lessons? plans?`);
+  (?:wrote|written)(?=_about|_["“]) lessons? plans?`);
 const EARLIER = wordIn("before previous prior earlier preceding");
 
 /** A number with no habit named is about the habit in hand, unless its clause is about something else. */
 export function habitsMeant({
   figure,
+  reading,
   tracks,
   told,
   words,
@@ -42,17 +44,33 @@ export function habitsMeant({
 }: Claim): Track[] {
   if (told.some((stem) => ACTIVITIES.has(stem))) return [];
   if (tracks.length > 0) return tracks;
-  // A ratio or a share is seldom right by chance, so it needs less to tie it to a habit.
-  const isTelling = figure.form !== "plain";
+  // A ratio, a share or a large count is seldom right by chance, so it needs less to tie it to a habit.
+  const isTelling = figure.form !== "plain" || figure.value > 31;
   const isOfTheLog = side !== null || /streak|best|record/i.test(words);
-  if ((told.length > Number(isOfTheLog) && !isTelling) || OF_SOMETHING_WRITTEN.test(words))
+  if (
+    (told.length > Number(isOfTheLog) && !isTelling) ||
+    OF_THE_JOURNAL.test(words) ||
+    OF_SOMETHING_WRITTEN.test(figure.unit ? words : reading.bare)
+  )
     return [];
   const inHand = [
     ...habitsInHand(evidence, thread),
     ...(isTelling ? habitsInHand(evidence, {}) : []),
   ];
   const isOfAnyHabit = told.length === 0 && (isOfTheLog || (isTelling && !/\byou\b/i.test(words)));
-  return inHand.length === 0 && isOfAnyHabit ? activeTracks(evidence.history) : inHand;
+  const possible = [
+    ...new Set(inHand.length === 0 && isOfAnyHabit ? activeTracks(evidence.history) : inHand),
+  ];
+  // Among several habits any share turns up somewhere, so it must be one that a fact gives.
+  const hasTheShare = ({ habit }: Track): boolean =>
+    evidence.facts
+      .filter(({ habitId }) => habitId === habit.id)
+      .flatMap(({ text }) => figuresIn(text))
+      .some(
+        ({ value, of }) =>
+          of && bothSides(value, of).some((tally) => statesTally(figure, null, tally)),
+      );
+  return figure.form === "percent" && possible.length > 2 ? possible.filter(hasTheShare) : possible;
 }
 
 /** The spans that a number may cover: the one that it names, or else any that is in play. */

@@ -8,8 +8,9 @@ export interface Clause extends Place {
 export type Side = "kept" | "missed" | null;
 
 const BREAK = new RegExp(
-  `[;—(]|(?<=¤)\\.\\s|–(?!\\d)|\\)|[:,](?!\\d)|\\s-\\s|\\s(?=${anyOf(`but so because while whereas though although
-  against versus vs compared which up_from down_from (?<!(?:more|less|fewer)_)than and_you and_your and_then and_I and_it and_that`)}\\b)`,
+  `[;—(]|(?<=¤)\\.\\s|–(?!\\d)|\\)|:(?!\\d)|,(?!\\d|(?<=¤,) (?:and )?¤)|\\s-\\s|\\s(?=${anyOf(`but so because while whereas though although
+  against versus vs compared which up_from down_from (?<!(?:more|less|fewer)_)than and_then
+  (?<!\\b(?:if|unless)\\b[^,;:—]*)and_(?:you|your|I|it|that)`)}\\b)`,
   "gi",
 );
 const MISSED = new RegExp(

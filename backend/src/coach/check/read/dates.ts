@@ -20,7 +20,7 @@ const CALENDAR_DATES = [
   // The 3 in "3 and 10 Mar".
   `(?<!\\b(?:of|a|was|scored) |\\.)${DATE}(?=(?:(?:, | and |, and | to | or |[-–])\\d{1,2}(?:st|nd|rd|th)?)+ ${MONTH}${YEAR})`,
   `${MONTH}\\.? (?:the )?${DATE}\\b(?![:.]\\d|%| (?:times|days|of))${YEAR}`,
-  `(?<=\\b(?:[Oo]n|and|since|from) the |day,? the )(?<date>\\d{1,2}(?:st|nd|rd|th))\\b(?! (?:day|time|week))`,
+  `(?<=\\b(?:[Oo]n|and|since|from|by|until) the |day,? the )(?<date>\\d{1,2}(?:st|nd|rd|th))\\b(?! (?:day|time|week))`,
 ].map(
   (source) =>
     new RegExp(

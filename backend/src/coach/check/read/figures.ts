@@ -7,6 +7,8 @@ import { anyOf, BLANK, blanked, oneOf, type Place, placeOf } from "./places";
 export interface Figure extends Place {
   form: "plain" | "clock" | "ratio" | "percent" | "multiple" | "every";
   value: number;
+  /** "5.0" is an average, though its value is whole. */
+  isDecimal: boolean;
   /** The whole, in a ratio. */
   of?: number;
   /** The stem of the word that it counts, or "". */
@@ -25,8 +27,8 @@ const PARTS: Record<string, number> = { half: 2, third: 3, quarter: 4, fifth: 5 
 const TIMES: Record<string, number> = { twi: 2, dou: 2, tri: 3, qua: 4, hal: 0.5 };
 const FORMS = {
   clock: `(\\d{1,2})(?:[:.](\\d\\d) ?[ap]\\.?m\\b|:(\\d\\d)| ?[ap]\\.?m\\b)|half (?:past )?(${NUMBER})(?<!dozen)|(${NUMBER}) o['’]clock`,
-  ratio: `(${NUMBER}|none|all(?= of (?:the|your) (?:last|past)))(?: ?/ ?|-(?:for|of|in)-|(?: (?!of\\b|in\\b)[a-z]+){0,2}? (?:out of|of|(?<!minutes |hours |km )(?:for|in)(?=(?: every)? ${NUMBER}(?![\\w:-]| (?:day|week|month|year|min|hour|sec))))(?: ${LEAD})* )(${NUMBER})`,
-  percent: `(${NUMBER}) ?(?:%|per ?cent\\b)|(?:(a|one|two|three|four)[ -](third|quarter|fifth)s?|half)(?= (?:of )?(?:the|your|all|them|those)\\b|(?<!half)[.,;]|(?<!half)$)`,
+  ratio: `(not one|${NUMBER}|none|all(?= of (?:the|your) (?:last|past)))(?: ?/ ?|-(?:for|of|in|out-of)-|(?: (?!of\\b|in\\b)[a-z]+){0,2}? (?:out of|of|(?<!minutes |hours |km )(?:for|in)(?=(?: every)? ${NUMBER}(?![\\w:-]| (?:day|week|month|year|min|hour|sec))))(?: ${LEAD})* )(${NUMBER}|dozen)`,
+  percent: `(${NUMBER}) ?(?:%|per ?cent\\b)|(?:(a|one|two|three|four)[ -](third|quarter|fifth)s?|half)(?= (?:of )?(?:the|your|all|them|those)\\b|(?<!(?<!by )half)(?:[.,;]|$))`,
   multiple: `(?:doubled|tripled|trebled|quadrupled|halved|(?:double|triple)(?= (?:the|your|what|that))|twice(?= as)|(${NUMBER}) times(?= (?:as|more|higher|better)\\b))`,
   every: `every (?:single |scheduled )?(?:day|night|\\w+day|session)\\b|(?:never|(?<=n['’]t |not ))(?: ?once )? ?(?:miss|skip|slip)\\w*\\b(?! twice| two| ${NUMBER})|perfect (?:record|week|month)|without (?:fail|a (?:single )?(?:miss|slip))`,
   plain: `${NUMBER}(?!\\d|st|nd|rd|th)|(?!first)${ORDINAL}|(?<=for (?:over |almost |nearly |about |more than )?)a(?= (?:month|year)\\b)|twice|thrice|(?<=only |just |exactly )once|(?:dozens|hundreds)(?= of)`,
@@ -40,15 +42,19 @@ const UNITS: Record<string, string> = {
   kilometr: "km",
   kilomet: "km",
   night: "dai",
+  // "143 good ones"
+  on: "time",
 };
 const BEFORE_A_UNIT =
   oneOf(`scheduled more straight consecutive recent other separate different full
   whole nightly extra missed skipped completed logged total journal good bad solid successful planned
-  possible previous perfect clean of your the those these last`);
+  possible previous latest most perfect clean of your the those these last`);
 const NO_UNIT =
   oneOf(`and or on in to for over with at is are was were that this so but when against vs
   versus otherwise without out across overall from since a an you your it them now right each per by
+  long deep strong again here too instead which where while because then
   before after if than as up down off currently average means stands sits shows says tells [§¤].*`);
+const PLURAL_UNIT = oneOf("days nights weeks minutes seconds hours breaths entries things steps");
 const HEDGES = {
   over: /\b(?:(?<!just )over|more than|at least|above|upwards of)(?: an?)? $/i,
   under: /\b(?:nearly|almost|under|less than|fewer than|below|shy of)(?: an?)? $/i,
@@ -62,14 +68,10 @@ function unitAfter(rest: string): string {
     ? ""
     : (words.find((one) => !BEFORE_A_UNIT.test(one)) ?? "");
   // "Eight work nights" counts nights.
-  if (
-    !NO_UNIT.test(word) &&
-    !/^(?:min|hour)|s$/.test(word) &&
-    /^(?:days|nights)$/.test(words[words.indexOf(word) + 1] ?? "")
-  )
-    return "dai";
-  if (NO_UNIT.test(word) || word === "s" || isPastForm(word)) return "";
-  const stem = word.startsWith(BLANK.name) ? "time" : stemOf(word);
+  const next = words[words.indexOf(word) + 1] ?? "";
+  const isQualifier = !/^(?:min|hour)|s$/.test(word) && PLURAL_UNIT.test(next);
+  if (NO_UNIT.test(word) || word === "s" || (isPastForm(word) && !isQualifier)) return "";
+  const stem = isQualifier ? stemOf(next) : word.startsWith(BLANK.name) ? "time" : stemOf(word);
   return UNITS[stem] ?? stem;
 }
 
@@ -82,7 +84,7 @@ function readMatch(form: Figure["form"], match: RegExpExecArray): Pick<Figure, "
   if (form === "every") return { value: 100 };
   if (form === "ratio") {
     const of = valueOf(second!);
-    return { value: /^all$/i.test(first!) ? of : valueOf(first!), of };
+    return { value: /^all$/i.test(first!) ? of : /^not/i.test(first!) ? 0 : valueOf(first!), of };
   }
   if (form === "percent" && !first) {
     return {
@@ -125,12 +127,20 @@ export function figuresIn(text: string): Figure[] {
         /\b(?:only|just|exactly|streak (?:is|of|at)) $/i.test(before) ||
         /^-day/.test(after) ||
         (!/^one$/i.test(match[0]) &&
-          /^ (?:time|miss|slip|straight|consecutive|\w+ in a row)/.test(after));
-      if ((isWeak && !isCounted) || (/^two$/.test(match[0]) && /[a-z] or $/.test(before))) continue;
+          /^ (?:time|miss|slip|straight|consecutive|\w+ (?:in a row|running|you['’]ve|¤))/.test(
+            after,
+          ));
+      const isAPronoun =
+        (match[0] === "two" &&
+          (/[a-z] or $/.test(before) || (/\bthe $/i.test(before) && !/^[ -]\w+s\b/.test(after)))) ||
+        (/^one of/i.test(match[0]) && /(?:\bis|\bwas|\bas|['’]s|['’]re) $/.test(before));
+      const isAScale = /^(?:10|ten)$/.test(match[0]) && /\bout of $/i.test(before) && !unit;
+      if ((isWeak && !isCounted) || isAPronoun || isAScale) continue;
       figures.push({
         ...place,
         form,
         ...readMatch(form, match),
+        isDecimal: form !== "clock" && /\.\d| point /.test(match[0]),
         unit: form === "clock" ? "" : unit,
         hedge,
         before,

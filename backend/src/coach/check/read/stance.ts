@@ -1,5 +1,5 @@
-import { isPastForm } from "../../language/verbs";
-import { oneOf, wordIn } from "./places";
+import { isPastForm, isVerb } from "../../language/verbs";
+import { oneOf } from "./places";
 
 /**
  * `past` and `present` assert something of the user, `ahead` proposes or supposes, and `general`
@@ -7,7 +7,7 @@ import { oneOf, wordIn } from "./places";
  */
 export type Stance = "past" | "present" | "ahead" | "general";
 
-const MODAL = oneOf(`can cannot could couldn would wouldn should shouldn might may must will won
+const MODAL = oneOf(`can cannot could couldn would wouldn should shouldn might may must will
   shall ll d let try trying aim aiming need needs want wants going plan planning hope hoping suggest
   recommend imagine picture suppose pretend tomorrow tonight next`);
 const SUPPOSES = oneOf("if unless");
@@ -40,11 +40,24 @@ const NOT_A_VERB = new RegExp(
     such like unlike within into despite ever again earlier later latest previous lowest highest
     worst record day`).source,
 );
-const PROPOSES = wordIn("how_about what_about why_not what_if");
+/** What may follow a verb that no list has. */
+const OBJECT = oneOf(
+  `it them yourself that up down out off in into for with to back what how §+ ¢+`,
+);
+const PROPOSES = /\b(?:(?:how|what) about|why not|what if)\b|^\W*say\W*$/i;
+/** "The target is…" and "A useful rule:" go on to propose. */
+const TASK =
+  oneOf(`goals? targets? job task aim challenge experiment step plan version minimum move bar
+  rule reframe mantra script question suggestion option idea alternative homework floor ceiling fallback`);
+/** The only words after which "to do" reports what is done. */
+const DOES_SO =
+  oneOf(`tends? seems? appears? manages? continues? fails? scheduled due up down back close
+  compared`);
 
 const tokensOf = (text: string): string[] =>
   text
     .toLowerCase()
+    .replace(/\bwon(?=['’]t)/g, "will")
     .replace(/(?<!\b(?:that|it|there|here|what|he|she|who|let))['’]s\b/g, "")
     .match(/[\p{L}\d]+|§+|¤+|¢+/gu) ?? [];
 
@@ -60,6 +73,7 @@ function isImperative(words: string[], at: number): boolean {
     ALWAYS_PAST.test(next) ||
     /^(?:streak|days|nights|at|and|on|)$/.test(next);
   return (
+    (isVerb(word) || words[at - 1] === "t" || DETERMINER.test(next) || OBJECT.test(next)) &&
     !NOT_A_VERB.test(word) &&
     !isPastForm(word) &&
     !RARER_PAST.test(next) &&
@@ -73,19 +87,27 @@ function stancesOf(text: string): (Stance | null)[] {
   const words = tokensOf(text);
   const first = words.findIndex((word) => !OPENER.test(word));
   let stance: Stance | null = PROPOSES.test(text) ? "ahead" : null;
-  let supposing = false;
+  let supposing =
+    /^\W*(?:once|when|after|until) you(?:['’]ve| have)\b(?!.*\b(?:before|past)\b)/i.test(text);
+  const task = words.findIndex((word) => TASK.test(word));
   return words.map((word, at): Stance | null => {
     const before = words.slice(0, at).findLast((one) => !ADVERB.test(one)) ?? "";
     const next = words[at + 1] ?? "";
     const isVerbHere = !DETERMINER.test(before) && !LINK.test(before);
     const isPast =
       ALWAYS_PAST.test(word) ||
+      (word === "used" && before === "you") ||
       (RARER_PAST.test(word) && (stance !== "ahead" || SUBJECT.test(before)) && isVerbHere) ||
-      (word === "ve" && before === "you" && !WHENEVER.test(words[at - 2] ?? "")) ||
+      (/^(?:ve|haven)$/.test(word) &&
+        before === "you" &&
+        next !== "got" &&
+        !WHENEVER.test(words[at - 2] ?? "")) ||
       (/^(?:set|put|hit|read|run|cut|let|come|shown)$/.test(word) &&
         (/^(?:ve|have|has)$/.test(before) || (before === "d" && text.includes("¤")))) ||
       (isPastForm(word) &&
-        (stance === "ahead" && !WHENEVER.test(words[first]!)
+        !(word === "got" && before === "ve") &&
+        ((word === "left" && !DETERMINER.test(next) && next !== "you") ||
+        (stance === "ahead" && !WHENEVER.test(words[first]!))
           ? SUBJECT.test(before) && before !== "and"
           : isVerbHere));
 
@@ -103,8 +125,11 @@ function stancesOf(text: string): (Stance | null)[] {
     if (stance === "past" && !/^(?:can|could|would|should|might|will|ll)$/.test(word))
       return stance;
     if (MODAL.test(word) && !DETERMINER.test(before)) return (stance = "ahead");
-    if (word === "to" && /^(?:have|is|s|time|enough)$/.test(before) && !NOT_A_VERB.test(next))
+    if (word === "to" && at > first && !DOES_SO.test(before) && (isVerb(next) || next === "have"))
       return (stance = "ahead");
+    const introduces = /^(?:is|isn|are)$/.test(word) || (!next && /:\s*$/.test(text));
+    if (introduces && task !== -1 && task <= at && at - task <= 5) return (stance = "ahead");
+    if (word === "i" && words[at - 1] === "then") return (stance = "ahead");
     if (word === "do" && next !== "you" && (at < first || first === -1)) return (stance = "ahead");
     if (at === first && ((WHENEVER.test(word) && next === "you") || isImperative(words, at)))
       return (stance = "ahead");
@@ -115,14 +140,14 @@ function stancesOf(text: string): (Stance | null)[] {
       !(stance && /^(?:what|how|where|who)$/.test(before))
     ) {
       const isSubject = stance === null || /^(?:re|ve|are|have|haven|average|usually)$/.test(next);
-      if (/^(?:can|could|would|should|might|may|will|ll)$/.test(next) && stance === null)
+      if (/^(?:can|could|would|should|might|may|will|ll|d)$/.test(next) && stance === null)
         return null;
       if (isSubject) return (stance = "present");
     }
     if (
       stance === null &&
       isPresentVerb(word) &&
-      (isVerbHere || (/\d/.test(before) && next === "you"))
+      (isVerbHere || /^(?:is|are|isn|aren)$/.test(word) || (/\d/.test(before) && next === "you"))
     ) {
       stance = words.slice(0, at).includes("your") ? "present" : "general";
     }

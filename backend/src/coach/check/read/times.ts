@@ -17,6 +17,8 @@ export interface Time extends Place {
   spans: Span[];
   /** What it means in other years, when it names none. */
   otherYears: Span[];
+  /** What "since" counts from. */
+  origin?: Span;
 }
 
 const UNIT = "(?<unit>day|night|week|fortnight|month|year)s?";
@@ -25,7 +27,7 @@ const AGO = new RegExp(
   "gi",
 );
 const ROLLING = new RegExp(
-  `\\b(?<!(?:${NUMBER}|none|all)(?: \\w+){0,2} of (?:the|your) (?=\\w+ ${NUMBER}))(?:this past|this|last|past) (?:(?<count>${NUMBER}|few|couple of)[ -])?(?!(?<!(?:\\d|\\w+ \\w+)[ -])(?:night|day)\\b)${UNIT}\\b(?! of)`,
+  `\\b(?<!(?:${NUMBER}|none|all)(?: \\w+){0,2} of (?:the|your) (?=\\w+ ${NUMBER}))(?:this past|this|last|past) (?:(?<count>${NUMBER}|few|couple of)[ -])?(?!(?<=(?:this|last|past) )(?:night|day)\\b)${UNIT}\\b(?! of)`,
   "gi",
 );
 const YEAR = /\b20[0-4]\d\b(?! ?(?:steps|words|k?cal|m\b|metres|ml))/g;
@@ -33,9 +35,18 @@ const COMPARISON = wordIn(
   "this_(?:week|month) from than against versus vs compared above below (?:up|down)_on",
 );
 const ONE_WEEKDAY =
-  /(?<!\b(?:a|every|each|next|one|any|single|your|the|per) )\b(?:(?:last|this past) )?(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b/gi;
+  /(?<!\b(?:a|every|each|next|one|any|single|your|the|per) )\b(?:(?:last|this past) )?(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b(?!(?: (?:and|or) \w+day)? (?:runs|walks|sessions|mornings|evenings|nights|misses|slips)\b)/gi;
 
 export const isBareWeekday = ({ words }: Time): boolean => /^(?!yester|to)\w+day$/i.test(words);
+
+/** Whether it can only be looked back on. "Thursday" and "in October" may be the next ones. */
+export const isOver = (time: Time, today: Day): boolean =>
+  !isBareWeekday(time) &&
+  (Boolean(time.origin) ||
+    /\b(?:last|past|ago)\b/i.test(time.words) ||
+    time.spans.some(
+      ({ last }) => last < today && (time.otherYears.length === 0 || last > shiftDay(today, -120)),
+    ));
 
 export function timeOf(match: RegExpExecArray, spans: Span[], otherYears: Span[] = []): Time {
   const kind = spans[0] && lengthOf(spans[0]) === 1 ? "day" : "stretch";
@@ -110,6 +121,7 @@ function widened(time: Time, text: string, today: Day): Time {
   return {
     ...time,
     kind: "stretch",
+    origin: lead === "since" ? time.spans[0] : undefined,
     spans: [
       ...time.spans,
       ...(lead === "since" && time.kind !== "stretch"

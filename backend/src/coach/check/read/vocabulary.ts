@@ -17,7 +17,7 @@ const GENERAL = stemSet(`
   yet second third half whole entire full single several couple few many lot plenty rest remaining other
   otherwise another same similar different difference gap compare comparison versus vs against contrast
   best worst good bad better worse great high higher highest low lower lowest long longer longest short
-  top bottom peak dip rise fall climb improve improvement increase decrease jump lift decline slide slump
+  range swing top bottom peak dip rise fall climb improve improvement increase decrease jump lift decline slide slump
   strong stronger strongest weak weaker weakest solid steady consistent consistency reliable perfect
   hard harder hardest rough tough difficult tricky easy easier gentle quiet light heavy big bigger
   biggest small little slight real true clear clearly plain simple nice fine okay decent impressive
@@ -27,7 +27,7 @@ const GENERAL = stemSet(`
   wobble setback exception blip stumble bounce return recover restart rebound comeback resume pick
   look see notice find know think feel seem sound appear stand sit come happen make take bring leave let
   remember recall consider suggest reveal confirm prove matter tend include involve lead link cover hover
-  work use try want need like realise recognise acknowledge learn spot identify discover observe decide
+  play practise practice train step help work use try want need like realise recognise acknowledge learn spot identify discover observe decide
   continue go carry move change shift run get face deal talk speak ask answer question thought idea insight
   thing something anything nothing everything way part kind sort bit piece side place spot level picture story
   well right exactly actually almost nearly roughly around approximately fairly pretty rather
@@ -37,10 +37,22 @@ const GENERAL = stemSet(`
   own personal self someone anyone people person yes congratulations worth alone together along away ahead
   behind upon might may must shall cannot theres heres lets werent hasnt hadnt arent couldnt wouldnt
   both partly partially christmas eve easter new
+  base accord context detail summary result outcome amount level share portion majority minority margin
+  mind interest notable worthwhile encourage surprise fair honest obvious likely typical usual normal regular
+  rare exact rough actual certain sure specific particular main key important relevant useful available
+  remind echo repeat recur emerge surface crop feature refer relate connect align match fit reflect explain
+  indicate offer provide present represent receive earn grade rank register enter jot type post report flag
+  credit deserve acknowledge conclude summarise sum state express raise bring cite contain
+  slot beat top exceed surpass outnumber edge ease settle remain persist last string rack clock notch
+  total accumulate fill pass clear cross round middle midweek close open wrap kick
+  patchy uneven shaky bumpy smooth stable firm tight wide narrow huge major minor significant noticeable
+  high-water lifetime baseline benchmark standard tendency frequency frequent occasional
+  takeaway verdict comment remark observation realisation reminder wisdom advice perspective
+  mood outlook ready yours mine whatever whenever wherever whether else somewhat somehow anyway
   monday tuesday wednesday thursday friday saturday sunday ${MONTH_NAMES.join(" ")}
-  jan feb mar apr jun jul aug sep sept oct nov dec mon tue wed thu fri sat sun
+  jan feb mar apr jun jul aug sep sept oct nov dec mon tue thu fri
   one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
-  seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred zero dozen`);
+  seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred thousand zero dozen`);
 
 /** What people commonly track, and so what a model is likeliest to assume that this user does. */
 export const ACTIVITIES = stemSet(`meditate yoga gym swim cycling jog pilates weightlifting
