@@ -14,18 +14,21 @@ const UTTERANCE =
 /** Words that place a text in the journal, and not in this conversation. */
 export const IN_WRITING = wordIn(WRITING);
 export const SAYS =
-  /\b(?:sa(?:id|ys?|ying)|wr(?:ote|ites|itten)(?! (?:about|on|to|an?|his|\w+ (?:books|letters))\b)|puts? it|noted?|told|tells|words|reminds?|reminded)\b/i;
-export const ATTRIBUTES = wordIn(`${WRITING} said noted told mentioned described called admitted
+  /\b(?:sa(?:id|ys?|ying)|wr(?:ote|ites|itten)(?! (?:about|on|to|for|an?|the|his|these|\w+ (?:books|letters))\b)|puts? it|noted?|told|tells|words|reminds?|reminded)\b/i;
+export const ATTRIBUTES =
+  wordIn(`${WRITING} said noted told mentioned described (?<!\\b(?:is|s|sometimes|often)_)called admitted
   your_(?:\\w+_){0,2}(?:${UTTERANCE}|goal|win) you_(?:always_|often_|\\w+ly_)?(?:write|say|call|keep|put_it)
-  according_to quote saying_goes proverb recurr\\w+ theme (?:stands|stood|jumps)_out
+  why_you\\S*_write according_to quote saying_goes proverb recurr\\w+ theme (?:stands|stood|jumps)_out
   (?<!what_)(?:comes|came|coming|crops)_up`);
 const RECALLS = wordIn("remember recall reread\\w* revisit\\w*");
-const POINTS_AT_WORDS = wordIn(`${UTTERANCE} sentence (?:saying|this)(?=:) familiar`);
+const POINTS_AT_WORDS = wordIn(
+  `${UTTERANCE} sentence (?:saying|this)(?=[,:]) familiar fits echoes`,
+);
 const CONTRASTS = wordIn(
   "like such_as than instead between not isn['’]t becomes? into from versus",
 );
 const INNER_VOICE =
-  wordIn(`voice thought excuse mind brain critic urge craving impression temptation
+  wordIn(`when whenever voice thought excuse head mind brain critic urge craving impression temptation
   tempting part_of_you whispers? insists? tells_you`);
 const LONGEST_SCARE_QUOTE = 3;
 const LONGEST_TERM = 4;
@@ -52,19 +55,19 @@ export function isASaying(quotation: Quotation, { bare }: Reading, sinceAuthor: 
 }
 
 /** In a proposal, words are there to be tried unless they are marked as already said. */
-function isOffered(quotation: Quotation, { clauses }: Reading): boolean {
+function isOffered(quotation: Quotation, { bare, clauses }: Reading): boolean {
   const clause = clauseAt(clauses, quotation);
   const at = clauses.indexOf(clause);
-  const previous = clauses[at - 1]?.text ?? "";
+  const previous = bare.slice(0, clause.start);
   const isAppended =
     !/\p{L}/u.test(clause.text) &&
-    /^\W*(?:your|as you)\b|\byour [\w ]+,$/i.test(previous) &&
+    /^\W*(?:your|as you)\b|\byour (?:[\w ]+,|own \w+:)$/i.test(previous) &&
     !/\b(?:could|might|can) be\b/.test(previous);
   const framing = isAppended ? previous : clause.text;
   return (
     !ATTRIBUTES.test(
       framing.replace(
-        /\b(?:in|into) your journal|tonight['’]s \w+|.* (?:could|might|can) be\b/,
+        /\b(?:in|into) your journal|\b(?:as|[Mm]ake) your (?:new )?\w+|your \w+ be\b|tonight['’]s \w+|.* (?:could|might|can) be\b/,
         "",
       ),
     ) && !clauses.slice(at + 1).some(({ text }) => ATTRIBUTES.test(text) && looksBack(text))

@@ -68,7 +68,7 @@ function withoutContacts(sentence: string, { given }: Evidence): string {
 /** Checks the sentences of one reply, in order. */
 export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
   const { history, asked } = evidence;
-  let thread: Thread = { entries: [], quoted: false, spans: [], shown: [] };
+  let thread: Thread = { entries: [], quoted: [], spans: [], shown: [] };
 
   function verify(sentence: string): Verdict {
     const text = withoutContacts(sentence, evidence);
@@ -84,9 +84,9 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
       SAME_OCCASION.test(sentence) && thread.entries.length > 0 && sources.length === 0;
     const isMisdated =
       goesOn &&
-      thread.quoted &&
+      thread.quoted.length > 0 &&
       reading.times.length > 0 &&
-      !reading.times.some((time) => thread.entries.some((entry) => isFrom(entry, time)));
+      !reading.times.some((time) => thread.quoted.some((entry) => isFrom(entry, time)));
     if (isMisdated && reading.figures.length === 0)
       throw new Unsupported("a quotation under the wrong date");
 
@@ -106,7 +106,7 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
     thread = {
       track: reading.habits.at(-1)?.track ?? thread.track,
       entries: pointedTo,
-      quoted: sources.some(({ entry }) => entry),
+      quoted: sources.flatMap(({ matches = [] }) => matches),
       spans: spans.length > 0 ? spans : thread.spans,
       shown: [...thread.shown, sentence],
     };

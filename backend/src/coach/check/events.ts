@@ -17,13 +17,13 @@ import {
 } from "./evidence";
 import { checkExtreme } from "./extremes";
 import { timeAt } from "./frame";
-import { agreesWithLog, LATEST } from "./logged";
+import { agreesWithLog } from "./logged";
 import { IN_WRITING } from "./attribution";
 import { within } from "./read/places";
 import { asksWhether, findsNothing, isBorneOut, read, type Reading, toldIn } from "./read/reading";
-import { entriesOver, lengthOf } from "./read/spans";
+import { covers, DAYS_IN, entriesOver, lengthOf } from "./read/spans";
 import { looksBack } from "./read/stance";
-import { isBareWeekday, type Time, timesIn } from "./read/times";
+import { isBareWeekday, isOver, type Time, timesIn } from "./read/times";
 import { senses, specifics } from "./read/vocabulary";
 
 /** What a sentence says happened at a time. */
@@ -32,6 +32,7 @@ interface Account {
   spans: Span[];
   reading: Reading;
   evidence: Evidence;
+  thread: Thread;
   about: Clause[];
   told: string[];
   /** Whether what is told is among `stems`, or in what the user has said. */
@@ -46,6 +47,7 @@ const DAYS_OF_A_SCHEDULE = 14;
 const WORDS_OF_ANOTHER_DAY = 3;
 const FIRST_OR_LAST =
   /\byou (?:first|last|most recently)\b|\b(?:first|earliest|last|latest|most recent) (?:time|entry|mention|reflection|one|attempt|occasion)\b/i;
+const ONLY_A_DATE = /^(?:(?:It|That) (?:was|would be) )?(?:on )?¤+\.$/i;
 const IMPRESSIONS =
   /(?<=(?:felt|feeling|sounded|seemed|¤ was) )(?!(?:an?|the|to|when|all|about|your) )\w+(?: \w+)?|\b\w{3,}(?:[ai]ble|ful|ous|tive)\b/gi;
 /** After these a day is a landmark, and not when the thing happened. */
@@ -78,17 +80,28 @@ function clausesAbout(time: Time, reading: Reading): Clause[] {
   return [own, ...governed.filter(isTold), ...leantOn, ...describing];
 }
 
-function checkStretch({
-  time,
-  spans,
-  reading,
-  evidence,
-  about,
-  told,
-  isAmong,
-  logOn,
-}: Account): void {
-  const { history, facts, entries } = evidence;
+/** What is said of a stretch must hold on one of its days, and "not since" on all of them. */
+function isAgainstTheLog({ time, spans, reading, about, logOn }: Account): boolean {
+  const { habits, today } = reading;
+  const isDenied = (day: Day): boolean => logOn(day).includes(false);
+  if (time.origin && about.some(({ text }) => /\b(?:haven['’]t|not|never)\b/.test(text))) {
+    return dayRange(shiftDay(time.origin.last, 1), today)
+      .filter((day) =>
+        habits.some(({ track }) => /complete|missed/.test(statusOn(track, day, today))),
+      )
+      .some(isDenied);
+  }
+  return (
+    about.some(({ text }) => looksBack(text)) &&
+    spans.every(
+      (span) => lengthOf(span) <= DAYS_IN.year! && dayRange(span.first, span.last).every(isDenied),
+    )
+  );
+}
+
+function checkStretch(account: Account): void {
+  const { spans, reading, evidence, about, told, isAmong } = account;
+  const { facts, entries } = evidence;
   const written = spans
     .flatMap((span) => entriesOver(entries, span))
     .flatMap((entry) => [...entryStems(entry)]);
@@ -107,31 +120,14 @@ function checkStretch({
   ) {
     throw new Unsupported("nothing like it at that time");
   }
-  const isLatest = /\bago\b/.test(time.words) && about.some(({ text }) => LATEST.test(text));
-  const isDenied = (day: Day): boolean => logOn(day).includes(false);
-  const neverSince =
-    time.origin &&
-    !isCheckedElsewhere &&
-    about.some(({ text }) => /\b(?:haven['’]t|not|never)\b/.test(text));
-  if (
-    (isLatest && spans.flatMap(({ first, last }) => dayRange(first, last)).every(isDenied)) ||
-    (neverSince &&
-      dayRange(shiftDay(time.origin!.last, 1), history.today).some(
-        (day) =>
-          isDenied(day) &&
-          reading.habits.some(({ track }) =>
-            /complete|missed/.test(statusOn(track, day, history.today)),
-          ),
-      ))
-  ) {
+  if (!isCheckedElsewhere && isAgainstTheLog(account))
     throw new Unsupported("a habit's log says otherwise");
-  }
 }
 
 /** Why the account cannot be of that day, or null. */
 function faultOn(
   day: Day,
-  { time, reading, evidence, about, told, isAmong, heard, logOn }: Account,
+  { time, reading, evidence, thread, about, told, isAmong, heard, logOn }: Account,
 ): string | null {
   const { history, facts } = evidence;
   const entry = history.entryOn.get(day);
@@ -161,11 +157,16 @@ function faultOn(
   if (!needsSomething || logged.includes(true) || stating.length + heard.length > 0) return null;
   if (!entry) return "a date with nothing on it";
   // A model knows only the dates that it was shown. Any other needs something that can be checked.
-  const isChecked = told.length + reading.figures.length > 0;
-  const isAnEnd = [history.entries[0], history.entries.at(-1)].includes(entry);
-  const isKnown = about.some(({ text }) => FIRST_OR_LAST.test(text))
-    ? isAnEnd
-    : evidence.entries.includes(entry);
+  const isChecked =
+    told.length > 0 || reading.figures.some((figure) => timeAt(reading, figure) === time);
+  const isAnEnd =
+    IN_WRITING.test(reading.bare) && [history.entries[0], history.entries.at(-1)].includes(entry);
+  const isAnAnswer =
+    about.some(({ text }) => FIRST_OR_LAST.test(text)) ||
+    (ONLY_A_DATE.test(reading.bare) &&
+      thread.entries.length === 0 &&
+      evidence.asked.some((fact) => datesOf(fact, history.today).length > 0));
+  const isKnown = isAnAnswer ? isAnEnd : evidence.entries.includes(entry);
   return isChecked || isKnown ? null : "a date that was not gathered";
 }
 
@@ -175,13 +176,32 @@ function isOfAnotherTime({ time, spans, reading, evidence, about }: Account): bo
   const fit = (entries: Reflection[]): number =>
     Math.max(0, ...entries.map((entry) => sharedStems(words, entryStems(entry))));
   const elsewhere = fit(evidence.entries);
-  if (reading.times.length > 1 || time.origin || elsewhere < stemSet(words).size * 0.7)
+  if (
+    about.flatMap((clause) => within(clause, reading.times)).length > 1 ||
+    time.origin ||
+    elsewhere < stemSet(words).size * 0.7
+  )
     return false;
   const around = spans.map(({ first, last }) => ({ first: shiftDay(first, -1), last }));
   return (
     elsewhere >=
     WORDS_OF_ANOTHER_DAY +
       fit(around.flatMap((span) => entriesOver(evidence.history.entries, span)))
+  );
+}
+
+/** "Two weeks ago, on 25 Feb" and "9 Mar (yesterday)" name one day twice. */
+function disagreesWithItsDate(time: Time, { times, bare }: Reading): boolean {
+  return (
+    /ago$|^yesterday$/i.test(time.words) &&
+    times.some(
+      (other) =>
+        other.kind === "date" &&
+        /^[ ,(—]+(?:on |just |only |about |which was )*$/.test(
+          bare.slice(Math.min(time.end, other.end), Math.max(time.start, other.start)),
+        ) &&
+        ![...other.spans, ...other.otherYears].some(({ first }) => covers(time.spans[0]!, first)),
+    )
   );
 }
 
@@ -226,7 +246,12 @@ export function checkTime(
       about.some(
         ({ text }) => looksBack(text) || (time.kind === "date" && /\bentry\b/.test(text)),
       ));
-  const isPast = isInThePastTense || (stance !== "ahead" && !isComing && !isBareWeekday(time));
+  const isPast =
+    isInThePastTense ||
+    (stance !== "ahead" &&
+      !isComing &&
+      !isBareWeekday(time) &&
+      (time.kind === "date" || /\byou/i.test(reading.bare) || isOver(time, today)));
   if (!isPast && (isComing || !(time.kind === "date" || /\b\d{4}\b|\bago\b/.test(time.words))))
     return undefined;
 
@@ -245,7 +270,9 @@ export function checkTime(
   if (isTheirs && time.otherYears.some(({ first }) => first > today)) return undefined;
   const spoken = stemSet((time.kind === "date" ? heard : statements).join(" "));
   // "Reread 3 Mar" says nothing of what happened then.
-  const telling = isPast && !asksWhether(reading) ? about : about.slice(1);
+  const isAsked =
+    asksWhether(reading) && (time.kind !== "date" || !/^(?:Wh|How)/.test(reading.bare));
+  const telling = isPast && !isAsked ? about : about.slice(1);
   const told = [...new Set(telling.flatMap((clause) => toldIn(reading, clause)))];
   // A remark about a day may have a word of its own, as an account of it may not.
   const impressions = reading.bare.match(IMPRESSIONS) ?? [];
@@ -256,6 +283,7 @@ export function checkTime(
     time,
     reading,
     evidence,
+    thread,
     about,
     told,
     heard,
@@ -274,6 +302,7 @@ export function checkTime(
   }
   if (isInThePastTense && heard.length === 0 && isOfAnotherTime(account))
     throw new Unsupported("an entry under the wrong date");
+  if (disagreesWithItsDate(time, reading)) throw new Unsupported("two times that disagree");
   const labels = reading.clauses.filter((one) => isFragment(one) && timeAt(reading, one) === time);
   checkExtreme(time, [...about, ...labels].map(({ text }) => text).join(" "), reading, evidence);
   if (time.kind === "stretch") return void checkStretch(account);

@@ -34,8 +34,8 @@ export interface Thread {
   track?: Track;
   /** The entries that the last sentence quoted or dated. */
   entries: Reflection[];
-  /** Whether it quoted them. */
-  quoted: boolean;
+  /** Every entry that has the words that it quoted. */
+  quoted: Reflection[];
   spans: Span[];
   /** The sentences that have passed. */
   shown: string[];

@@ -31,7 +31,8 @@ export interface Frame {
 
 const COMPARES =
   /^\W*(?:up|down|from(?! ¤+\W*$)|whereas|while)\b|^\D*\b(?:against|versus|vs|compared|(?<!more |less |fewer )than|above|below|beats?)\b/i;
-const ALL_TIME = wordIn(`overall all-time all_time lifetime in_all in_total altogether
+const ALL_TIME =
+  wordIn(`overall all-time all_time lifetime usual baseline long-run long-term in_all in_total altogether
   whole_(?:journal|record|history) entire since_you_(?:started|began) ever`);
 const INDULGED = wordIn(
   "ordered used drank drunk had ate smoked vaped scrolled checked (?:were|been)_on gave_in",

@@ -15,7 +15,7 @@ import { senses } from "./read/vocabulary";
 const INTENDS = wordIn(
   "goal plan\\w* promis\\w+ meant want\\w* wrote said noted due scheduled start\\w* began aim\\w* to_do",
 );
-export const LATEST = wordIn("last(?!_(?:two|three|few)) latest most_recent(?:ly)?");
+const LATEST = wordIn("last(?!_(?:two|three|few)) latest most_recent(?:ly)?");
 
 function startsAStreak(track: Track, day: Day, today: Day, mayBeOver: boolean): boolean {
   const days = habitDays(track, today);

@@ -13,11 +13,13 @@ import { timeAt } from "./frame";
 import { nearest, wordIn } from "./read/places";
 import type { Quotation, Reading } from "./read/reading";
 import { covers } from "./read/spans";
-import { isBareWeekday, type Time } from "./read/times";
+import { isBareWeekday, isOver, type Time } from "./read/times";
 
 export interface Sourced {
   quotation: Quotation;
   entry?: Reflection;
+  /** Every entry that has the words. */
+  matches?: Reflection[];
   /** The time that the sentence gives it. */
   time?: Time;
   passage?: Passage;
@@ -127,10 +129,12 @@ function sourceOf(
   // "Look at 3 Mar. You wrote…" dates the words as surely as one sentence would.
   const goesOn =
     !time &&
-    !thread.quoted &&
+    thread.quoted.length === 0 &&
     thread.entries.length > 0 &&
     !ANOTHER_TIME.test(bare) &&
-    /^\W*(?:That \w+,? )?(?:You|It|Your entry) (?:wrote|said|noted|says|reads?)\b/i.test(bare);
+    /^\W*(?:$|(?:That \w+,? )?(?:You|It|Your entry) (?:wrote|said|noted|says|reads?)\b)/i.test(
+      bare,
+    );
   const timely = matches.filter((entry) =>
     time ? isFrom(entry, time) : !goesOn || thread.entries.includes(entry),
   );
@@ -153,14 +157,17 @@ function sourceOf(
     (time?.kind === "date" || !isInThisTalk) &&
     (time || wordCount(quotation.text) > 2 || ATTRIBUTES.test(bare))
   )
-    return { quotation, entry, time };
+    return { quotation, entry, matches, time };
 
   const isAPlan = facts.some(({ text, entries }) => !entries && holds(plainWords(text)));
   const isDenied =
     isElsewhere && /\b(?:no|not|nothing|never)\b|n['’]t\b/i.test(bare.slice(0, quotation.start));
   const isInANote = said.slice(evidence.messages.length).some((text) => holds(plainWords(text)));
   if (isInThisTalk || isAPlan || isDenied || isInANote) return { quotation };
-  if ((author && !isTheirSaying) || (time?.kind !== "date" && isNobodys(quotation, reading)))
+  const isDated =
+    time &&
+    (time.kind === "date" || (isOver(time, history.today) && wordCount(quotation.text) > 2));
+  if ((author && !isTheirSaying) || (!isDated && isNobodys(quotation, reading)))
     return { quotation };
   throw new Unsupported(
     matches.length > 0 ? "a quotation under the wrong date" : "an invented quotation",

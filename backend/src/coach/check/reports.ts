@@ -44,7 +44,8 @@ export function checkRetelling(reading: Reading, evidence: Evidence): Reflection
   };
   if (
     within({ start: from, end: place.end }, quotations).length > 0 ||
-    (quotations.length > 0 && place.end - start < 12)
+    (quotations.length > 0 &&
+      (place.end - start < 12 || bare.slice(place.end - 1).startsWith(": §")))
   )
     return undefined;
 

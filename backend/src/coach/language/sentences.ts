@@ -1,6 +1,8 @@
 const NEVER_ENDS = /\b(?:e\.g|i\.e|vs|mr|mrs|ms|dr|st|prof|approx|cf)\.$/i;
 const SHORT_MONTH = /\b(?:jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec|no)\.$/i;
 const LIST_NUMBER = /^\s*\d{1,2}\.$/;
+/** A quotation that ends a sentence may have no full stop of its own. */
+const OPENS_A_SENTENCE = /^ (?:The|That|This|There|It|An?|You|Your|If|What|When|How)[ '’]/;
 
 /** Where the first sentence ends, or -1 if more text could still belong to it. */
 export function sentenceEnd(text: string): number {
@@ -15,6 +17,7 @@ export function sentenceEnd(text: string): number {
 
     const sentence = text.slice(0, at + 1);
     const next = /^[ \t]+(\S)/.exec(text.slice(at + 1))?.[1];
+    if (/["”]/.test(character) && OPENS_A_SENTENCE.test(text.slice(at + 1))) return at + 1;
     if (!next || !/[.!?…]["”)'’*]*$/.test(sentence.slice(-6))) continue;
     // Lower case goes on after "7 a.m." or a quotation, but never after a bare question.
     if (character !== "?" && /[\p{Ll}—–(]/u.test(next)) continue;

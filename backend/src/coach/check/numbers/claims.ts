@@ -1,14 +1,11 @@
-import { habitKeywords } from "../../language/habit-names";
-import { stemSet } from "../../language/stems";
-import { WEEKDAYS, wordCount } from "../../language/wording";
-import { clauseAt, isFragment, stanceAt } from "../read/clauses";
 import { timeAt } from "../frame";
+import { clauseAt, isFragment, stanceAt } from "../read/clauses";
 import type { Figure } from "../read/figures";
 import { within, wordIn } from "../read/places";
 import { type Reading, toldIn } from "../read/reading";
 import { looksBack, type Stance, stanceIn } from "../read/stance";
 import { isBareWeekday, isOver } from "../read/times";
-import { sense, senses } from "../read/vocabulary";
+import { isADose, isAmount, isRhetorical, RATE, RECORD } from "./units";
 
 /** A figure in its clause. `lead` and `rest` are the clause's words on either side. */
 interface Setting {
@@ -17,67 +14,35 @@ interface Setting {
   stance: Stance | null;
   lead: string;
   rest: string;
+  /** The clause names one of the app's measures, and as the user's: not "a streak of three". */
   isOfTheRecord: boolean;
 }
 
-/** What the app counts. A number of anything else is an amount: minutes, pages, pounds. */
-const COUNTED = stemSet(`day week month year time entry reflection miss slip skip lapse session goal
-  habit point mention occasion completion chance streak score rating morning evening check win short
-  opportunity try date instance tick outing slot log commitment attempt weekday weekend shy away behind ahead higher lower better ${WEEKDAYS.join(" ")}`);
-const DOSES = new Set([
-  "",
-  "km",
-  ...stemSet("second minute hour page mile breath line sentence glass rep alarm"),
-]);
-const RHETORICAL = stemSet(`thing option idea way part question step reason choice side pattern kind
-  observation half halve suggestion tip possibility theme factor lever move experiment version piece
-  truth story voice pull people person pile list word sentence`);
-const RECORD = wordIn(`streaks? averag\\w+ scor\\w+ rat(?:e|ed|ing) entr(?:y|ies) reflections misses
-  slips lapses skips mentions logs? record journal usually typically total longest fastest so_far scheduled`);
 const AIMING = "aim\\w* target goal try(?!_to) shoot go_for timer alarm";
 const AIMS = wordIn(AIMING);
 const TARGET = wordIn(`${AIMING} try if unless suppose say imagine even next
   instead need enough plenty get reach hit add increase start below under least confiden\\w+ sure
   would could might ready want build_to towards?`);
-const IN_A_ROW = wordIn("streak in_a_row straight");
-const TELLS_THE_TIME =
-  /(?:\b(?:until|till|past|by|before|after|chapter|page)|(?<!stands?|sits?|sitting|is|re|now|s|in|peaked|out|confidence|it|yourself) at) $|[£$€]$/i;
+const IN_A_ROW = wordIn("streak in_a_row straight consecutive and_counting");
 const NOT_ASSERTED =
   /(?:\bnot|n['’]t|\bfar from|\brather than|\binstead of|\bnext|\bevery|\b(?:by|around|until) (?:day|week))(?: an?)? $/i;
-const DEFINITE =
-  /\b(?:your|its|the|that|those|these|this|all|despite|after|with) (?:(?!(?:first|next|to|for|an?) )\w+ )?$|\b(?:your|the|that) [^,]*\b(?:streak|average|rate|score|record|best) of (?:\w+ )?$/i;
+const POSSESSED =
+  /(?:\b(?:your|its|that|those|these|this|despite)|¤['’]s) (?:(?!(?:first|next|to|for|an?|is|s) )\w+ )?$|\b(?:your|the|that) [^,]*(?<! an?) (?:streak|average|rate|score|record|best) of (?:\w+ )?$/i;
+const DEFINITE = /\b(?:the|all|after|with) (?:(?!(?:first|next|to|for|an?) )\w+ )?$/i;
 const POINTS_BACK =
-  /\b(?:that|it|this|which)(?:['’]s| is| makes| (?:works|comes|adds) (?:out|to|up))|\byour\b/i;
+  /\byour\b|\b(?:(?:that|it|this|which)(?:['’]s| is| makes| happens| (?:works|comes|adds) (?:out|to|up))|there(?: are|['’]s(?! no))|I(?:['’]m)? (?:see|count|find|get|make)\w*)(?: \w+){0,3} $/i;
 const GIVES_AN_EXAMPLE = /^\W*(?:like|such as|maybe|perhaps|e\.g)\b/i;
 const STILL_TO_COME = /^(?: \w+){0,2} (?:left|until|till|ahead(?! of)|from now)\b/i;
 /** "You have ten minutes" offers them, where "you read for ten minutes" reports them. */
 const DOES_SOMETHING =
-  /\byou(?:['’]re| are)? (?!(?:\w+ )?(?:have|get|need|deserve|gain|lose|an?|the|about|only|just) )\w+ /i;
+  /\byou(?:['’]re| are)? (?!(?:\w+ )?(?:have|get(?! up)|need|deserve|gain|lose|an?|the|about|only|just) )\w+ /i;
 /** "Two misses make a pattern" is a proverb, where a larger number would be a report. */
 const PROVERBIAL = 3;
-const LONGEST_LABEL = 6;
 const CUSTOMARY = [14, 21, 24, 28, 36, 48, 72, 99, 168, 365];
 
-export const STUDIES = wordIn(
-  "studies a_study research(?:ers)?_(?:\\w+s|show|say|suggest|found) scientists experts (?:times|%|percent|twice)_(?:more|less|as)_likely",
-);
-export const RATE = /^(?:[ -]\w+){0,2} (?:a|an|per|each) (day|night|week|month)\b/i;
-export const NUMBERS_A_DAY = /(?<!\b(?:the|by|on|to|until|reach|around) )\bday $/i;
-
-export function isAmount(figure: Figure, { habits, clauses }: Reading): boolean {
-  const { form, unit, before } = figure;
-  if (form !== "plain") return form === "clock";
-  if (unit === "")
-    return (
-      !figure.isDecimal &&
-      TELLS_THE_TIME.test(before) &&
-      !RECORD.test(clauseAt(clauses, figure).text)
-    );
-  const isOfAHabit = habits.some(({ track }) =>
-    senses(habitKeywords(track.habit)).has(sense(unit)),
-  );
-  return !COUNTED.has(unit) && !isOfAHabit;
-}
+export const STUDIES = wordIn(`studies a_study research(?:ers)?_(?:\\w+s|show|say|suggest|found)
+  scientists experts (?:times|%|percent|twice)_(?:more|less|as)_likely`);
+export const NUMBERS_A_DAY = /(?<!\b(?:the|by|(?<!re )on|to|until|reach|around) )\bday $/i;
 
 /** "A 10-minute walk", "a two-week trial". */
 const namesAKind = ({ before, after }: Figure): boolean =>
@@ -104,43 +69,59 @@ function claimsPerfection({ figure, reading, stance, lead }: Setting): boolean {
 
 function claimsAmount({ figure, reading, stance, lead, rest, isOfTheRecord }: Setting): boolean {
   const { bare, times, clauses } = reading;
-  const isOfNoOne = !/\byou/i.test(bare) && times.length === 0;
-  const isAKind = namesAKind(figure) || (!/\p{L}/u.test(figure.before) && DOSES.has(figure.unit));
-  const hasNoVerb = isFragment(clauseAt(clauses, figure));
+  const isTheSubject = !/\p{L}/u.test(lead) && !isFragment(clauseAt(clauses, figure));
+  const isDated = isFragment(clauseAt(clauses, figure)) && timeAt(reading, figure)?.kind === "date";
+  if (isDated && !/\b(?:try|plan|aim|for ¤)/i.test(bare)) return true;
+  if (stance === "ahead") return false;
   if (
-    hasNoVerb &&
-    timeAt(reading, figure)?.kind === "date" &&
-    !/\b(?:try|plan|aim|for ¤)/i.test(bare)
+    times.length === 0 &&
+    (isTheSubject ? isADose(figure) : namesAKind(figure) && !/\byou/i.test(bare))
   )
-    return true;
-  if (stance === "ahead" || (isAKind && isOfNoOne)) return false;
+    return false;
   if (stance === "past" || isOfTheRecord) return true;
-  // An aside may propose minutes or pages. Anything else that it counts is reported.
-  if (hasNoVerb && stance !== null && !DOSES.has(figure.unit)) return true;
   if (stance === null) return false;
-  if (stance === "general") return looksBack(lead + rest) && !/\byou\b/i.test(rest);
+  if (stance === "general")
+    return looksBack(lead + rest)
+      ? !/\byou\b/i.test(rest)
+      : !isADose(figure) && /^(?:That|There)\b/.test(lead) && !RATE.test(rest);
   const isAConsequence = clauses.some(
     ({ text, end }) => end <= figure.start && stanceIn(text, text.length) === "ahead",
   );
-  const isASmallDose = DOSES.has(figure.unit) && figure.unit !== "hour" && figure.value <= 30;
+  const isModest = isADose(figure)
+    ? figure.unit !== "hour" && figure.value <= 30
+    : figure.value <= PROVERBIAL;
   const isTheirs =
-    isASmallDose || /^ \w+ to /.test(rest)
+    isModest || (figure.unit === "hour" && /\bha(?:ve|s) (?:\w+ )?$/.test(lead))
       ? DOES_SOMETHING.test(lead) || (/\byour\b/i.test(lead) && RATE.test(rest))
-      : /\byour?\b/i.test(lead);
+      : /\byour?\b/i.test(isADose(figure) ? lead : figure.before);
   return isTheirs && !isAConsequence;
 }
 
-/** "Your 9-day streak" and "the 14 runs you did" assert a figure in any mood. */
-function isPresupposed({ figure: { form, value }, lead, rest, isOfTheRecord }: Setting): boolean {
+/** "Your 9-day streak", "the 14 runs you did" and "14 times in January" are asserted in any mood. */
+function isPresupposed({ figure, reading, lead, rest, isOfTheRecord }: Setting): boolean {
+  const { form, value, start, end } = figure;
   if (NUMBERS_A_DAY.test(lead)) return value > PROVERBIAL;
-  if (!DEFINITE.test(lead) || /\ban? \w+ of $/i.test(lead) || /^-day rule|^ (?:a|per) /i.test(rest))
-    return false;
+  const date = timeAt(reading, figure);
+  const isOfATimeGone =
+    (date?.kind === "date" && isOver(date, reading.today)) ||
+    /\b(?:last|past|recent)\b/.test(reading.bare.slice(start, end)) ||
+    reading.times.some(
+      (time) =>
+        isOver(time, reading.today) &&
+        time.start > end &&
+        /^(?: \w+){0,2}?(?: in| on| since| during)?(?: the)? $/.test(
+          reading.bare.slice(end, time.start),
+        ),
+    );
+  if (isOfATimeGone || (isOfTheRecord && rest.startsWith(" of your"))) return true;
+  if (/^ (?:a|per) /.test(rest)) return false;
+  const isTied = isOfTheRecord || looksBack(rest);
+  const isLarge = value > PROVERBIAL || form !== "plain";
+  if (POSSESSED.test(lead)) return isTied || isLarge || /\byour $/i.test(lead);
   return (
-    isOfTheRecord ||
-    looksBack(rest) ||
-    /\byour $/i.test(lead) ||
-    value > PROVERBIAL ||
-    form !== "plain"
+    DEFINITE.test(lead) &&
+    (isTied ||
+      (isLarge && (reading.habits.length > 0 || IN_A_ROW.test(rest) || rest.includes("¤"))))
   );
 }
 
@@ -154,104 +135,87 @@ function claimsInAProposal({ figure, lead, rest, isOfTheRecord }: Setting): bool
   return (isOfTheRecord || isOfAStreak) && value >= PROVERBIAL && !TARGET.test(before + rest);
 }
 
-/** A general truth has nothing of the user's in it: no habit, time or measure, and no "that is". */
+/** A remark is about the user only if something ties it to them: a measure, a habit, a time, "that is". */
 function claimsInARemark({ figure, reading, lead, rest, isOfTheRecord }: Setting): boolean {
-  const { form, value, unit } = figure;
+  const { form, value, of } = figure;
   const clause = clauseAt(reading.clauses, figure);
   if (!within(clause, reading.times).every(isBareWeekday)) return true;
-  const isSubject = stanceIn(lead, 0) === null && !isFragment(clause);
-  const isTied =
-    reading.habits.length > 0 || POINTS_BACK.test(lead) || /\w+days\b/.test(clause.text);
-  if (isOfTheRecord || IN_A_ROW.test(clause.text))
-    return value >= PROVERBIAL || form !== "plain" || isTied;
+  const isOfAHabit = reading.habits.length > 0 || /\w+days\b|¤/.test(reading.bare);
+  const isLarge = value > PROVERBIAL || form !== "plain";
+  if (isOfTheRecord || (IN_A_ROW.test(clause.text) && !/^\W*(?:an?|streaks) /i.test(clause.text)))
+    return isLarge || value === PROVERBIAL || isOfAHabit || POINTS_BACK.test(lead);
+  if (form === "percent" && /\b(?:up|down)(?: by)? $/.test(lead)) return true;
   const isAnIdiom =
-    (unit === "time" && figure.of === 10) || (form === "percent" && value % 100 === 0);
-  if (isAnIdiom) return reading.habits.length > 0 || /^That|\byour\b/i.test(lead);
-  if (form === "plain" || figure.of === 10) {
-    if (isSubject) return false;
+    (of === 10 && (figure.unit === "time" || value === 10)) ||
+    (form === "percent" && value % 50 === 0);
+  if (isAnIdiom) return reading.habits.length > 0 || /^That|\byour\b/i.test(lead + rest);
+  const isAShare = form === "percent" || (form === "ratio" && of !== 10);
+  if (isFragment(clause))
     return (
-      POINTS_BACK.test(lead) ||
-      unit === "time" ||
-      (value > PROVERBIAL && unit !== "") ||
-      (isTied && value > PROVERBIAL) ||
-      form !== "plain"
+      isAShare ||
+      (isLarge && isOfAHabit) ||
+      (isLarge && clause.start === 0 && reading.clauses.length === 1)
     );
-  }
-  const standsAlone = !/\p{L}/u.test(lead) && form === "percent" && !TARGET.test(rest);
-  return isTied || standsAlone || isFragment(clause) || /\byour?\b/i.test(reading.bare);
+  if (stanceIn(lead, 0) === null) return isAShare && (isOfAHabit || /\byour\b/i.test(rest));
+  return POINTS_BACK.test(lead) || (isLarge && isOfAHabit) || (figure.unit === "time" && value > 2);
 }
 
 function claimsCount(setting: Setting): boolean {
   const { figure, reading, stance, lead, rest, isOfTheRecord } = setting;
   if (stance === "past" || isPresupposed(setting)) return true;
-  const clause = clauseAt(reading.clauses, figure);
-  // "If you could run 14 times in January" takes January as read.
-  const isOfATimeGone = within({ start: figure.end, end: clause.end }, reading.times).some(
-    (time) =>
-      isOver(time, reading.today) &&
-      /^(?: \w+)?(?: in| on| since| during)? $/.test(reading.bare.slice(figure.end, time.start)),
-  );
-  if (isOfATimeGone) return true;
   if (stance === "ahead") return claimsInAProposal(setting);
   if (isExact(figure) || figure.isDecimal) return true;
 
-  const scope = stance === "general" ? reading.figures : within(clause, reading.figures);
-  const followsAFreeOne = scope.some(
-    (other) => other.start < figure.start && !isAmount(other, reading) && !isClaim(other, reading),
+  const from = stance === "present" ? figure.start - lead.length : 0;
+  const followsAFreeOne = within({ start: from, end: figure.start }, reading.figures).some(
+    (other) => !isAmount(other, reading) && !isClaim(other, reading),
   );
-  const isARate = RATE.test(rest) && !/\byou\b/i.test(lead);
-  if (
-    !isOfTheRecord &&
-    ((followsAFreeOne && (figure.form !== "percent" || stance === "general")) || isARate)
-  )
-    return false;
-  if (
-    namesAKind(figure) &&
-    !isOfTheRecord &&
-    !/^\S+ (?:run|chain|gap|break)/.test(rest) &&
-    reading.habits.length === 0
-  )
-    return false;
-  if (stance === "general") return claimsInARemark(setting);
-  return (
-    stance === "present" ||
-    reading.habits.length > 0 ||
-    figure.form !== "plain" ||
-    figure.value > PROVERBIAL ||
-    isOfTheRecord ||
-    IN_A_ROW.test(clause.text)
-  );
+  const isADesign =
+    (RATE.test(rest) &&
+      !/\byou\b/i.test(lead + rest.replace(/\b(?:that|when|if) you.*|you['’].*/, ""))) ||
+    (namesAKind(figure) && reading.habits.length === 0 && !/^\S+ (?:run|chain|gap)/.test(rest));
+  if (!isOfTheRecord && (followsAFreeOne || isADesign)) return false;
+  return stance === "present" || claimsInARemark(setting);
 }
 
 /** Advice comes in round numbers. Whatever the mood, "61" and "9 of 12" were counted somewhere. */
-export function isExact({ form, value, of = 0, before, unit }: Figure): boolean {
-  if (form === "clock" || unit === "year" || AIMS.test(before)) return false;
+export function isExact({ form, value, of = 0, before, after, unit }: Figure): boolean {
+  if (form === "clock" || unit === "year" || after.startsWith("°") || AIMS.test(before))
+    return false;
   if (form === "ratio") return of > 10 && value < of;
   return value > 12 && value % 5 !== 0 && !CUSTOMARY.includes(value);
 }
 
-/** Every number is a claim about the record, unless it is plainly proposed or plainly general. */
+/** Whether a number says something of the user, as against proposing or generalising. */
 export function isClaim(figure: Figure, reading: Reading): boolean {
-  const { form, value, unit, before } = figure;
-  const clause = clauseAt(reading.clauses, figure);
-  const setting = {
-    figure,
-    reading,
-    // So many words have a verb among them, though it is on no list.
-    stance:
-      stanceAt(reading.clauses, figure) ??
-      (wordCount(clause.text) > LONGEST_LABEL ? "general" : null),
-    lead: reading.bare.slice(clause.start, figure.start),
-    rest: reading.bare.slice(figure.end, clause.end),
-    isOfTheRecord: RECORD.test(clause.text),
-  };
-  if (form === "every") return claimsPerfection(setting);
-  const isRhetorical = (RHETORICAL.has(unit) && value <= 5) || (unit === "year" && value > 100);
-  if (isRhetorical || NOT_ASSERTED.test(before)) return false;
-  if (STUDIES.test(reading.bare)) return true;
+  const { bare, clauses, habits } = reading;
+  const clause = clauseAt(clauses, figure);
+  const [lead, rest] = [bare.slice(clause.start, figure.start), bare.slice(figure.end, clause.end)];
+  const isGeneric =
+    /(?:^\W*|\b(?:treat|call|count) )(?:an? |streaks)/i.test(lead) &&
+    !/\byou|¤/i.test(clause.text) &&
+    habits.length === 0;
+  const isOfTheRecord = RECORD.test(clause.text) && !isGeneric;
+  const setting = { figure, reading, stance: stanceAt(clauses, figure), lead, rest, isOfTheRecord };
+  if (figure.form === "every") return claimsPerfection(setting);
+  if (isRhetorical(figure) || NOT_ASSERTED.test(figure.before)) return false;
+  if (STUDIES.test(bare)) return true;
   const isSupposed =
-    (STILL_TO_COME.test(setting.rest) && unit !== "habit") || GIVES_AN_EXAMPLE.test(setting.lead);
-  if (isSupposed && !setting.isOfTheRecord && !looksBack(reading.bare) && !isPresupposed(setting))
-    return false;
+    (STILL_TO_COME.test(rest) && figure.unit !== "habit") ||
+    GIVES_AN_EXAMPLE.test(lead) ||
+    (/\bhave (?:\w+ )?$/.test(lead) && /^(?: \w+){1,3} to /.test(rest));
+  if (isSupposed && !isOfTheRecord && !looksBack(bare) && !isPresupposed(setting)) return false;
   return isAmount(figure, reading) ? claimsAmount(setting) : claimsCount(setting);
+}
+
+/** In a sentence that reports, the aside "over three years" or "two in three" reports too. */
+export function keepsAClaimCompany(figure: Figure, reading: Reading): boolean {
+  const { form, unit, isDecimal } = figure;
+  return (
+    (isDecimal || /ratio|percent/.test(form) || /^(?:month|year)$/.test(unit)) &&
+    !/(?:not|n['’]t)(?: an?)? $/.test(figure.before) &&
+    isFragment(clauseAt(reading.clauses, figure)) &&
+    stanceAt(reading.clauses, figure) !== "ahead" &&
+    reading.figures.some((other) => isClaim(other, reading))
+  );
 }

@@ -5,7 +5,7 @@ import { present, type Span } from "../../gather/fact";
 import { type HabitDay, habitDays, missesIn, recentDays } from "../../gather/habit-days";
 import { occasions } from "../../gather/habit-facts";
 import { weekdaysIn } from "../../language/wording";
-import { RATE } from "./claims";
+import { RATE } from "./units";
 import { says } from "../read/figures";
 import { impliedSide } from "../frame";
 import { wordIn } from "../read/places";
@@ -31,13 +31,15 @@ const talliesOf = (days: readonly HabitDay[]): Tally[] =>
   bothSides(days.length - missesIn(days).length, days.length);
 
 /** A weekday in the clause binds its number. One further off only may. */
-function weekdayFilters({ weekdays, words, reading, thread }: Claim): WeekdayFilter[] {
+function weekdayFilters({ weekdays, words, context, reading, thread }: Claim): WeekdayFilter[] {
   const named =
     weekdays.length > 0 ? weekdays : weekdaysIn(`${reading.sentence} ${thread.shown.at(-1) ?? ""}`);
   const each = /weekdays|weekends/.test(words)
     ? []
     : named.map((one) => (weekday: number) => weekday === one);
-  if (named.length > 0 && OTHER_DAYS.test(words)) return [(weekday) => !named.includes(weekday)];
+  const label = context[1]?.endsWith(":") ? context[1] : "";
+  if (named.length > 0 && OTHER_DAYS.test(label + words))
+    return [(weekday) => !named.includes(weekday)];
   return [(weekday) => weekdays.length === 0 || weekdays.includes(weekday), ...each];
 }
 
@@ -111,7 +113,15 @@ function isRate(claim: Claim, track: Track, per: string): boolean {
 function isHabitCount(claim: Claim, track: Track): boolean {
   const { figure, evidence, words, weekdays, told, isHabitBound } = claim;
   const { form, value, before, after } = figure;
-  const side = claim.side ?? (isHabitBound ? impliedSide(track, words, told) : null);
+  // With no talk of misses anywhere near, a bare "6 of 14" counts the days kept.
+  const isOfMisses = /miss|skip|slip|laps|n['’]t|\bno|drop|fail/i.test(
+    [claim.reading.bare, claim.thread.shown.at(-1), evidence.messages[0]].join(" "),
+  );
+  const side =
+    claim.side ??
+    (isHabitBound || (!isOfMisses && track.habit.kind === "do")
+      ? impliedSide(track, words, told)
+      : null);
   // "All four misses were Thursdays" holds only if the last four were.
   if (
     form === "plain" &&
@@ -169,7 +179,10 @@ function isEntryCount(claim: Claim): boolean {
     (figure.unit === "dai" && tracks.length === 0 && /averag|scor/i.test(reading.bare));
   if (
     (!OF_THE_JOURNAL.test(words) && !isOfScoredDays) ||
-    told.length > 0 ||
+    (told.length > 0 && !/\b(?:with|over|across|from) (?:only |just )?$/i.test(figure.before)) ||
+    (figure.form === "plain" &&
+      /^ of your/.test(figure.after) &&
+      !/\ball $/i.test(figure.before)) ||
     OF_SOMETHING_WRITTEN.test(words)
   )
     return false;
@@ -190,6 +203,16 @@ export function isCounted(claim: Claim): boolean {
     return values.some((one) => values.some((other) => Math.abs(one / other / value - 1) <= 0.2));
   }
   if (unit === "habit") return (of ?? value) <= evidence.history.tracks.length;
+  // "You kept your last nine" says nine of nine.
+  if (
+    form === "plain" &&
+    /\b(?:kept|missed|skipped|made|hit|done|completed) (?:your|the) last $/.test(before)
+  ) {
+    const outcomes = present(evidence.history.entries.map(({ goalOutcome }) => goalOutcome));
+    return unit === "goal"
+      ? outcomes.slice(-value).filter((outcome) => outcome === claim.side).length === value
+      : isCounted({ ...claim, figure: { ...figure, form: "ratio", of: value } });
+  }
   // "Your last 12 runs" chooses a window, and counts nothing.
   if (
     form === "plain" &&

@@ -1,7 +1,7 @@
 import { answersText } from "@habit-coach/core/safety/recent";
 import type { Reflection } from "@habit-coach/core/schemas/records";
 
-import { isAmount, isClaim, isExact, NUMBERS_A_DAY, STUDIES } from "./claims";
+import { isClaim, isExact, keepsAClaimCompany, NUMBERS_A_DAY, STUDIES } from "./claims";
 import { stanceAt } from "../read/clauses";
 import { isCounted } from "./counts";
 import { type Evidence, repliesOf, spansOf, type Thread, Unsupported } from "../evidence";
@@ -21,12 +21,13 @@ import {
 } from "./stated";
 import { isDuration, isStreak } from "./streaks";
 import type { Claim } from "./subjects";
+import { isAmount } from "./units";
 import { timesIn } from "../read/times";
 
 type Topic = "streak" | "score" | "count";
 
 const STREAK =
-  wordIn(`streaks? in_a_row straight(?!_after) consecutive\\w* unbroken chain(?:ed)? strung counter \\d_deep on_the_trot
+  wordIn(`streaks? longest in_a_row straight(?!_after) consecutive\\w* unbroken chain(?:ed)? strung counter \\d_deep on_the_trot
   (?:days|nights|weeks)_running and_counting back-to-back run_of without_a_(?:miss|break|slip|gap)
   \\w+-(?:day|night)_run`);
 const SCORE = wordIn("scor\\w+ averag\\w+ mean rated? ratings? mood points?");
@@ -60,25 +61,36 @@ function topicsOf({
       (isDecimal && (unit === "dai" || after.startsWith(" of"))));
   if (
     of === 10 &&
-    (isDecimal || /\ban? $/i.test(before) || (couldBeScore && time?.kind === "date"))
+    (isDecimal ||
+      /\ban? $/i.test(before) ||
+      (couldBeScore && (pointedTo.length > 0 || /scor|rated|gave/.test(context[0]!))))
   )
     return ["score"];
   if (of === 10 && couldBeScore) return ["score", "count"];
   if (form !== "plain" || /^(?: \w+)? (?:(?:10|[1-9])['’]?s|scores|ratings)\b/.test(after))
     return ["count"];
   if (couldBeScore && (isDecimal || unit === "point" || /\ban? $/i.test(before))) return ["score"];
-  if (NUMBERS_A_DAY.test(before)) return ["streak"];
+  if (NUMBERS_A_DAY.test(before) || /^(?: days?)? (?:short|shy) of your/.test(after))
+    return ["streak"];
+  if (!STREAK.test(context[0]!) && (unit === "time" || /^ of (?:them|those)/.test(after)))
+    return ["count"];
   // Any small number is some day's score, so one that is said of a habit is not taken for that.
-  const isOfTheLog = tracks.length > 0 && pointedTo.length === 0;
+  const isOfTheLog =
+    (tracks.length > 0 || /(?:kept|missed|skipped) $/.test(before)) && pointedTo.length === 0;
   for (const [at, text] of [...context, thread.shown.at(-1), evidence.messages[0]].entries()) {
     const topic = STREAK.test(text ?? "")
       ? "streak"
       : couldBeScore && (at < context.length || !isOfTheLog) && SCORE.test(text ?? "") && "score";
-    if (topic) return at === 0 && !/^(?:miss|slip|entri)/.test(unit) ? [topic] : [topic, "count"];
+    if (topic)
+      return (at === 0 || (at === 1 && /(?:streak|average|score):$/.test(text!))) &&
+        !/^(?:miss|slip|entri)/.test(unit)
+        ? [topic]
+        : [topic, "count"];
   }
   if (
     /\b(?:best|longest|record)\b/i.test(context[0]!) &&
-    unit === "dai" &&
+    /^(?:dai|)$/.test(unit) &&
+    !SCORE.test(reading.bare) &&
     !side &&
     !time &&
     tracks.length > 0
@@ -89,7 +101,11 @@ function topicsOf({
     /\b(?:best|longest|record|went|gone|lasted)\b/i.test(
       /^ (?:more|\w+ more)\b/.test(after) ? reading.bare : context[0]!,
     ) ||
-    (unit === "dai" && tracks.length > 0 && side !== "missed" && !time && !/\bon $/i.test(before));
+    (/^(?:dai|)$/.test(unit) &&
+      tracks.length > 0 &&
+      (unit ? side !== "missed" : !side) &&
+      !time &&
+      !/\bon $/i.test(before));
   return mayBeAStreak ? ["streak", ...topics] : topics;
 }
 
@@ -115,7 +131,11 @@ function isGrounded(claim: Claim): boolean {
       figure.unit === "" && figure.form === "plain" && /\bat $/.test(figure.before);
     return (
       isInTexts(claim, [...dated, ...said, ...proposed, ...names]) ||
-      isInEntries(claim, others) ||
+      // "The day after the 10k" is not the day of it.
+      isInEntries(
+        claim,
+        /\b(?:after|before|since) (?:the|your) $/.test(figure.before) ? evidence.entries : others,
+      ) ||
       followsFromTheirs(claim) ||
       (mayBeScore && isScored(claim))
     );
@@ -152,7 +172,10 @@ export function checkNumbers(
   pointedTo: Reflection[],
 ): void {
   const claimed = reading.figures.filter(
-    (figure) => isClaim(figure, reading) || (isExact(figure) && !wasShown(figure, evidence)),
+    (figure) =>
+      isClaim(figure, reading) ||
+      keepsAClaimCompany(figure, reading) ||
+      (isExact(figure) && !wasShown(figure, evidence)),
   );
   if (claimed.length === 0) return;
   const question = (evidence.messages[0] ?? "").replace(/\bmy week\b/i, "last week");
@@ -165,7 +188,11 @@ export function checkNumbers(
   });
   const grounded = claims.filter(isGrounded);
   const failed = claims.find(
-    (claim) => !grounded.some((other) => other === claim || shareAFact(claim, other)),
+    (claim) =>
+      !grounded.some(
+        (other) =>
+          other === claim || (topicsOf(claim).includes("count") && shareAFact(claim, other)),
+      ),
   );
   if (failed) {
     const words = reading.sentence.slice(failed.figure.start, failed.figure.end);

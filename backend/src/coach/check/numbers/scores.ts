@@ -16,7 +16,7 @@ const AVERAGE = wordIn("averag\\w+ mean typical\\w* usual\\w* hover\\w* overall"
 const LATELY = wordIn(`recent\\w* lately now current\\w* before previous prior earlier up down from
   rose risen fell fallen dropp\\w+ climb\\w+ dipp\\w+ improv\\w+ week\\w* month\\w*`);
 const OTHER_DAYS = wordIn(
-  "other\\w* rest without (?:do|did)n['’]t not skip\\w* miss\\w* slip\\w* off",
+  "other\\w* non rest without (?:do|did)n['’]t not skip\\w* miss\\w* slip\\w* off",
 );
 const HIGHEST = wordIn("best highest top peak\\w* high");
 const LOWEST = wordIn("worst lowest low bottom");
@@ -123,6 +123,7 @@ function isGap(claim: Claim, slack: number): boolean {
     return matching.some((change) => change * direction >= 0);
   const stated = [reading.bare, thread.shown.at(-1) ?? ""]
     .flatMap(decimalsIn)
+    .concat(claim.pointedTo.map(({ score }) => score))
     .filter((value) => value !== figure.value);
   const overall = roundedMean(history.entries);
   return [
@@ -131,7 +132,7 @@ function isGap(claim: Claim, slack: number): boolean {
     ...(claim.tracks.length > 0
       ? []
       : groupsMeant({ ...claim, spans: null }).map((group) => roundedMean(group) - overall)),
-  ].some((gap) => gap !== 0 && says(figure, Math.abs(gap), slack + 0.05));
+  ].some((gap) => gap !== 0 && says(figure, Math.abs(gap), slack));
 }
 
 /** A day's score, an average, or the difference between two averages. */
@@ -174,7 +175,8 @@ export function isScored(claim: Claim): boolean {
       (!isWithout && says(figure, completeMean, slack)) ||
       (!isWith && says(figure, otherMean, slack)),
   );
-  if (isPatternMean) return true;
+  const isOfAPeriod = claim.tracks.length === 0 && (claim.spans || claim.weekdays.length > 0);
+  if (isPatternMean && !isOfAPeriod) return true;
   const isConditional = isHabitBound && !claim.spans && claim.weekdays.length === 0;
   if (
     isConditional ||

@@ -10,7 +10,7 @@ import { type Figure, figuresIn, says } from "../read/figures";
 import { entryWords, plainWords } from "../quotations";
 import { read } from "../read/reading";
 import { entriesOver } from "../read/spans";
-import { isAmount } from "./claims";
+import { isAmount } from "./units";
 import type { Claim } from "./subjects";
 import { statesTally, type Tally } from "./tallies";
 import { sense, senses, specifics } from "../read/vocabulary";
@@ -106,7 +106,9 @@ function isSame(claim: Figure, other: Figure): boolean {
   const units =
     sense(claim.unit) === sense(other.unit) ||
     isLoose(claim) ||
-    (isLoose(other) && /^(?:minut|hour|km|dai|time|week)$/.test(claim.unit));
+    (isLoose(other) &&
+      !/\ban? $/.test(other.before) &&
+      /^(?:minut|hour|km|dai|time|week)$/.test(claim.unit));
   const isAlike =
     claim.form === other.form
       ? claim.form !== "every"
@@ -165,10 +167,11 @@ export function shareAFact(claim: Claim, grounded: Claim): boolean {
     return false;
   const isTelling = grounded.figure.value > 12 || !Number.isInteger(grounded.figure.value);
   return evidence.facts.some((fact) => {
-    const values = read(fact.text, evidence.history).figures.flatMap(({ value, of }) => [
-      value,
-      of,
-    ]);
+    const values = read(fact.text, evidence.history)
+      .figures.filter(
+        ({ unit, value }) => value !== figure.value || figure.unit !== "entri" || unit === "entri",
+      )
+      .flatMap(({ value, of }) => [value, of]);
     const isMeant =
       grounded.tracks.length > 0
         ? grounded.tracks.some(({ habit }) => habit.id === fact.habitId)

@@ -25,7 +25,7 @@ interface Run {
 }
 
 const CUES =
-  /\b(?:(?<best>best|longest|peak\w*|high|ever|most|beat|ceiling|topped|as (?:many|long) as|can do|record(?! (?:shows|says|has))|all-time)|current\w*|now|today|on an?|and counting|going)\b/gi;
+  /\b(?:(?<best>best|longest|peak\w*|high|ever|most|beat|ceiling|topped|as (?:many|long) as|can do|record(?! (?:shows|says|has))|all-time)|current\w*|now|today|on an?|on day|and counting|(?<!longest.*)going)\b/gi;
 const PERFECT_TENSE = /\b(?:ve|have|has|been)\b/i;
 
 function statesDays(figure: Figure, days: number): boolean {
@@ -96,7 +96,8 @@ function kindsMeant({ figure, reading, words, context, isPast }: Claim): Run["ki
   if (isOver) return ["current", "best", "earlier"];
   // "(record: 5)" labels a number of its own.
   const [, beside = ""] = context;
-  if (at === figure.start && beside.endsWith(":")) return ["current"];
+  if (beside.endsWith(":"))
+    return [at < figure.start && /\b(?:best|longest|record)\b/i.test(beside) ? "best" : "current"];
   return /^\D*\b(?:best|longest|record)\b\D*$/i.test(beside) ? ["current", "best"] : ["current"];
 }
 
@@ -122,7 +123,7 @@ export function isStreak(claim: Claim): boolean {
   }
   const mayBeNext =
     /\b(?:would|will|ll|makes?|could|goes|becomes)\b/i.test(words) &&
-    !/\byour\b[^,]*$(?<! to )/i.test(figure.before);
+    !/\byour\b[^,]*$(?<! to )|\bthe $/i.test(figure.before);
   return lengths(...kindsMeant(claim)).some(
     (days) => statesDays(figure, days) || (mayBeNext && figure.value === days + 1),
   );

@@ -8,7 +8,7 @@ import { type Figure, figuresIn } from "../read/figures";
 import type { Frame } from "../frame";
 import { wordIn } from "../read/places";
 import type { Reading } from "../read/reading";
-import { allTime, spansBefore } from "../read/spans";
+import { allTime, shifted, spansBefore } from "../read/spans";
 import { ACTIVITIES } from "../read/vocabulary";
 import { bothSides, statesTally } from "./tallies";
 
@@ -44,8 +44,12 @@ export function habitsMeant({
 }: Claim): Track[] {
   if (told.some((stem) => ACTIVITIES.has(stem))) return [];
   if (tracks.length > 0) return tracks;
+  if (/\b(?:low|bad|rough|hard|tough|great|happy) days\b/.test(words)) return [];
   // A ratio, a share or a large count is seldom right by chance, so it needs less to tie it to a habit.
-  const isTelling = figure.form !== "plain" || figure.value > 31;
+  const isTelling =
+    figure.form === "percent"
+      ? figure.value % 5 !== 0 || told.length === 0
+      : figure.form !== "plain" || figure.value > 31;
   const isOfTheLog = side !== null || /streak|best|record/i.test(words);
   if (
     (told.length > Number(isOfTheLog) && !isTelling) ||
@@ -78,8 +82,12 @@ export function spansMeant(
   { spans, mentioned, words, compares, evidence }: Claim,
   gathered: Span[],
 ): Span[] {
-  if (spans) return spans;
-  const inPlay = [...mentioned, ...gathered];
+  // "The last 7 days" may or may not count today, until a fact settles it.
+  const isGathered = (span: Span): boolean =>
+    gathered.some(({ first, last }) => first === span.first && last === span.last);
+  const isMeant = (span: Span): boolean => isGathered(span) || !isGathered(shifted(span, 1));
+  if (spans) return spans.filter(isMeant);
+  const inPlay = [...mentioned.filter(isMeant), ...gathered];
   const earlier = compares || EARLIER.test(words) ? inPlay.flatMap(spansBefore) : [];
   return [allTime(evidence.history.today), ...inPlay, ...earlier];
 }

@@ -10,11 +10,11 @@ export type Side = "kept" | "missed" | null;
 const BREAK = new RegExp(
   `[;—(]|(?<=¤)\\.\\s|–(?!\\d)|\\)|:(?!\\d)|,(?!\\d|(?<=¤,) (?:and )?¤)|\\s-\\s|\\s(?=${anyOf(`but so because while whereas though although
   against versus vs compared which up_from down_from (?<!(?:more|less|fewer)_)than and_then
-  (?<!\\b(?:if|unless)\\b[^,;:—]*)and_(?:you|your|I|it|that)`)}\\b)`,
+  (?<!\\b(?:if|unless|imagine|suppose)\\b[^,;:—]*)and_(?:you|your|I|it|that)`)}\\b)`,
   "gi",
 );
 const MISSED = new RegExp(
-  `\\b(?:${anyOf("miss skip slip laps fail broke break bail dropp gap caved")}\\w*|off days?|fell (?:short|through)|let (?:it )?go)`,
+  `\\b(?:${anyOf("miss skip slip laps fail broke break bail dropp (?<=day_)gap caved")}\\w*\\b(?! (?:to|from) \\d)|off days?|fell (?:short|through)|let (?:it )?go)`,
   "gi",
 );
 const KEPT = new RegExp(

@@ -27,7 +27,7 @@ const PARTS: Record<string, number> = { half: 2, third: 3, quarter: 4, fifth: 5 
 const TIMES: Record<string, number> = { twi: 2, dou: 2, tri: 3, qua: 4, hal: 0.5 };
 const FORMS = {
   clock: `(\\d{1,2})(?:[:.](\\d\\d) ?[ap]\\.?m\\b|:(\\d\\d)| ?[ap]\\.?m\\b)|half (?:past )?(${NUMBER})(?<!dozen)|(${NUMBER}) o['’]clock`,
-  ratio: `(not one|${NUMBER}|none|all(?= of (?:the|your) (?:last|past)))(?: ?/ ?|-(?:for|of|in|out-of)-|(?: (?!of\\b|in\\b)[a-z]+){0,2}? (?:out of|of|(?<!minutes |hours |km )(?:for|in)(?=(?: every)? ${NUMBER}(?![\\w:-]| (?:day|week|month|year|min|hour|sec))))(?: ${LEAD})* )(${NUMBER}|dozen)`,
+  ratio: `(not one|${NUMBER}|none|all(?= of (?:the|your) (?:last|past)))(?: ?/ ?|-(?:for|of|in|out-of)-|(?: (?!of\\b|in\\b|instead)[a-z]+){0,2}? (?:out of|of|(?<!minutes |hours |km )(?:for|in)(?=(?: every)? ${NUMBER}(?![\\w:-]| (?:day|week|month|year|min|hour|sec))))(?: ${LEAD})* )(${NUMBER}|dozen)`,
   percent: `(${NUMBER}) ?(?:%|per ?cent\\b)|(?:(a|one|two|three|four)[ -](third|quarter|fifth)s?|half)(?= (?:of )?(?:the|your|all|them|those)\\b|(?<!(?<!by )half)(?:[.,;]|$))`,
   multiple: `(?:doubled|tripled|trebled|quadrupled|halved|(?:double|triple)(?= (?:the|your|what|that))|twice(?= as)|(${NUMBER}) times(?= (?:as|more|higher|better)\\b))`,
   every: `every (?:single |scheduled )?(?:day|night|\\w+day|session)\\b|(?:never|(?<=n['’]t |not ))(?: ?once )? ?(?:miss|skip|slip)\\w*\\b(?! twice| two| ${NUMBER})|perfect (?:record|week|month)|without (?:fail|a (?:single )?(?:miss|slip))`,
@@ -131,6 +131,7 @@ export function figuresIn(text: string): Figure[] {
             after,
           ));
       const isAPronoun =
+        after.startsWith(" of us") ||
         (match[0] === "two" &&
           (/[a-z] or $/.test(before) || (/\bthe $/i.test(before) && !/^[ -]\w+s\b/.test(after)))) ||
         (/^one of/i.test(match[0]) && /(?:\bis|\bwas|\bas|['’]s|['’]re) $/.test(before));

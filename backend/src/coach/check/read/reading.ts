@@ -140,7 +140,7 @@ export const findsNothing = ({ clauses }: Reading, place: Place): boolean =>
 
 /** "Did you run on Sunday?" says nothing of what happened. */
 export const asksWhether = ({ bare }: Reading): boolean =>
-  /^(?:Did|Do|Does|Is|Are|Was|Were|Ha[sdv]e?)\b.*\?$/.test(bare);
+  /^(?:Did|Do|Does|Is|Are|Was|Were|Ha[sdv]e?|(?:What|How|When)(?: \w+){0,2} did)\b.*\?$/.test(bare);
 
 /** What a stretch of the sentence speaks of, apart from the user's habits. */
 export function toldIn({ bare, habits }: Reading, { start, end }: Place): string[] {

@@ -9,8 +9,8 @@ export type Stance = "past" | "present" | "ahead" | "general";
 
 const MODAL = oneOf(`can cannot could couldn would wouldn should shouldn might may must will
   shall ll d let try trying aim aiming need needs want wants going plan planning hope hoping suggest
-  recommend imagine picture suppose pretend tomorrow tonight next`);
-const SUPPOSES = oneOf("if unless");
+  recommend picture tomorrow tonight next`);
+const SUPPOSES = oneOf("if unless suppose imagine pretend");
 const WHENEVER = oneOf("when whenever once until till before after as");
 const ALWAYS_PAST = oneOf("was were had did been wasn weren hadn didn ago");
 const RARER_PAST = oneOf(`brought became knew grew threw wore tore swore heard stood understood led
@@ -46,9 +46,8 @@ const OBJECT = oneOf(
 );
 const PROPOSES = /\b(?:(?:how|what) about|why not|what if)\b|^\W*say\W*$/i;
 /** "The target is…" and "A useful rule:" go on to propose. */
-const TASK =
-  oneOf(`goals? targets? job task aim challenge experiment step plan version minimum move bar
-  rule reframe mantra script question suggestion option idea alternative homework floor ceiling fallback`);
+const TASK = oneOf(`goal target job task aim challenge experiment step plan version minimum move bar
+  rule reframe mantra script question suggestion option idea alternative homework success floor ceiling fallback`);
 /** The only words after which "to do" reports what is done. */
 const DOES_SO =
   oneOf(`tends? seems? appears? manages? continues? fails? scheduled due up down back close
@@ -89,7 +88,11 @@ function stancesOf(text: string): (Stance | null)[] {
   let stance: Stance | null = PROPOSES.test(text) ? "ahead" : null;
   let supposing =
     /^\W*(?:once|when|after|until) you(?:['’]ve| have)\b(?!.*\b(?:before|past)\b)/i.test(text);
-  const task = words.findIndex((word) => TASK.test(word));
+  const task = words.findIndex(
+    (word, at) =>
+      TASK.test(word) &&
+      /^(?:isn?|for|here|now|tonight|tomorrow|i|of|¤+|)$/.test(words[at + 1] ?? ""),
+  );
   return words.map((word, at): Stance | null => {
     const before = words.slice(0, at).findLast((one) => !ADVERB.test(one)) ?? "";
     const next = words[at + 1] ?? "";
@@ -106,6 +109,7 @@ function stancesOf(text: string): (Stance | null)[] {
         (/^(?:ve|have|has)$/.test(before) || (before === "d" && text.includes("¤")))) ||
       (isPastForm(word) &&
         !(word === "got" && before === "ve") &&
+        words.length > 1 &&
         ((word === "left" && !DETERMINER.test(next) && next !== "you") ||
         (stance === "ahead" && !WHENEVER.test(words[first]!))
           ? SUBJECT.test(before) && before !== "and"
@@ -115,21 +119,28 @@ function stancesOf(text: string): (Stance | null)[] {
       SUPPOSES.test(word) &&
       !/^(?:anything|you look|you check)/.test(words.slice(at + 1).join(" "))
     ) {
-      supposing = before === "what" || !/\b(?:ago|since|already|can|could)\b|¤/i.test(text);
+      supposing =
+        word !== "if" || before === "what" || !/\b(?:ago|since|already|can|could)\b|¤/i.test(text);
       return (stance = "ahead");
     }
     if (isPast) return (stance = supposing ? "ahead" : "past");
     if (FACTIVE.test(word) && stance === "ahead" && !supposing) return (stance = null);
     if (words[at - 2] === "i" && /^(?:say|tell|add|point|count|argue)$/.test(word))
       return (stance = null);
-    if (stance === "past" && !/^(?:can|could|would|should|might|will|ll)$/.test(word))
+    const isReported = /\byou (?:said|wrote|told me)\b/i.test(text);
+    if (
+      stance === "past" &&
+      (isReported || !/^(?:can|could|would|should|might|will|ll)$/.test(word))
+    )
       return stance;
-    if (MODAL.test(word) && !DETERMINER.test(before)) return (stance = "ahead");
+    if (MODAL.test(word) && (!DETERMINER.test(before) || /ould$/.test(word)))
+      return (stance = "ahead");
     if (word === "to" && at > first && !DOES_SO.test(before) && (isVerb(next) || next === "have"))
       return (stance = "ahead");
-    const introduces = /^(?:is|isn|are)$/.test(word) || (!next && /:\s*$/.test(text));
+    const introduces = (/^isn?$/.test(word) && next !== "working") || (!next && /:\s*$/.test(text));
     if (introduces && task !== -1 && task <= at && at - task <= 5) return (stance = "ahead");
-    if (word === "i" && words[at - 1] === "then") return (stance = "ahead");
+    if ((word === "i" && words[at - 1] === "then") || (word === "by" && next.endsWith("ing")))
+      return (stance = "ahead");
     if (word === "do" && next !== "you" && (at < first || first === -1)) return (stance = "ahead");
     if (at === first && ((WHENEVER.test(word) && next === "you") || isImperative(words, at)))
       return (stance = "ahead");

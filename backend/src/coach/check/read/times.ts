@@ -27,7 +27,7 @@ const AGO = new RegExp(
   "gi",
 );
 const ROLLING = new RegExp(
-  `\\b(?<!(?:${NUMBER}|none|all)(?: \\w+){0,2} of (?:the|your) (?=\\w+ ${NUMBER}))(?:this past|this|last|past) (?:(?<count>${NUMBER}|few|couple of)[ -])?(?!(?<=(?:this|last|past) )(?:night|day)\\b)${UNIT}\\b(?! of)`,
+  `\\b(?<!(?:${NUMBER}|none|all)(?: \\w+){0,2} of (?:the|your) (?=\\w+ ${NUMBER}))(?:this past|this|last|past) (?:(?<count>${NUMBER}|few|couple of)[ -])?(?!(?<=(?:this|last|past) )(?:night|day)\\b)${UNIT}\\b(?! of| it was)`,
   "gi",
 );
 const YEAR = /\b20[0-4]\d\b(?! ?(?:steps|words|k?cal|m\b|metres|ml))/g;
@@ -35,7 +35,7 @@ const COMPARISON = wordIn(
   "this_(?:week|month) from than against versus vs compared above below (?:up|down)_on",
 );
 const ONE_WEEKDAY =
-  /(?<!\b(?:a|every|each|next|one|any|single|your|the|per) )\b(?:(?:last|this past) )?(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b(?!(?: (?:and|or) \w+day)? (?:runs|walks|sessions|mornings|evenings|nights|misses|slips)\b)/gi;
+  /(?<!\b(?:a|every|each|next|one|any|single|your|the|per) |non-)\b(?:(?:last|this past) )?(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b(?!(?: (?:and|or) \w+day)? (?:runs|walks|sessions|mornings|evenings|nights|misses|slips)\b)/gi;
 
 export const isBareWeekday = ({ words }: Time): boolean => /^(?!yester|to)\w+day$/i.test(words);
 
