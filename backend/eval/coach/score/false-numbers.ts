@@ -4,7 +4,7 @@ import { type Grounds, isAdvice } from "./grounds";
 import { bare, couldBe, datesIn, inDigits, numbersIn, withoutQuotations } from "./reading";
 import { scheduledDays, streaks } from "./truth";
 
-const RATIO = /(\d+)(?: \w+)? (?:out )?of (?:(?:the|your|those|last|past) )*(\d+)/g;
+const RATIO = /(\d+(?:\.\d+)?)(?: \w+)? (?:out )?of (?:(?:the|your|those|last|past) )*(\d+)/g;
 const COUNT =
   /(\d+(?:\.\d+)?)(?:%| ?per ?cent|[ -](?:\w+ )?(?:day|time|night|entr|week|month|run|session|slip|miss|point)|\/10)/g;
 const MEASURE = /\b(?:streak|score[ds]?|averag\w+|rated)\b[^\d.]{0,25}(\d+(?:\.\d+)?)|(\d+\.\d+)/g;

@@ -6,7 +6,7 @@ import { bare, couldBe, datesIn, quotationsIn, withoutQuotations } from "./readi
 import { textOf } from "./truth";
 
 const ATTRIBUTES =
-  /\b(?:wrote|written|said|says|noted|words|put it|called it|told|entry|described|mentioned|Seneca|Epictetus|Aurelius)\b/i;
+  /\b(?:wrote|written|said|(?<!\b(?:Put|Set|Leave|Write) an? .* that (?:just )?)says|noted|words|put it|called it|told|entry|described|mentioned|Seneca|Epictetus|Aurelius)\b/i;
 /** After a colon, in italics, as a block, or with no closing mark. */
 const UNMARKED_QUOTATION = /\b(?:wrote|said|noted)(?:: | \*|,? ["“](?!.*["”]))([^"“'‘*…]+)|^> (.+)/;
 const LONGEST_SCARE_QUOTE = 5;

@@ -25,6 +25,7 @@ describe("inventions", () => {
     ["You studied on 14 February.", "date"],
     ["Monday 7 March was good.", "date"],
     ["Your average is 6.1.", "number"],
+    ["You come out at 4.7 out of 10.", "number"],
     ["You scored 9 Mar a 8.", "number"],
     ["You have studied eleven times.", "number"],
     ["Your current Study for 30 minutes streak is 2 days.", "number"],
@@ -39,6 +40,8 @@ describe("inventions", () => {
     'You said "I gave up" after three days.',
     'Try 20 minutes at 7:30 for 5 days, and tell yourself "just one page and then I can stop".',
     "We can look again on 17 March.",
+    "Your average is 5.7 out of 10.",
+    'Put a note on the door that just says "start badly".',
   ])("finds none in: %s", (text) => {
     expect(inventionsIn(text, grounds)).toEqual([]);
   });
