@@ -187,7 +187,7 @@ describe("playbooks", () => {
       playbook,
       text: expect.stringContaining("9 Mar"),
     });
-    expect((await say("Leave", { playbook: "none" })).playbook).toBeNull();
+    expect((await say("Thanks", { playbook: "none" })).playbook).toBeNull();
   });
 
   it("shows no passage twice in a fortnight", async () => {

@@ -12,12 +12,16 @@ import { focusOf, habitByMeaning } from "./focus";
 import { type Guided, skipping } from "./guided";
 import { CLEAR, createMatcher, remembering, UNMISTAKABLE } from "./matcher";
 import { createObstacles } from "./obstacles";
+import { OUTCOMES, reasonInReport } from "./plan-reports";
 import { NAMES_A_STOIC } from "./requests";
 import { route } from "./route";
 import { createReader, type Reader } from "./understand";
 
-/** `guide` is a stage of a playbook, `revise` answers a plan on offer, and `open` is all the rest. */
-export type Move = Request | "past" | "guide" | "revise" | "open";
+/**
+ * `guide` is a stage of a playbook, `revise` answers a plan on offer, `worked` says why something
+ * went well, and `open` is all the rest.
+ */
+export type Move = Request | "past" | "guide" | "revise" | "worked" | "open";
 
 export interface Choice {
   move: Move;
@@ -72,8 +76,10 @@ export function createChooser(library: Library, models: Models | null): Chooser 
   const obstacles = createObstacles(library.obstacles, embed);
   const reader = createReader(library, embed);
 
-  const obstacleIn = async (text?: string): Promise<Obstacle | undefined> =>
-    (await obstacles.find(text))?.item;
+  async function obstacleIn(text: string): Promise<Obstacle | undefined> {
+    const match = await obstacles.find(text);
+    return match && match.score >= CLEAR ? match.item : undefined;
+  }
 
   async function forAPassage(situation: Situation): Promise<Pick<Choice, "obstacle" | "themes">> {
     const subjects = subjectsOfPassage(situation);
@@ -102,18 +108,23 @@ export function createChooser(library: Library, models: Models | null): Chooser 
       const isAboutAnAim = move === "advice" || (aim && guided?.playbook.opens.includes("record"));
       const focus =
         named ?? (isAboutAnAim ? await habitByMeaning(aim ?? meant, history, embed) : undefined);
-      const isReport = move === "kept" || move === "partly" || move === "missed";
-      const trouble = aim ?? (isReport ? meant.replace(/\bplan: If .*/, "") : meant);
+      const trouble = aim ?? (OUTCOMES.includes(move) ? reasonInReport(meant) : meant);
       const avoided = focus?.habit.kind === "dont" && move !== "revise" ? focus.habit.name : "";
-      const match = (await obstacles.find(told)) ?? (await obstacles.find(trouble));
+      const inTheAnswer = await obstacles.find(told);
+      const match = inTheAnswer ?? (await obstacles.find(trouble));
       // A smaller version is no remedy for something that they want to avoid.
       const heard =
         avoided && match && (match.item.shrinks || match.score < CLEAR) ? undefined : match;
-      const obstacle = heard?.item ?? (await obstacleIn(avoided));
+      const obstacle = heard?.item ?? (await obstacles.find(avoided))?.item;
       // "I have a presentation" is near to many troubles, and tells of none.
       const tellsOfTrouble =
-        told || soundsHard(trouble) || /\b(?:but|again|keep|because|so)\b/i.test(trouble);
-      const isSureOfObstacle = (heard?.score ?? 0) >= (tellsOfTrouble ? CLEAR : UNMISTAKABLE);
+        told ||
+        move === "revise" ||
+        soundsHard(trouble) ||
+        /\b(?:but|again|keep|because|so)\b/i.test(trouble);
+      const saidSomethingElse = told === meant && !inTheAnswer;
+      const isSureOfObstacle =
+        !saidSomethingElse && (heard?.score ?? 0) >= (tellsOfTrouble ? CLEAR : UNMISTAKABLE);
       // Asking what gets in the way would be asking for what they have just said.
       const hasToldIt =
         move === "guide" &&

@@ -43,6 +43,10 @@ function slotFor(asked: Slot, text: string): Slot {
   return HAS_A_SUBJECT.test(text) || /^the\b/i.test(text) ? "obstacle" : "cue";
 }
 
+/** Asked what could go wrong or right, "I'll get defensive" promises nothing. */
+const isAForecast = (slot: Slot, text: string): boolean =>
+  ["obstacle", "outcome", "reason"].includes(slot) && !cueIn(text);
+
 function withAnswer(
   playbook: Playbook,
   answers: Answers,
@@ -57,7 +61,7 @@ function withAnswer(
     told.obstacle = reasonIn(text) ?? undefined;
     if (playbook.id === "if-then" && action && !IS_VAGUE.test(action)) told.action = text;
     if (/\b\d+ out of 10\b/.test(text)) told.rating = text;
-  } else if (action && OFFERS_A_STEP.test(text)) {
+  } else if (action && OFFERS_A_STEP.test(text) && !isAForecast(slot, text)) {
     told.action = text;
   }
   const hasFailed = /\b(?:but|and then)\b/i.test(text);

@@ -13,7 +13,7 @@ export interface Obstacles {
 const LIKENESS = { alone: 0.64, withAWord: 0.44 };
 const NEAREST_TRIED = 3;
 const TOO_COMMON = stemSet(
-  "day week weekend morning evening time want feel need think keep night work last like really",
+  "day week weekend morning evening time want feel need think keep night work last like really miss",
 );
 
 export function createObstacles(obstacles: readonly Obstacle[], embed: Embed | null): Obstacles {
@@ -21,8 +21,17 @@ export function createObstacles(obstacles: readonly Obstacle[], embed: Embed | n
   const stems = obstacles.map(({ examples }) => stemSet(examples.join(" ")));
   const isTelling = (stem: string): boolean =>
     !TOO_COMMON.has(stem) && stems.filter((some) => some.has(stem)).length <= 2;
+  const examples = obstacles.map((one) => one.examples.map(stemSet));
+  const uses = (stem: string, at: number): number =>
+    examples[at]!.filter((some) => some.has(stem)).length;
+  // One "I slept in" does not make "sleep" a word for oversleeping.
+  const isItsOwn = (stem: string, at: number): boolean =>
+    obstacles.every((_, other) => uses(stem, other) <= 2 * uses(stem, at));
   const telling = new Map(
-    obstacles.map((one, at) => [one, new Set([...stems[at]!].filter(isTelling))]),
+    obstacles.map((one, at) => [
+      one,
+      new Set([...stems[at]!].filter((stem) => isTelling(stem) && isItsOwn(stem, at))),
+    ]),
   );
 
   async function nearest(text: string): Promise<Match<Obstacle> | undefined> {
@@ -40,7 +49,8 @@ export function createObstacles(obstacles: readonly Obstacle[], embed: Embed | n
     async find(text = "") {
       if (shortMoveOf(text)) return undefined;
       // In "I want to read but I fall asleep", the obstacle is what follows the "but".
-      const reason = /\b(?:but|because)\b (.+)/i.exec(text)?.[1];
+      // In "we had a row and I barely slept", it is what comes first.
+      const reason = (/\b(?:but|because)\b (.+)/i.exec(text) ?? /^(.+?) and I\b/.exec(text))?.[1];
       return (reason && (await nearest(reason))) || nearest(text);
     },
   };

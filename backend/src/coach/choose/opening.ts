@@ -5,15 +5,16 @@ import { isAComplaint } from "../language/answers/obstacles";
 import { isPastForm } from "../language/verbs";
 import type { Library, Obstacle, Playbook } from "../library";
 import type { Situation } from "./choose";
-import { CLEAR, FAIR, type Match } from "./matcher";
+import { CLEAR, FAIR, type Match, UNMISTAKABLE } from "./matcher";
 
-const TELLS_OF_A_LAPSE =
+export const TELLS_OF_A_LAPSE =
   /\b(?:skip|miss|slip|fail|forg[eo]t|cave|gave in|blew|broke|bail|didn't|haven't|keep \w+ing|again\b)/i;
+const WAVERS = /\b(?:but|or|whether|should|not|maybe|might|part of me|quit|give up|drop)\b|n't|\?/i;
 const RECURS = /\b(?:keep|always|every|never|constantly|can't stop)\b/i;
 
 /** The method for a message that opens a subject, if one fits well enough to lead with. */
 export function openingMethod(
-  { meant: text, question: { track } }: Situation,
+  { meant: text, question: { track }, history }: Situation,
   nearest: Match<Playbook>,
   obstacle: Match<Obstacle> | undefined,
   { playbooks }: Library,
@@ -44,11 +45,18 @@ export function openingMethod(
     !isThwarted
   )
     return playbooks.grow;
-  if (nearest.score >= CLEAR || (nearest.score >= FAIR && nearest.score > obstacleScore - 0.03))
-    return nearest.item;
-  const wants = /\bI(?: really| just)?(?: want| need| would like|'d like| wish| hope)\b/i.test(
-    text,
-  );
+  const wants =
+    /\bI(?: really| just)?(?: want| need| would like|'d (?:like|rather)| wish| hope)\b/i.test(text);
+  const fits =
+    nearest.score >= CLEAR || (nearest.score >= FAIR && nearest.score > obstacleScore - 0.03);
+  // The embeddings put "I want to get to the gym" beside "I don't want to go to the gym".
+  const isOfOneMind =
+    nearest.item.id === "motivational-interviewing" && wants && !WAVERS.test(text);
+  const isTooEarly =
+    nearest.item.id === "evening-review" &&
+    nearest.score < UNMISTAKABLE &&
+    /T(?:0[4-9]|1[0-5])/.test(history.now);
+  if (fits && !isTooEarly) return isOfOneMind ? playbooks.grow : nearest.item;
   if (wants && !(obstacle?.item.hears && obstacleScore >= CLEAR)) return playbooks.grow;
   if (actionIn(text) && !isAsked(text) && obstacleScore < CLEAR) return playbooks["if-then"];
   return null;

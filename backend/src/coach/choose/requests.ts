@@ -1,5 +1,3 @@
-import { duePlans } from "@habit-coach/core/commitments";
-
 import { isAsked } from "../gather/question-forms";
 import { isWrittenOf } from "../gather/topic";
 import { actionIn } from "../language/answers/actions";
@@ -13,6 +11,7 @@ import { wordCount } from "../language/wording";
 import type { Library, Playbook, Request } from "../library";
 import type { Move, Situation } from "./choose";
 import { CLEAR, FAIR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
+import { outcomeOf, OUTCOMES } from "./plan-reports";
 import { asksForAdvice, boasts, isShortMove } from "./short-moves";
 
 export type Intent = Match<Request | Playbook>;
@@ -20,7 +19,6 @@ export type Intent = Match<Request | Playbook>;
 const ABOUT_THEMSELVES = /\b(?:I|me|my|mine|myself|we|our)\b/i;
 export const NAMES_A_STOIC = /\b(?:stoics?|stoicism|marcus aurelius|seneca|epictetus)\b/i;
 const ABOUT_ALL_HABITS: readonly Move[] = ["progress", "commitments", "lessons"];
-const OUTCOMES: readonly Move[] = ["kept", "partly", "missed"];
 const REACTS_TO_A_REPLY: readonly Move[] = ["dispute", "complaint"];
 const PUT_TO_THE_COACH: readonly Move[] = [
   "about",
@@ -79,7 +77,10 @@ function tellsOfASuccess(
   const { track, periods } = question;
   if (isATriumph(text)) return true;
   // For a habit to avoid, "didn't snack" and "no drinks all week" are the good news.
-  const denied = /\b(?:no|didn't|haven't)(?: (?:have|had|touch\w*|an?|any))* (\w+)(.*)/i.exec(text);
+  const denied =
+    /\b(?:no|didn't|haven't)(?: (?:have|had|touch\w*|go on|look at|an?|any|my|the))* (\w+)(.*)/i.exec(
+      text,
+    );
   if (
     track?.habit.kind === "dont" &&
     denied &&
@@ -101,21 +102,8 @@ function tellsOfASuccess(
       ({ first, last }) =>
         first === last && last < history.today && /last night|yesterday/i.test(text),
     );
-  return looksLikeOne || (track !== undefined && isOver);
-}
-
-/** How a plan went, if there is a plan for the message to be about. */
-function outcomeOf({ meant, history }: Situation, ranked: Intent[]): Move | null {
-  const stated = /^I (kept|partly|missed)(?: kept)? my plan\b/.exec(meant)?.[1];
-  if (stated) return stated as Move;
-  if (duePlans(history.journal.plans, history.today).length === 0) return null;
-  const best = ranked.find(({ item }) => item === "success" || OUTCOMES.includes(item as Move))!;
-  if (best.score < LIKELY || best.score < ranked[0]!.score - 0.1) return null;
-  if (best.item === "success" && !/\b(?:it|plan)\b/i.test(meant)) return null;
-  // The embeddings hardly tell "did it" from "didn't".
-  const isKept = best.item === "kept" || best.item === "success";
-  if (/\b(?:sort of|kind of|kinda|half|partly|a bit|only)\b/i.test(meant)) return "partly";
-  return isKept ? (denies(meant) ? "missed" : "kept") : (best.item as Move);
+  const isAtLast = isPastForm(verb) && /^(?:I |just )*finally\b.*!/i.test(text);
+  return looksLikeOne || isAtLast || (track !== undefined && isOver);
 }
 
 /** What the message asks for, if that is anything but a guided conversation. */

@@ -4,14 +4,15 @@ import { cueIn } from "../language/answers/cues";
 import { ratingIn } from "../language/answers/ratings";
 import { addressesTheCoach } from "../language/excerpt";
 import { habitsIn } from "../language/habit-names";
-import { soundsHard } from "../language/mood";
+import { denies, soundsHard } from "../language/mood";
 import { sharedStems, stemOf, stemSet } from "../language/stems";
 import { wordCount } from "../language/wording";
 import type { Library, Obstacle, Playbook } from "../library";
 import type { Choice, Move, Situation } from "./choose";
 import { advance, begin, type Guided, isClosing, underWay } from "./guided";
+import { askedWhatWorked } from "./last-reply";
 import { CLEAR, LIKELY, type Match, UNMISTAKABLE } from "./matcher";
-import { openingMethod } from "./opening";
+import { openingMethod, TELLS_OF_A_LAPSE } from "./opening";
 import { type Intent, requestOf } from "./requests";
 import { asksForAdvice, isShortMove, shortMoveOf } from "./short-moves";
 
@@ -24,6 +25,10 @@ const ABOUT_THE_METHOD =
   ahead hard prepare allow wrong perspective need step begin choose work bother bothering worry coming
   check true bad trouble big track`);
 const ASKS_FOR_MORE = /^(?:(?:give me|and|ok,?) )?(?:another|one more|more|a different)\b/i;
+const AMENDS_A_PLAN = /\b(?:(?:make|change|move) (?:it|that)|instead)\b(?! of)/i;
+const TURNS_ASIDE =
+  /^(?:anyway|also|actually|unrelated|(?:on )?(?:another|a different|separate)|different)\b/i;
+const ASKS_FOR_ANOTHER_SUBJECT = /\b(?:I'd rather|can we|let's) (?:work on|talk about|focus on)\b/i;
 const ENDS_A_METHOD: readonly Move[] = ["leave", "vent", "thanks", "accept"];
 const BREAKS_IN: readonly Move[] = ["passage", "stoicism", "dispute", "kept", "partly", "missed"];
 
@@ -56,6 +61,26 @@ function shortRoute(move: Move, text: string, current: Guided | null): Route {
   return { move, guided: ENDS_A_METHOD.includes(move) ? null : current };
 }
 
+/** The app tells of Leave or Commit with the next message, which may be about anything. */
+function afterLeaving({ conversation, ...rest }: Situation): Situation {
+  const lastReply = conversation.lastReply && {
+    ...conversation.lastReply,
+    playbook: null,
+    plan: AMENDS_A_PLAN.test(rest.meant) ? conversation.lastReply.plan : null,
+  };
+  return { ...rest, conversation: { ...conversation, lastReply }, chip: undefined };
+}
+
+/** Trouble with a habit that the last few messages were not about. */
+function bringsUpAHabit({ meant, question: { track }, conversation }: Situation): boolean {
+  const talk = conversation.messages
+    .slice(-4)
+    .map(({ text, plan }) => `${text} ${plan?.action ?? ""}`);
+  return (
+    track !== undefined && TELLS_OF_A_LAPSE.test(meant) && !habitsIn(talk.join(" "), [track])[0]
+  );
+}
+
 /** Decides what kind of reply a message gets. */
 export function route(
   situation: Situation,
@@ -65,7 +90,7 @@ export function route(
 ): Route {
   const { meant: text, question, conversation, chip, history } = situation;
   const { lastReply } = conversation;
-  if (chip === "none") return { move: "leave", guided: null };
+  if (chip === "none") return route(afterLeaving(situation), ranked, obstacle, library);
   if (chip === "grow" && /\b(?:choose|pick)\b/i.test(text)) return { move: "advice", guided: null };
   const current = underWay(conversation, library);
   const asking = current && !isClosing(current) ? current : null;
@@ -99,17 +124,28 @@ export function route(
   const nearest = ranked.find((one): one is Match<Playbook> => typeof one.item !== "string")!;
   const isQuestion = question.form !== null || isAsked(text);
   const subject = habitsIn(current?.answers.aim ?? "", history.tracks)[0]?.track;
-  const otherHabit = subject && question.track && question.track !== subject;
-  const movesOn =
-    /^(?:anyway|also|actually|unrelated|(?:on )?(?:another|a different|separate)|different)\b/i.test(
-      text,
-    ) && !cueIn(text);
+  const otherHabit = subject
+    ? question.track && question.track !== subject
+    : bringsUpAHabit(situation);
+  const namesAMoment = cueIn(text) && (/^actually/i.test(text) || denies(text) || actionIn(text));
+  const movesOn = TURNS_ASIDE.test(text) && !namesAMoment;
   const changesSubject =
-    (movesOn && wordCount(text) > 4 && nearest.score >= LIKELY) ||
+    (movesOn &&
+      wordCount(text) > 4 &&
+      (nearest.score >= LIKELY || !/^(?:actually|also)/i.test(text))) ||
+    ASKS_FOR_ANOTHER_SUBJECT.test(text) ||
     (otherHabit && !asking) ||
     (nearest.score >= LIKELY && lastReply?.date !== history.today) ||
     (nearest.score >= CLEAR && isQuestion && !request);
 
+  const saysWhatWorked =
+    askedWhatWorked(conversation, history) &&
+    !isQuestion &&
+    !movesOn &&
+    !soundsHard(text) &&
+    !actionIn(text) &&
+    !otherHabit;
+  if (saysWhatWorked && request !== "advice") return { move: "worked", guided: null };
   if (
     asking &&
     ((request === "advice" && (isQuestion || asksForAdvice(text))) || request === "complaint")
@@ -127,6 +163,7 @@ export function route(
   const answersThePlan =
     lastReply?.plan &&
     !isQuestion &&
+    !changesSubject &&
     (ratingIn(text) !== null ||
       cueIn(text) !== null ||
       (request === "success" && actionIn(text) !== null)) &&

@@ -5,7 +5,7 @@ import type { Reflection } from "@habit-coach/core/schemas/records";
 
 import { entriesBetween, type History } from "../history";
 import { type Excerpt, excerptsOf } from "../language/excerpt";
-import { habitKeywords, missedPhrase } from "../language/habit-names";
+import { habitKeywords, habitsIn, missedPhrase } from "../language/habit-names";
 import { entryStems, sharedStems, stemSet } from "../language/stems";
 import { WEEKDAYS, weekdaysIn } from "../language/wording";
 import type { Fact } from "./fact";
@@ -99,11 +99,17 @@ export function explanations(history: History, track: Track): Excerpt[] {
     entries.filter((entry) => !around.includes(entry)),
   );
   const keywords = habitKeywords(track.habit);
+  // With no weekday to vouch for it, a win or a lesson about another habit explains nothing.
+  const toDo = history.tracks.filter(({ habit }) => habit.kind === "do");
+  const mayExplain = ({ field, text }: Excerpt): boolean =>
+    weak !== undefined ||
+    sharedStems(text, keywords) > 0 ||
+    (field === "lesson" && habitsIn(text, toDo).length === 0);
 
   return around
     .flatMap((entry, at) =>
       excerptsOf(entry, keywords)
-        .filter(({ field }) => field !== "goal")
+        .filter((excerpt) => excerpt.field !== "goal" && mayExplain(excerpt))
         .map((excerpt) => {
           const { text } = excerpt;
           const onTheDay = missed.has(entry.date);

@@ -139,7 +139,8 @@ function verdict(track: Track, [one, other]: readonly Period[], today: Day): Fac
 const tally: Answer = ({ today }, { form, missed, periods, compares }, track) => {
   const [period, other] = periods;
   if (period) {
-    const isShort = daysIn(track, today, period).length <= 7;
+    const asksForSlips = missed && track.habit.kind === "dont";
+    const isShort = daysIn(track, today, period).length <= (asksForSlips ? 31 : 7);
     return present([
       ...periods.slice(0, 2).map((one) => habits.habitPeriodFact(track, one, today)),
       compares && verdict(track, periods, today),

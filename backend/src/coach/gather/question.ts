@@ -142,7 +142,7 @@ function readPart(part: string, { tracks, today }: History): Question {
 }
 
 const NEW_QUESTION =
-  /(?:[,;:]| -| —|,? (?:and|also|but|plus)) (?=(?:how|when|what|which|did|have|can you|could you|do you)\b(?! I\b(?<!(?:did|have) I)))/i;
+  /(?:[,;:]| -| —|,? (?:and|also|but|plus)) (?=(?:how|when|what|which|did|have|can you|could you|do you)\b(?! (?:I|it|he|she|we|they)\b(?<!(?:did|have) \w+)))(?!(?<=, )which (?:is|was|means|meant|makes|made)\b[^?]*$)/i;
 const MOST_PARTS = 8;
 
 export const hasASubject = ({ track, terms }: Question): boolean =>

@@ -1,16 +1,23 @@
+import { contentWords } from "@habit-coach/core/words";
+
 import { isPastForm, plainVerb } from "../verbs";
 import { uncapitalised, wordCount } from "../wording";
 import { clausesOf, fits, HEDGE, tidy } from "./clauses";
-import { EVENT, HAS_A_SUBJECT, TIME } from "./cues";
+import { EVENT, HAS_A_SUBJECT, JOURNEY, TIME } from "./cues";
 
 const INTENDS =
   /^(?:(?:I(?: really| just| do)?)(?:'ll|'d| will| would| could| can(?!')| should| might| must|'m going to| am going to|'ve got to| have to| need to| want to| plan to| mean to| hope to| keep meaning to| keep forgetting to| keep putting off)|(?:my (?:plan|goal|aim) is|need|want|going|have|got|keep meaning|keep forgetting) to|could|let me|help me(?: to)?|to|by)\s+(?:(?:really|just|probably|maybe|always|finally|like to|love to|try to|try and|at least|still|also)\s+)*/i;
 const NO_STEP =
-  /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that| this)?$|lose\b|(?:kill|murder|strangle|punch|hit|hurt|die|scream|cry|freeze|fail|give up)\b|(?:stop|quit) \w+ing$|restart$|skip\b|thank you|help(?: me)?$|tell me|give me|remind me|let's|see(?: you)?$|look$)/i;
+  /^(?:keep (?:\w+ing|those|that|them|it)\b|get \w+(?:ed|er)\b|be\b|think\b|do(?: it| that| this)?$|lose\b|(?:kill|murder|strangle|punch|hit|hurt|die|scream|cry|freeze|fail|give up)\b|(?:stop|quit) \w+ing$|restart$|skip\b|thank you|help(?: me)?$|\w+ me\b|review\b.*\bwith me$|let's|see(?: you)?$|look$)/i;
 const VERDICT =
   / (?:would|might|could|has|have|usually|always|really)? ?(?:worked|works|helped|helps?|be (?:good|doable|best|fine|nice|better|easier)|appeals|sounds|get me)\b.*$|,? (?:maybe|perhaps|I guess|I suppose|I think|sometimes|not (?:after|before)|too|as well|first thing|instead)$/i;
 const AN_AMOUNT =
   /^(?:an?|one|two|five|ten|fifteen|twenty|\d+)[ -]\w*\s?(?:min|page|walk|run|short|quick|lap|push|lesson|k\b)/i;
+const GOES_WITHOUT =
+  /^no (?:more )?(?!idea|clue|time|energy|point|way|chance|one\b|I\b)(\p{L}+(?: in bed)?)$/iu;
+/** "Own it" opens with a verb, whether or not the list has it. */
+const TAKES_AN_OBJECT =
+  /^\p{L}+(?<!s|ing|ly) (?:it|them|him|myself) (?:and|up|out|off|down|in|on|to|with)\b/iu;
 const NO_THING =
   /\b(?:I|it|is|are|was|not|no|to|what|how|whether|if|when|why|who|that|this|there|hard|too|very|nothing|something|anything|stuff|whatever)\b|n't|'s\b/i;
 
@@ -30,9 +37,17 @@ function stepOf(intent: string, asked: boolean, isHedged: boolean): string | nul
   const isPlain = verb === first.toLowerCase();
   const isProposed = asked || isMeant || isHedged || phrase !== tidy(bare);
   if (verb && (isPlain ? isMeant || !HAS_A_SUBJECT.test(phrase) : isProposed && !isPastForm(first)))
-    return ["I", verb, ...rest].join(" ").replace(/ (?:and|at|on|by|instead)$/, "");
-  if ((asked || isMeant) && /^have (?:an?|some|one) /.test(phrase) && !/^I have/.test(intent))
-    return `I ${phrase}`;
+    return ["I", verb, ...rest]
+      .join(" ")
+      .replace(/ (?:and|at|on|by|instead|(?:(?:in|at) \w+ )?or)$/, "");
+  if ((asked || isMeant) && /^have (?!to |no |not )\w/i.test(phrase) && !/^I have/.test(intent))
+    return `I ${uncapitalised(phrase)}`;
+  if (/^gym(?:$| ?,| and\b)/i.test(phrase))
+    return `I go to the ${uncapitalised(phrase).replace(" ,", ",")}`;
+  const givenUp = asked && GOES_WITHOUT.exec(phrase)?.[1];
+  if (givenUp) return `I go without ${givenUp}`;
+  if (asked && TAKES_AN_OBJECT.test(phrase) && contentWords(first).length > 0 && !isPastForm(first))
+    return `I ${uncapitalised(phrase)}`;
   if (AN_AMOUNT.test(phrase)) return `I do ${uncapitalised(phrase)}`;
   // A verb that is not on the list is still a verb after "I will".
   const isPromised =
@@ -58,10 +73,10 @@ function actionFrom(text: string, asked: boolean): string | null {
     const then = /^if\b.+?\bthen (.+)/i.exec(clause)?.[1];
     // "Next time he asks I'll say no": what comes before the intention is its setting.
     const intent = clause.slice(Math.max(0, clause.search(/\bI(?:'ll| will| could)\b/)));
-    const withoutCue = (then ?? intent.replace(EVENT, "").replace(TIME, "")).replace(
-      /\b(?:every|each) day\b|^on (?:\w+ ){1,3}days/i,
-      "",
-    );
+    const untimed = intent.replace(EVENT, "").replace(TIME, "");
+    const withoutCue = (
+      then ?? (untimed === intent ? intent.replace(JOURNEY, "") : untimed)
+    ).replace(/\b(?:every|each) day\b|^on (?:\w+ ){1,3}days/i, "");
     const [wanted = ""] = tidy(tidy(withoutCue).replace(HEDGE, "")).split(
       /,? (?:but|because|so|though|and I|rather than)\b/i,
     );

@@ -5,13 +5,14 @@ import { clausesOf, fits, tidy } from "./clauses";
 const DAY = "(?:mon|tues|wednes|thurs|fri|satur|sun)day";
 const PART = "(?:morning|lunchtime|afternoon|evening|night)";
 const CLOCK =
-  "(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]\\.?m\\b\\.?|\\d{1,2}:\\d\\d|noon|midday|half (?:past )?(?:five|six|seven|eight|nine|ten)|(?<=\\b(?:at|around) )(?:\\d{1,2}|five|six|seven|eight|nine|ten|eleven|twelve)(?: o'clock)?(?! ?(?:\\w*min|k|%|pages)))";
+  "(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]\\.?m\\b\\.?|\\d{1,2}:\\d\\d|noon|midday|half (?:past )?(?:five|six|seven|eight|nine|ten)|(?<=\\b(?:at|around) )(?:\\d{1,2}(?:\\.[0-5]\\d)?|five|six|seven|eight|nine|ten|eleven|twelve)(?: o'clock)?(?! ?(?:\\w*min|k|%|pages)))";
 export const TIME = new RegExp(
   `\\b(?:(?:at|around|about|by|on|in the|every|each|this|next) )?(?:${CLOCK}|${DAY}s?(?: ${PART}s?)?|tomorrow(?: ${PART})?|tonight|first thing|the night before|(?<!\\ba )weekends?|(?<!\\b(?:my|a|the|one|two|three|\\d+|most|some|whole|last|earlier|early|late|good|bad) )${PART}s?|(?<=in the )${PART}s?|(?<=at )lunch|(?<=\\bby )(?:lunch|noon))(?!\\w)`,
   "gi",
 );
 export const EVENT =
   /\b(?:(?:right|straight|just) )?(if|when|whenever|once|as soon as|after|(?<!(?:night|day|evening) )before|during|while)\s+(.+?)(?=,|;| is (?:the|my|what)\b| (?:then|not|instead|rather|might|would)\b| I(?:'ll| will| can| could|'d)\b| and\b|$)/i;
+export const JOURNEY = /\bon the (?:train|bus|tube|tram|way (?:to work|home|in))\b/i;
 export const HAS_A_SUBJECT =
   /^(?:I|it|he|she|they|we|there|someone|somebody|people|things|nobody|everyone)\b|^(?:(?:my|the|a|our|his|her) )?\w+(?: \w+)? (?:is|are|was|were|gets?|got|goes|go|runs?|ran|comes?|came|starts?|ends?|takes?|says?|asks?|rings?|wakes?|needs?|keeps?|will|might|could|cancels?|piles?|overruns?|changes?|calls?|boils|brews|warms|finishes)\b/i;
 
@@ -68,7 +69,7 @@ export function cueIn(text: string): string | null {
     }
     const time = timeCue(clause);
     if (time) return time;
-    const journey = /\bon the (?:train|bus|tube|tram|way (?:to work|home|in))\b/i.exec(clause);
+    const journey = JOURNEY.exec(clause);
     if (journey) return `I am ${journey[0].toLowerCase()}`;
   }
   return null;

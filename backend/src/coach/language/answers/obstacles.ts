@@ -25,7 +25,7 @@ function inThePresent(clause: string): string {
 export function obstacleCue(text: string): string | null {
   const [sentence = ""] = clausesOf(text);
   const [clause = ""] = sentence
-    .replace(/^(?:when|if|whenever) /i, "")
+    .replace(/^(?:when|if|whenever|that(?= (?:I|he|she|they|it|my|the)\b)) /i, "")
     .replace(/^im\b/i, "I'm")
     .split(/,? (?:so|and then|and I|but)\b|[,;]/i);
   const words = clause.split(" ");
@@ -41,6 +41,8 @@ export function obstacleCue(text: string): string | null {
       );
     return isOver ? null : inThePresent(uncapitalised(clause));
   }
+  if (/^(?!no |enough |free |spare |the |my |over)\p{L}+ ?time$/iu.test(clause))
+    return `it is ${uncapitalised(clause)}`;
   const isThing = words.length <= 3 && !isVerb(words[0]!.replace(/^work$/i, ""));
   return (
     cueIn(clause) ??

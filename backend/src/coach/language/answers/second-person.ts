@@ -27,6 +27,6 @@ export function saidBack(text: string): string | null {
   const [clause = ""] = clausesOf(text);
   const plain = /^(?:I|my)\b/i.test(clause) && !/\b(?:you|your|we|us|our)\b/i.test(clause);
   return plain && fits(clause) && wordCount(clause) > 2 && wordCount(clause) <= 14
-    ? inSecondPerson(clause)
+    ? inSecondPerson(clause.replace(/,? (?:though|I (?:guess|suppose|think)|to be honest)$/, ""))
     : null;
 }

@@ -1,5 +1,5 @@
 import { duePlans, planSentence } from "@habit-coach/core/commitments";
-import { weekdayOf } from "@habit-coach/core/day";
+import { shiftDay, weekdayOf } from "@habit-coach/core/day";
 import { currentStreak } from "@habit-coach/core/habits/stats";
 import { isScheduled, type Track } from "@habit-coach/core/habits/track";
 import type { Passage } from "@habit-coach/core/passages";
@@ -34,6 +34,7 @@ export interface BriefLines {
 export type Troubles = Partial<Record<"goal" | "lesson", Obstacle>>;
 
 const A_STREAK_TO_KEEP = 3;
+const RESTS_FOR_DAYS = 2;
 
 function habitAction(history: History, track: Track, isTheGoal: boolean): Fact {
   const { today } = history;
@@ -71,9 +72,14 @@ function habitActions(history: History, goal: string): Fact[] {
   const { today, tracks } = history;
   const isWeakDay = (track: Track): boolean =>
     weakWeekday(track, today)?.weekday === weekdayOf(today);
+  // Otherwise the least kept habit would be nagged about every morning.
+  const lately = history.journal.briefs
+    .filter(({ date }) => date < today && date >= shiftDay(today, -RESTS_FOR_DAYS))
+    .flatMap(({ actions }) => actions)
+    .join(" ");
   const urgency = (track: Track): number =>
-    keptShare(recentDays(track, today)) -
-    Number(isWeakDay(track)) +
+    keptShare(recentDays(track, today)) +
+    (isWeakDay(track) ? -1 : Number(lately.includes(nounOf(track)))) +
     (track.habit.kind === "dont" ? 0.2 : 0);
   const inTheGoal = habitsIn(goal, tracks).map(({ track }) => track);
   return activeTracks(history)
@@ -98,7 +104,7 @@ function stepFrom(lesson: string, trouble: Obstacle | undefined): string {
   if (trouble) return `${wrote}, so today, ${remedyFor(trouble)}.`;
   if (blamesThemselves(lesson))
     return `${wrote}. That is a verdict, so rewrite it as what happened and one thing you could change.`;
-  return wordsOf(lesson).slice(0, 3).some(isPastForm)
+  return sentencesOf(lesson).some((one) => wordsOf(one).slice(0, 3).some(isPastForm))
     ? `Reread last night's note, and decide one thing that it changes today: "${lesson}".`
     : `Put last night's lesson where you will see it when it counts: "${lesson}".`;
 }
@@ -109,7 +115,9 @@ export function writeBrief(history: History, entry: Reflection, troubles: Troubl
   const fromEntry = (text: string): Fact => ({ text, entries: [entry] });
   const isRepeat = unkeptGoalFacts(history).some(({ latest }) => latest.entry === entry);
   const habits = habitActions(history, goal ?? "");
-  const plan = duePlans(history.journal.plans, history.today).at(-1);
+  const plan = duePlans(history.journal.plans, history.today).findLast(
+    ({ checkOn }) => checkOn === history.today,
+  );
 
   const focus = goal
     ? `${isAnOrder(goal) ? capitalised(goal) : `Today's goal is "${goal}"`}.${encouragement(history, entry)}`

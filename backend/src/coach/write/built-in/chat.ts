@@ -1,6 +1,7 @@
 import { planSentence } from "@habit-coach/core/commitments";
 
 import type { Move } from "../../choose/choose";
+import { hasCommitted } from "../../choose/last-reply";
 import type { Draft } from "../../draft";
 import { duePlanFacts, openGoal } from "../../gather/commitment-facts";
 import { excerptOf } from "../../language/excerpt";
@@ -10,13 +11,14 @@ import type { Library } from "../../library";
 import type { Turn } from "../../turn";
 import { advise } from "./advice";
 import { CHAT_EVIDENCE_WORDS, type Composer, createComposer } from "./composer";
+import { followUp } from "./follow-up";
 import { guide } from "./guidance";
 import { listen } from "./listening";
 import * as overviews from "./overviews";
 import { answerPast } from "./past";
 import * as reactions from "./reactions";
 import { relatedExcerpts } from "./related";
-import { followUp, revise, shrink } from "./revision";
+import { revise, shrink } from "./revision";
 
 function greet({ history, guided }: Turn, out: Composer): void {
   out.insist("Hello.", "Hello again.");
@@ -36,6 +38,8 @@ function greet({ history, guided }: Turn, out: Composer): void {
 
 function accept(turn: Turn, out: Composer): void {
   const { lastReply } = turn.conversation;
+  if (hasCommitted(turn.conversation, turn.history))
+    return out.insist("Good. It is on your record, and I'll ask how it went.");
   if (!lastReply?.plan) {
     if (lastReply?.text.endsWith("?")) return advise(turn, out);
     return out.insist(
@@ -64,11 +68,12 @@ function decline({ conversation: { lastReply } }: Turn, out: Composer): void {
   );
 }
 
-function thank({ conversation }: Turn, out: Composer): void {
+function thank({ conversation, history }: Turn, out: Composer): void {
   out.insist("You're welcome.", "Any time.", "Glad to help.");
   const plan = conversation.replies.slice(-2).findLast((reply) => reply.plan)?.plan;
   if (plan) out.say(`Take this with you: ${planSentence(plan)}`);
-  else out.say("Tonight's reflection is the place to note how the day went.");
+  else if (!history.entryOn.has(history.today))
+    out.say("Tonight's reflection is the place to note how the day went.");
 }
 
 function offerPassage(turn: Turn, out: Composer): void {
@@ -109,6 +114,7 @@ const WRITERS: Record<
   advice: advise,
   passage: offerPassage,
   success: reactions.celebrate,
+  worked: reactions.keepWhatWorked,
   praise: reactions.praise,
   motivate: reactions.motivate,
   dispute: reactions.showWorking,

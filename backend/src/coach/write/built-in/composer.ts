@@ -32,6 +32,8 @@ export interface Composer {
 export const CHAT_EVIDENCE_WORDS = 85;
 const PASSAGE_ALLOWANCE = 18;
 
+const unstressed = (text: string): string => text.replaceAll(" on only ", " on ");
+
 export function createComposer(
   { today, tracks }: History,
   replies: readonly Message[],
@@ -44,7 +46,9 @@ export function createComposer(
 
   // Without its first word, so that "You ran…" is known again as "…who ran…".
   const isNew = (text: string): boolean =>
-    !`${heard}\n${textOf(draft)}`.includes(spoken(text, tracks).replace(/^You /, ""));
+    !unstressed(`${heard}\n${textOf(draft)}`).includes(
+      unstressed(spoken(text, tracks)).replace(/^You /, ""),
+    );
   const fits = (text: string, extra = 0): boolean =>
     wordCount(`${textOf(draft)} ${text}`) <= mostWords + extra;
 

@@ -46,7 +46,7 @@ export function showRecord(turn: Turn, out: Composer, track: Track): void {
     out.mention({
       text: `By the log, ${uncapitalised(habitPeriodFact(track, period, today).text)}`,
     });
-  } else {
+  } else if (days.length > 0 || !turn.guided) {
     out.mention(record);
   }
   const weak = weakWeekday(track, today);

@@ -14,7 +14,7 @@ import type { Obstacle } from "../../library";
 const GIVES_IT_A_MOMENT = [
   "Choose the hour when you will {step}, and put it in your calendar.",
   "Pick something that you do every day, and {step} straight after it.",
-  "Take the first free ten minutes to {step}, or to start on it.",
+  "Settle this morning when you will {step}, and keep that time clear.",
   "Decide now when you will {step}, and set an alarm for it.",
 ];
 const LONGEST_GOAL = 16;
@@ -57,7 +57,7 @@ export function goalOf({ entryOn }: History, entry: Reflection): string | undefi
 
 /** "Call Mum, finish the report and go swimming" is three things. */
 function partsOf(goal: string): string[] {
-  const pieces = goal.split(/; |, (?:and |then )*| (?:and then|\+|&) /);
+  const pieces = goal.split(/; |(?<=\p{Ll}{3})\. |, (?:and |then )*| (?:and then|\+|&) /u);
   const isAList = pieces.length > 2 || pieces.every((piece) => isVerb(piece.split(" ")[0]!));
   return isAList || /; | \+ |, and /.test(goal) ? pieces : [goal];
 }
@@ -72,7 +72,7 @@ function stepTowards(goal: string, today: Day, trouble?: Obstacle): string {
     return `Name the moment when "${goal}" will be hardest, and choose now what you will do instead.`;
   if (isAStance)
     return `Make "${goal}" concrete: write down one thing that someone could see you do today, and when.`;
-  const step = actionIn(goal)?.replace(/^I /, "");
+  const step = actionIn(goal)?.replace(/^I | \(.*\)$/g, "");
   const cue = cueIn(goal);
   if (cue && isAnOrder(goal))
     return `Set a reminder now to ${inSecondPerson(uncapitalised(goal)).replace(/,? tomorrow\b/i, "")}, and have what you need ready.`;
@@ -81,7 +81,7 @@ function stepTowards(goal: string, today: Day, trouble?: Obstacle): string {
     ? filled(GIVES_IT_A_MOMENT[dayNumber(today) % GIVES_IT_A_MOMENT.length]!, {
         step: inSecondPerson(step),
       })
-    : `Give "${goal}" a time in your calendar, and write down its first step.`;
+    : `Give "${goal}" a time now, before the day fills up.`;
 }
 
 /** What to do about a goal this morning, whatever shape it was written in. */

@@ -145,7 +145,9 @@ export function guide(turn: Turn, guided: Guided, out: Composer): void {
     : guided.answered === "aim";
   if (knowsTheSubject) {
     if (!answers.action && !blamesThemselves(text)) sympathise(turn, out);
-    show(playbook.opens, turn, out);
+    // Someone who arrives with a whole plan needs no diagnosis.
+    if (isNew && isClosing(guided)) out.mention(focus && recordFact(focus, turn.history.today));
+    else show(playbook.opens, turn, out);
     recallNote(turn, out);
     if (focus && offersAtOnce(turn)) {
       return prescribe(turn, out, focus);

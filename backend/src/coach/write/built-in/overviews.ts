@@ -20,6 +20,8 @@ import type { Composer } from "./composer";
 export const NOTHING_YET =
   "I find no entries yet, so I have nothing of yours to go on. Tonight's reflection takes about three minutes and will change that.";
 
+const EARLY = ", though that is only an early signal";
+
 function quoteLatest({ history }: Turn, out: Composer, fields: readonly Field[]): void {
   out.quote(
     history.entries
@@ -39,7 +41,11 @@ export function describeProgress(turn: Turn, out: Composer): void {
     scores
       .trendFacts(history, scores.lastDays(entries.length > 20 ? 14 : 7, today))
       .forEach(out.answer);
-  if (entries.length < REFLECTIONS_FOR_PATTERNS) quoteLatest(turn, out, ["win", "lesson", "goal"]);
+  const isShaky = weakest && missesIn(recentDays(weakest, today)).length > 0;
+  const reasons = isShaky ? explanations(history, weakest) : [];
+  // After a habit's record, any quotation would read as the reason for it.
+  if (entries.length < REFLECTIONS_FOR_PATTERNS || reasons.length === 0)
+    quoteLatest(turn, out, ["win", "lesson", "goal"]);
 
   if (/\bhabits\b/i.test(turn.text))
     ranked
@@ -47,18 +53,14 @@ export function describeProgress(turn: Turn, out: Composer): void {
       .reverse()
       .forEach((track) => out.mention(recordFact(track, today)));
   for (const track of activeTracks(history)) out.mention(unsyncedFacts(track, today)[0]);
-  const isShaky = weakest && missesIn(recentDays(weakest, today)).length > 0;
   if (steadiest && (steadiest !== weakest || !isShaky)) out.mention(recordFact(steadiest, today));
-  if (!weakest || !isShaky) {
-    if (entries.length >= REFLECTIONS_FOR_PATTERNS) quoteLatest(turn, out, ["win", "lesson"]);
-    return void out.say("What would you most like to improve next?");
-  }
+  if (!weakest || !isShaky) return void out.say("What would you most like to improve next?");
   out.paragraph();
   out.mention({
     text: `But ${uncapitalised(recordFact(weakest, today).text).replace(/ on (?=[1-9]\d* of (?:the last )?\d+ scheduled)/, " on only ")}`,
   });
   out.mention(weakWeekday(weakest, today)?.facts[0]);
-  if (!out.quote(explanations(history, weakest))) quoteLatest(turn, out, ["lesson", "win"]);
+  out.quote(reasons);
   out.say(`Shall we make a plan for ${nounOf(weakest)}?`);
 }
 
@@ -69,7 +71,7 @@ function fromBelow({ tracks }: History, fact: PatternFact): Fact {
   if (direction !== "best" || habit.scheduleDays.length < 7 || habit.earlierTerms?.length)
     return fact;
   return {
-    text: `On days you ${missedPhrase(habit)} your average score is ${oneDecimal(otherMean)}, against ${oneDecimal(completeMean)} otherwise${firm ? "" : ", though that is only an early signal"}.`,
+    text: `On days you ${missedPhrase(habit)} your average score is ${oneDecimal(otherMean)}, against ${oneDecimal(completeMean)} otherwise${firm ? "" : EARLY}.`,
   };
 }
 
@@ -97,7 +99,13 @@ export function describePatterns(
       text: `${focus ? `${capitalised(nounOf(focus))} does not go` : "No habit goes"} with clearly better or worse days so far.`,
     });
   }
-  facts.forEach((fact) => out.answer(side === "worst" ? fromBelow(history, fact) : fact));
+  for (const fact of facts) {
+    const told = side === "worst" ? fromBelow(history, fact) : fact;
+    const caveat = out.draft.pieces.some((piece) => piece.includes(EARLY))
+      ? ", also an early signal"
+      : EARLY;
+    out.answer({ ...told, text: told.text.replace(EARLY, caveat) });
+  }
   if (!focus) {
     out.mention(entries.length >= 21 && scores.extremeWeekdayFact(entries, side));
     const named = history.tracks.filter(({ habit }) =>

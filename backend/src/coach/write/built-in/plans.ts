@@ -14,7 +14,7 @@ import { cueIn, momentIn } from "../../language/answers/cues";
 import { obstacleCue } from "../../language/answers/obstacles";
 import { ratingIn } from "../../language/answers/ratings";
 import { isLasting } from "../../language/verbs";
-import { WEEKDAYS } from "../../language/wording";
+import { WEEKDAYS, weekdaysIn } from "../../language/wording";
 import type { Turn } from "../../turn";
 
 const AGAINST_AN_URGE: IfThen = {
@@ -32,11 +32,12 @@ const TINY: [RegExp, string][] = [
   [/^push/i, "two push-ups"],
 ];
 const TAKES_A_MOMENT =
-  /^(?:turn|switch|put|leave|lay|set|close|open|charge|drink|floss|stand|say|pause|take three|go to bed|get up)\b/;
+  /^(?:turn|switch|put|leave|lay|set|close|open|charge|drink|floss|stand|say|pause|take three|go to bed|get up|let|remind|ask|tell|apologise|go without|walk (?:out|away))\b/;
 const SURE_ENOUGH = 7;
 
 function habitAction(habit: Habit): string {
   const { act, noun } = wordingOf(habit);
+  if (/^(?:the )?gym$/i.test(habit.name)) return "I go to the gym";
   return `I ${act ?? `do ${noun.replace(/^your /, "my ")}`}`;
 }
 
@@ -65,7 +66,9 @@ export function smaller(action: string): string {
   const lasts = phrase
     .split(" ")
     .slice(0, 4)
-    .some((word, at) => isLasting(word) && (at === 0 || phrase.startsWith("go ")));
+    .some(
+      (word, at) => (isLasting(word) || word === "gym") && (at === 0 || phrase.startsWith("go ")),
+    );
   return lasts ? `I ${phrase} for five minutes` : `I take five minutes to ${phrase}`;
 }
 
@@ -73,7 +76,7 @@ export const lacksConfidence = (text = ""): boolean =>
   (ratingIn(text) ?? SURE_ENOUGH) < SURE_ENOUGH;
 
 /** The next chance at it, which for a restart is within a day whatever the schedule says. */
-function nextChance({ today, now }: History, track?: Track): string {
+export function nextChance({ today, now }: History, track?: Track): string {
   const hour = Number(now.slice(11, 13));
   const isOpen = !track || statusOn(track, today, today) === "open";
   const usual = /\b(?:morning|lunch|afternoon|evening)/i
@@ -92,9 +95,11 @@ function nextChance({ today, now }: History, track?: Track): string {
 }
 
 /** What the record itself suggests for a habit. */
-export function habitPlan({ history, obstacle }: Turn, track: Track): IfThen {
+export function habitPlan({ history, obstacle, text }: Turn, track: Track): IfThen {
   const { habit } = track;
-  const weak = weakWeekday(track, history.today)?.weekday;
+  // "On Fridays" is taken at their word until the log is long enough to show it.
+  const [named] = weekdaysIn(/\bon \w+days\b/i.exec(text)?.[0] ?? "");
+  const weak = weakWeekday(track, history.today)?.weekday ?? named;
   if (habit.kind === "dont") {
     const { cue, action } = obstacle && !obstacle.shrinks ? obstacle : AGAINST_AN_URGE;
     return { cue: weak === undefined ? cue : `${cue} on ${WEEKDAYS[weak]}`, action };

@@ -1,6 +1,6 @@
 import { statusOn } from "@habit-coach/core/habits/track";
 
-import { duePlanFacts, openGoal } from "../../gather/commitment-facts";
+import { openGoal } from "../../gather/commitment-facts";
 import { explanations, weakWeekday } from "../../gather/diagnosis";
 import { present } from "../../gather/fact";
 import { datesFact } from "../../gather/habit-answer";
@@ -8,8 +8,10 @@ import { keptShare, missesIn, recentDays, weakestFirst } from "../../gather/habi
 import { recordFact } from "../../gather/habit-facts";
 import { tellingExcerpts } from "../../gather/ranked-days";
 import * as scores from "../../gather/score-facts";
+import { WHAT_WORKED } from "../../choose/last-reply";
 import { boasts } from "../../choose/short-moves";
 import { activeTracks, entriesBetween } from "../../history";
+import { saidBack } from "../../language/answers/second-person";
 import { excerptOf } from "../../language/excerpt";
 import { nounOf } from "../../language/habit-wording";
 import type { Turn } from "../../turn";
@@ -35,16 +37,22 @@ export function celebrate(turn: Turn, out: Composer): void {
     statusOn(focus, history.today, history.today) === "open";
   if (isUnlogged) out.say("It isn't in today's log yet, so tick it off and let it count.");
   else if (focus) out.mention(recordFact(focus, history.today));
-  else if (!out.quote(relatedExcerpts(turn).filter(({ field }) => field !== "goal")))
-    out.mention(duePlanFacts(history).at(-1));
+  else out.quote(relatedExcerpts(turn).filter(({ field }) => field !== "goal"));
   if (/\bwhat(?:'s)? (?:now|next)\b/i.test(text)) {
     out.insist("Let it land before you chase anything, and keep the routine that got you here.");
     return out.insist("Which part of it did you enjoy enough to want more of?");
   }
-  if (!isUnlogged) out.say("Put it in tonight's reflection while it is fresh.");
+  if (!isUnlogged && !history.entryOn.has(history.today))
+    out.say("Put it in tonight's reflection while it is fresh.");
+  out.insist(...WHAT_WORKED);
+}
+
+export function keepWhatWorked({ text }: Turn, out: Composer): void {
+  const echo = saidBack(text);
+  if (echo) out.say(`So ${echo}.`);
   out.insist(
-    "What made it work this time that you could repeat?",
-    "Which part of it do you want to keep?",
+    "That is worth remembering, because you can set it up again on purpose.",
+    "Then arrange the next one the same way.",
   );
 }
 

@@ -1,13 +1,9 @@
-import { duePlans } from "@habit-coach/core/commitments";
-
 import type { IfThen } from "../../draft";
 import { weakWeekday } from "../../gather/diagnosis";
-import { recordFact } from "../../gather/habit-facts";
 import { actionIn, stepIn } from "../../language/answers/actions";
 import { cueIn } from "../../language/answers/cues";
 import { obstacleCue } from "../../language/answers/obstacles";
 import { ratingIn } from "../../language/answers/ratings";
-import { inSecondPerson } from "../../language/answers/second-person";
 import { weekdaysIn, wordCount } from "../../language/wording";
 import type { Turn } from "../../turn";
 import type { Composer } from "./composer";
@@ -62,6 +58,14 @@ function moved({ text, conversation }: Turn, plan: IfThen): IfThen | null {
   return { cue: `it is ${dayIn(plan.cue) ?? "tomorrow"} ${free[0]}`, action: plan.action };
 }
 
+/** "I order one online", said of a plan to buy a clock, is read later without that plan. */
+function withObjectOf(plan: IfThen, action: string): string {
+  const object = /^I \w+ (an? .+)/.exec(plan.action)?.[1];
+  return object
+    ? action.replace(/(?<=^I \w+ )one(?=$| (?:online|from|at|on|in)\b)/, () => object)
+    : action;
+}
+
 function theirVersion(text: string, plan: IfThen): IfThen | null {
   const wanted = text
     .replace(/\b(?:make it|how about|what about|more like) (?=\d)/i, "at ")
@@ -88,7 +92,7 @@ function theirVersion(text: string, plan: IfThen): IfThen | null {
   const part = cue?.endsWith("o'clock") ? (/ in the \w+$/.exec(plan.cue)?.[0] ?? "") : "";
   return {
     cue: cue ? `${cue}${part}${keepsDay ? ` on ${day}` : ""}` : plan.cue,
-    action: isSameStep ? plan.action : action,
+    action: isSameStep ? plan.action : withObjectOf(plan, action),
   };
 }
 
@@ -137,7 +141,9 @@ export function revise(turn: Turn, plan: IfThen, out: Composer): void {
   if (obstacle && turn.isSureOfObstacle) {
     sympathise(turn, out);
     out.say(...obstacle.advice);
-    const remedy = obstacle.shrinks ? smaller(plan.action) : obstacle.action;
+    const remedy = obstacle.shrinks
+      ? smaller(plan.action)
+      : obstacle.action.replace(/^I do it\b/, () => plan.action);
     const cue = obstacle.shrinks ? (obstacleCue(text) ?? obstacle.cue) : obstacle.cue;
     return offer(out, { cue, action: remedy }, "Shall we plan for that moment itself?");
   }
@@ -150,37 +156,4 @@ export function revise(turn: Turn, plan: IfThen, out: Composer): void {
     "That's worth knowing. Keep the plan if it still fits, or tell me a step that would deal with that better.",
     "Noted. The plan is yours to change: name a different step or time, or tap Commit.",
   );
-}
-
-/** The user says how a plan went. */
-export function followUp(turn: Turn, out: Composer): void {
-  const { history, text, move, obstacle, focus } = turn;
-  const { plans } = history.journal;
-  const plan =
-    plans.findLast(({ action }) => text.includes(action)) ??
-    duePlans(plans, history.today).at(-1) ??
-    plans.at(-1);
-  if (!plan) return out.insist("Thanks for telling me. What do you want to do next with it?");
-  const step = inSecondPerson(plan.action.replace(/^I /, ""));
-  const { cue } = plan;
-  if (move === "kept") {
-    out.insist(`You said you would ${step}, and you did. That is how a habit gets built.`);
-    if (focus) out.mention(recordFact(focus, history.today));
-    out.insist(
-      "Don't raise the bar yet: the same moment needs a few repeats before it prompts you by itself.",
-    );
-    return offer(out, { cue, action: plan.action }, "Same again?");
-  }
-  out.insist(
-    move === "partly"
-      ? "Partly is a real start, and it suggests that the moment is right and the step a little big."
-      : "Thanks for saying so. A miss tells us what the plan left out, and there is nothing to make up.",
-  );
-  const action = smaller(plan.action);
-  if (obstacle) {
-    out.say(...obstacle.advice);
-    return offer(out, { cue, action }, "Would this smaller version survive a day like that?");
-  }
-  out.insist(`Here is a smaller way to ${step}.`);
-  offer(out, { cue, action }, "What got in the way, if it wasn't the size?");
 }
