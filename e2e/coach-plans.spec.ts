@@ -1,5 +1,5 @@
 import { openCoach, replies, say, SHARING } from "./support/coach";
-import { button, expect, expectAccessible, setClock, test } from "./support/fixtures";
+import { button, expect, expectAccessible, openTab, setClock, test } from "./support/fixtures";
 import { reflection } from "./support/records";
 
 async function askForPlan(page) {
@@ -41,6 +41,7 @@ test("a plan can be set aside, or made a habit", async ({ page, newAccount }) =>
   await askForPlan(page);
   await button(page, "Not now").click();
   await expect(page.getByText("Plan set aside")).toBeVisible();
+  await expect(button(page, /^Leave/)).toBeHidden();
   await button(page, "Take it up").click();
   await button(page, "Make it a habit").click();
   await expect(page.getByRole("textbox", { name: "Name", exact: true })).toHaveValue(
@@ -58,6 +59,34 @@ test("a method survives a reload, and can be left", async ({ page, newAccount })
   await say(page, "Thanks");
   await expect(replies(page)).toHaveCount(2);
   await expect(button(page, /^Leave/)).toBeHidden();
+});
+
+test("the message after a commitment gets its own answer", async ({ page, newAccount }) => {
+  await setClock(page, "2026-03-03T20:00Z");
+  await openCoach(page, await newAccount(SHARING));
+  await askForPlan(page);
+  await button(page, "Commit").click();
+  await expect(button(page, /^Leave/)).toBeHidden();
+
+  await page.clock.fastForward("12:00:00");
+  await page.getByRole("radio", { name: "Kept" }).click();
+  await button(page, "Build on it").click();
+  await expect(replies(page).last()).toContainText("You said you would walk for ten minutes");
+});
+
+test("a method left hanging ends with its sitting", async ({ page, newAccount }) => {
+  await setClock(page, "2026-03-03T08:00Z");
+  await openCoach(page, await newAccount(SHARING));
+  await button(page, "In two minds").click();
+  await expect(button(page, "Report this reply")).toBeVisible();
+
+  await page.clock.fastForward("12:00:00");
+  await openTab(page, "Today");
+  await openTab(page, "Coach");
+  await expect(page.getByText("What's on your mind?")).toBeVisible();
+  await expect(button(page, /^Leave/)).toBeHidden();
+  await say(page, "I finally rang the dentist!");
+  await expect(replies(page).last()).toContainText("Well done");
 });
 
 test("notes, plans, goals and tone can be edited in What the coach knows", async ({

@@ -33,6 +33,11 @@ describe("what the coach opens with", () => {
     expect(open({ plans }).openers.map((opener) => opener.plan.id)).toEqual(["old", "today"]);
   });
 
+  it("does not let plans left unanswered hide the latest", () => {
+    const plans = [plan("older", 3), plan("old", 4), plan("today", 10)];
+    expect(open({ plans }).openers.map((opener) => opener.plan.id)).toEqual(["old", "today"]);
+  });
+
   it("brings up last night's goal, then tonight's, and no older one", () => {
     const goalOf = (nights) => open({ nights }).openers[0]?.commitment.goal;
     expect(goalOf([night(9, { goal: "Call Jo" })])).toBe("Call Jo");

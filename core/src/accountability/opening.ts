@@ -46,8 +46,9 @@ export function openingFor(facts: OpeningFacts): Opening {
   if (safety === "crisis") return { openers: [], starters: [] };
 
   const commitments = commitmentsOf(reflections.values()).filter(({ setOn }) => setOn <= today);
+  // The latest, or two plans left unanswered would hide every later one.
   const openers: Opener[] = duePlans(plans, today)
-    .slice(0, MOST_PLANS)
+    .slice(-MOST_PLANS)
     .map((plan) => ({ kind: "plan", plan }));
   if (safety === "care") return { openers, starters: [] };
 

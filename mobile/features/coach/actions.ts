@@ -2,6 +2,7 @@ import type { Outcome, PlaybookId } from "@habit-coach/core/coaching";
 import { shiftDay } from "@habit-coach/core/day";
 import type { CoachMessage, Plan, PlanOffer, Reflection } from "@habit-coach/core/schemas/records";
 
+import { repliedAt } from "@/lib/ai/progress";
 import { aiQueue, amendRequests, enqueue } from "@/lib/ai/queue";
 import { api } from "@/lib/api/client";
 import { localValue } from "@/lib/store/local";
@@ -9,15 +10,23 @@ import { getRecords } from "@/lib/store/records";
 import { clearCoachMessages, saveRecord } from "@/lib/store/write";
 import { getToday } from "@/lib/time/today";
 
-import { exchangesOf, guidanceOf } from "./conversation";
+import { type Exchange, exchangesOf, guidanceOf, sittingIsOver } from "./conversation";
 
 export const chatDraft = localValue("chatDraft", "");
 export const playbookLeftAt = localValue<string | null>("playbookLeftAt", null);
 export const plansSetAside = localValue<readonly string[]>("plansSetAside", []);
 
+/** Whether the last method or plan is behind them: left, or left over from an earlier sitting. */
+function hasMovedOn(exchanges: readonly Exchange[]): boolean {
+  if (guidanceOf(exchanges, aiQueue.get(), playbookLeftAt.get()).left) return true;
+  const last = exchanges.at(-1);
+  if (!last?.reply?.playbook && !last?.reply?.plan) return false;
+  return sittingIsOver(Math.max(last.at, repliedAt.get()), Date.now(), getToday());
+}
+
 export async function sendMessage(text: string, playbook?: PlaybookId): Promise<void> {
   const exchanges = exchangesOf(getRecords("CoachMessage"));
-  const { left } = guidanceOf(exchanges, aiQueue.get(), playbookLeftAt.get());
+  const left = hasMovedOn(exchanges);
   const { id } = await saveRecord("CoachMessage", {
     role: "user",
     text: text.trim(),
@@ -52,7 +61,16 @@ export function planIdOf(message: CoachMessage): string {
   return `${message.id}:plan`;
 }
 
-/** Committing also ends the method that led to the plan. */
+/** A decision on a plan ends the method that led to it. */
+async function endMethodAt(message: CoachMessage): Promise<void> {
+  const latest = exchangesOf(getRecords("CoachMessage")).at(-1);
+  if (latest?.reply?.id === message.id) await playbookLeftAt.set(latest.id);
+}
+
+export async function setPlanAside(message: CoachMessage): Promise<void> {
+  await Promise.all([plansSetAside.update((ids) => [...ids, message.id]), endMethodAt(message)]);
+}
+
 export async function commitToPlan(message: CoachMessage, offer: PlanOffer): Promise<void> {
   const today = getToday();
   await saveRecord("Plan", {
@@ -63,8 +81,7 @@ export async function commitToPlan(message: CoachMessage, offer: PlanOffer): Pro
     // A plan taken up late still gets a day to be tried.
     checkOn: offer.checkOn > today ? offer.checkOn : shiftDay(today, 1),
   });
-  const latest = exchangesOf(getRecords("CoachMessage")).at(-1);
-  if (latest?.reply?.id === message.id) await playbookLeftAt.set(latest.id);
+  await endMethodAt(message);
 }
 
 export function answerPlan(plan: Plan, outcome: Outcome | null): Promise<Plan> {

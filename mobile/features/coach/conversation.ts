@@ -1,4 +1,5 @@
 import type { PlaybookId, SafetyLevel } from "@habit-coach/core/coaching";
+import { type Day, startOf } from "@habit-coach/core/day";
 import type { CoachMessage } from "@habit-coach/core/schemas/records";
 
 import { getReadRisk } from "@/features/help/riskReader";
@@ -16,6 +17,10 @@ export interface Exchange {
 
 /** A pause this long ends a sitting, and a sitting this long repeats the notice. */
 export const SITTING_MS = 3 * 60 * 60 * 1000;
+
+export function sittingIsOver(lastAt: number, now: number, today: Day): boolean {
+  return now - lastAt >= SITTING_MS || lastAt < startOf(today).getTime();
+}
 
 type Messages = ReadonlyMap<string, CoachMessage>;
 

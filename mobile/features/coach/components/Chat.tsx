@@ -130,7 +130,7 @@ export function Chat(): ReactElement {
         )}
       </View>
       <Column style={styles.footer}>
-        {underWay && (
+        {underWay && !fresh && (
           <UnderWay
             playbook={underWay}
             onLeave={() => noticeFailure(playbookLeftAt.set(exchanges.at(-1)!.id))}

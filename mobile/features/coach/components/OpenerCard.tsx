@@ -55,7 +55,9 @@ function PlanCheck({ id, today, send }: Shared & { id: string }): ReactElement |
     <Card tone="insight" eyebrow={eyebrow} style={{ gap: 12 }}>
       <Words kind="strong">{sentence}</Words>
       <Words role="status" kind="small" tone="soft">
-        {t(`coach.opening.plan.${outcome ?? "question"}`)}
+        {t(
+          `coach.opening.plan.${outcome ?? (plan.checkOn === today ? "questionToday" : "question")}`,
+        )}
       </Words>
       <OutcomeChips
         what={sentence}

@@ -20,7 +20,7 @@ import { deleteRecord } from "@/lib/store/write";
 import { longDate } from "@/lib/text/dates";
 import { t } from "@/locales";
 
-import { commitToPlan, planIdOf, plansSetAside } from "../actions";
+import { commitToPlan, planIdOf, plansSetAside, setPlanAside } from "../actions";
 import { nameFromPlan } from "../planParts";
 import type { Send } from "../send";
 import { FocusSheet } from "./FocusSheet";
@@ -115,7 +115,7 @@ export function PlanCard({ message, offer, today, passed, send }: PlanCardProps)
         />
         <Chip
           label={t("coach.plan.notNow")}
-          onPress={() => noticeFailure(plansSetAside.update((ids) => [...ids, message.id]))}
+          onPress={() => noticeFailure(setPlanAside(message))}
           style={styles.choice}
         />
       </Row>

@@ -6,7 +6,7 @@ import { useRecentRisk } from "@/features/help/useRecentRisk";
 import { repliedAt } from "@/lib/ai/progress";
 import { aiQueue } from "@/lib/ai/queue";
 
-import { type Exchange, safetySince, SITTING_MS } from "../conversation";
+import { type Exchange, safetySince, sittingIsOver } from "../conversation";
 import { useArrival } from "./useArrival";
 
 interface Sitting {
@@ -23,7 +23,7 @@ export function useSitting(exchanges: readonly Exchange[], today: Day): Sitting 
   // A reply that arrived late has yet to be read, so it counts from then.
   const lastReply = repliedAt.use();
   const lastAt = last ? Math.max(last.at, lastReply) : -Infinity;
-  const lapsed = arrivedAt - lastAt >= SITTING_MS || lastAt < startOf(today).getTime();
+  const lapsed = sittingIsOver(lastAt, arrivedAt, today);
 
   const levels = [
     useRecentRisk().level,
