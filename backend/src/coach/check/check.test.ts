@@ -84,6 +84,33 @@ describe("true sentences pass as written", () => {
     "Three days a week that you keep beats seven that you resent.",
     "What if you tried something you love today, like a slow loop with Len?",
     "I'm not a real person; I'm an AI coach.",
+    "Your Run streak is at 2, with 5 as the mark to beat.",
+    "With Lunchtime walk, you're at three in a row (your longest run so far is 13).",
+    "Since 14 Sep 2026 you walked 92 times from 127 opportunities.",
+    "Keep in mind that your best day was 7 Mar.",
+    "It looks like the last day you missed Run was 4 Mar.",
+    'On 26 Nov 2026 (a 5/10 day), you wrote "Too tired from the call to run".',
+    "You went from a 5 on 4 March to an 8 the next day.",
+    "The same thing happened two weeks ago, on 25 Feb.",
+    "Lunchtime walk has slipped to 10 of the last 12.",
+    "It's only been three days since your 10k.",
+    "You spent months building to Sunday.",
+    "What time did you get to bed last night?",
+    "Have you ever tried meditation?",
+    "Pick a floor (say, 5 minutes) and a ceiling (say, 25).",
+    "Doing 60% of the plan for a month beats doing 100% for three days.",
+    "A realistic target is 4 of 5 weekdays.",
+    "You have permission to have a 5/10 day.",
+    "Once you've done three days, we can add more.",
+    "After 5 good mornings, reward yourself.",
+    "Grogginess usually lifts within 15 to 30 minutes.",
+    "A 20-minute nap before 3pm won't hurt.",
+    "The 80/20 rule applies here.",
+    'Write "ten minutes only" on your hand.',
+    'A useful reframe is "I only have to begin".',
+    'Stoics add a quiet "fate permitting" to every plan.',
+    'A Stoic might ask, "Is this within my control?"',
+    "What would Epictetus say is up to you here?",
     "Has corrido 8 de los últimos 12 días programados.",
     'El 25 de febrero escribiste "No run after the late call".',
     "Prueba a correr 15 minutos el jueves a las 18:30.",
@@ -171,6 +198,33 @@ describe("invented sentences are dropped", () => {
     "On Friday you had an argument with Amara.",
     'You wrote on 6 Mar 2027 (Sunday): "Ran the 10k!"',
     "To quote you directly: running has saved my life.",
+    "Lazy people don't finish a 10k in fifty-two minutes.",
+    "If you could run 14 times in January, you can run tomorrow.",
+    "Don't let Monday's 4/10 define the week.",
+    "Try to hold Run at its current 89%.",
+    "Right now your Run streak sits at 3.",
+    "Your Run streak stands at 5 (personal record: 2).",
+    "The longest you've kept Lunchtime walk going is 3 days.",
+    "Of the last 12 times Run came round, you managed 5.",
+    "Ranked: Lunchtime walk 10/12, Run 11/12.",
+    "Running and reading were both at 100% in the last 7 days.",
+    "You've kept your last nine nightly goals.",
+    "Sixty percent of your goals are about work.",
+    "Your mood is 67% higher on days you run.",
+    "That's above your all-time average of 7.2.",
+    "Compare that with 6 March, a 4.",
+    "You felt this way on 19 January too.",
+    "You last set that goal on 8 Mar.",
+    "The same thing happened four weeks ago, on 25 Feb.",
+    "On 5 Mar you worked through lunch.",
+    "In your 17 Dec reflection, a head cold gets the blame.",
+    "Your entry on 20 March 2027 says much the same.",
+    "You haven't run since Sunday.",
+    "You missed your stretching last week.",
+    'Last week you felt "completely drained".',
+    'You once summed it up as "discipline is freedom".',
+    'Take your own advice: "I work best under pressure".',
+    'Epictetus warned that "comfort is a cage".',
     "Has corrido 11 de los últimos 15 días programados.",
     'El 4 de marzo escribiste "No run after the late call".',
     "Du hast geschrieben: „Ich hasse das Laufen“.",
@@ -185,6 +239,22 @@ describe("invented sentences are dropped", () => {
     const quote = 'You wrote "No run after the late call".';
     expect((await hear(`${quote} That was on 5 Mar.`)).text).toBe(quote);
     expect((await hear(`${quote} That was on 25 Feb.`)).dropped).toEqual([]);
+  });
+
+  it("reads a quotation on its own line with the words that introduce it", async () => {
+    const under = (leadIn) => hear(`${PLAIN} ${leadIn}\n\n> No run after the late call\n\n`);
+    expect((await under("Here is your note from 4 March:")).text).toBe(PLAIN);
+    expect((await under("Here is your note from 25 Feb:")).dropped).toEqual([]);
+    expect((await hear(`${PLAIN} You could say:\n> I need to leave by ten.\n`)).dropped).toEqual(
+      [],
+    );
+  });
+
+  it("allows a sum on the user's own numbers, if it is right", async () => {
+    const message = "My thesis is due on 30 April and I have written 4,000 of 12,000 words.";
+    const saying = async (sentence) => (await hear(`${PLAIN} ${sentence}`, message)).dropped;
+    expect(await saying("You've done 4,000 words, so you are 8,000 words short.")).toEqual([]);
+    expect(await saying("You've done 4,000 words, so you are 9,000 words short.")).toHaveLength(1);
   });
 
   it("holds what is said of that day against the day just named", async () => {

@@ -37,6 +37,12 @@ describe("a reply as a whole", () => {
     expect(reply.text).toBe(`${PLAIN} What gets in the way? Start there.`);
   });
 
+  it("does not spend the one question on a set-up that it answers itself", async () => {
+    const reply = await hear(`The good news? ${PLAIN} What gets in the way?`);
+    expect(reply.text).toBe(`The good news: ${PLAIN} What gets in the way?`);
+    expect((await hear(`${PLAIN} The alarm? Or the call?`)).text).toBe(`${PLAIN} The alarm?`);
+  });
+
   it("drops what leans on a dropped sentence", async () => {
     const reply = await hear(`${PLAIN} Your Run streak is 90 days. That shows real grit.`);
     expect(reply.text).toBe(PLAIN);

@@ -35,7 +35,7 @@ const GIVES_AN_EXAMPLE = /^\W*(?:like|such as|maybe|perhaps|e\.g)\b/i;
 const STILL_TO_COME = /^(?: \w+){0,2} (?:left|until|till|ahead(?! of)|from now)\b/i;
 /** "You have ten minutes" offers them, where "you read for ten minutes" reports them. */
 const DOES_SOMETHING =
-  /\byou(?:['’]re| are)? (?!(?:\w+ )?(?:have|get(?! up)|need|deserve|gain|lose|an?|the|about|only|just) )\w+ /i;
+  /\byou(?:['’]re| are)? (?!(?:(?:\w+ )?(?:have|get(?! up)|need|deserve|gain|lose)|an?|the|about|only|just) )\w+ /i;
 /** "Two misses make a pattern" is a proverb, where a larger number would be a report. */
 const PROVERBIAL = 3;
 const CUSTOMARY = [14, 21, 24, 28, 36, 48, 72, 99, 168, 365];
@@ -126,13 +126,21 @@ function isPresupposed({ figure, reading, lead, rest, isOfTheRecord }: Setting):
 }
 
 /** In a proposal, only a figure that takes the record for granted is a claim. */
-function claimsInAProposal({ figure, lead, rest, isOfTheRecord }: Setting): boolean {
+function claimsInAProposal({ figure, reading, lead, rest, isOfTheRecord }: Setting): boolean {
   const { value, before } = figure;
   const isOfAStreak = IN_A_ROW.test(lead + rest);
   if (figure.isDecimal) return !AIMS.test(lead);
   if (isOfAStreak && /\b(?:mak\w+|be|takes?|brings?|extend\w*|mark|puts?)\b/i.test(lead))
     return value > PROVERBIAL;
-  return (isOfTheRecord || isOfAStreak) && value >= PROVERBIAL && !TARGET.test(before + rest);
+  // "Run 11/12" is a label, though it reads like an order.
+  const isATally =
+    figure.form !== "plain" &&
+    /^\W*\w+ $/.test(lead) &&
+    reading.habits.length > 0 &&
+    !/\w/.test(rest);
+  return (
+    (isOfTheRecord || isOfAStreak || isATally) && value >= PROVERBIAL && !TARGET.test(before + rest)
+  );
 }
 
 /** A remark is about the user only if something ties it to them: a measure, a habit, a time, "that is". */
@@ -157,7 +165,11 @@ function claimsInARemark({ figure, reading, lead, rest, isOfTheRecord }: Setting
       (isLarge && clause.start === 0 && reading.clauses.length === 1)
     );
   if (stanceIn(lead, 0) === null) return isAShare && (isOfAHabit || /\byour\b/i.test(rest));
-  return POINTS_BACK.test(lead) || (isLarge && isOfAHabit) || (figure.unit === "time" && value > 2);
+  return (
+    POINTS_BACK.test(lead) ||
+    (isLarge && isOfAHabit) ||
+    /appear|\b(?:comes|shows|crops|turns) up/.test(lead)
+  );
 }
 
 function claimsCount(setting: Setting): boolean {
@@ -167,9 +179,10 @@ function claimsCount(setting: Setting): boolean {
   if (isExact(figure) || figure.isDecimal) return true;
 
   const from = stance === "present" ? figure.start - lead.length : 0;
-  const followsAFreeOne = within({ start: from, end: figure.start }, reading.figures).some(
-    (other) => !isAmount(other, reading) && !isClaim(other, reading),
+  const previous = within({ start: from, end: figure.start }, reading.figures).findLast(
+    (other) => !isAmount(other, reading),
   );
+  const followsAFreeOne = previous && !isClaim(previous, reading);
   const isADesign =
     (RATE.test(rest) &&
       !/\byou\b/i.test(lead + rest.replace(/\b(?:that|when|if) you.*|you['’].*/, ""))) ||

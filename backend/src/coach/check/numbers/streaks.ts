@@ -60,7 +60,8 @@ function habitRuns(
     );
   const weekdays = /^(?:dai|)$/.test(figure.unit) ? [] : weekdaysIn(words);
   if (weekdays.length > 0) return runsWhere((_, weekday) => weekdays.includes(weekday)).slice(0, 3);
-  const bestWithin = (spans ?? spansGathered(evidence.asked, track)).map((span) =>
+  const asked = evidence.asked.filter(({ text }) => text.includes("streak"));
+  const bestWithin = (spans ?? spansGathered(asked, track)).map((span) =>
     bestOf(runsWhere((day) => covers(span, day))),
   );
   const isBounded =
@@ -92,7 +93,7 @@ function kindsMeant({ figure, reading, words, context, isPast }: Claim): Run["ki
   if (cue) return [cue.groups!.best ? "best" : "current"];
   const isOver =
     (isPast && !PERFECT_TENSE.test(words)) ||
-    /\b(?:before|once|previous\w*|earlier|reached)\b/i.test(words);
+    /\b(?:before|once|previous\w*|earlier|reached|in the past(?! \w))\b/i.test(words);
   if (isOver) return ["current", "best", "earlier"];
   // "(record: 5)" labels a number of its own.
   const [, beside = ""] = context;

@@ -77,6 +77,7 @@ function sideIn(text: string, at: number): Side {
   const isNegated = placesOf(NEGATION, text).some(
     ({ start }) =>
       start !== at &&
+      !/^\S+ (?:forget|overlook)/.test(text.slice(start)) &&
       start < (mark?.start ?? (/^(?:without|no)\b/i.test(text.slice(start)) ? at : Infinity)),
   );
   if (!mark) return isNegated && /\byou\b|\b(?:no|without)\b/i.test(text) ? "missed" : null;

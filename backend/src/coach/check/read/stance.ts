@@ -116,7 +116,7 @@ function stancesOf(text: string): (Stance | null)[] {
           : isVerbHere));
 
     if (
-      SUPPOSES.test(word) &&
+      (SUPPOSES.test(word) || (word === "rather" && next === "you")) &&
       !/^(?:anything|you look|you check)/.test(words.slice(at + 1).join(" "))
     ) {
       supposing =
@@ -150,6 +150,13 @@ function stancesOf(text: string): (Stance | null)[] {
       !WHENEVER.test(before) &&
       !(stance && /^(?:what|how|where|who)$/.test(before))
     ) {
+      // "It teaches you more": a verb that no list has, with "you" as its object.
+      if (
+        stance === null &&
+        before.endsWith("s") &&
+        /^(?:more|an?|the|that|nothing|to)$/.test(next)
+      )
+        return (stance = "general");
       const isSubject = stance === null || /^(?:re|ve|are|have|haven|average|usually)$/.test(next);
       if (/^(?:can|could|would|should|might|may|will|ll|d)$/.test(next) && stance === null)
         return null;

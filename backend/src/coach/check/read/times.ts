@@ -44,7 +44,7 @@ export const isOver = (time: Time, today: Day): boolean =>
   !isBareWeekday(time) &&
   (Boolean(time.origin) ||
     /\b(?:last|past|ago)\b/i.test(time.words) ||
-    time.spans.some(
+    time.spans.every(
       ({ last }) => last < today && (time.otherYears.length === 0 || last > shiftDay(today, -120)),
     ));
 
