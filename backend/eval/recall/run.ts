@@ -44,7 +44,7 @@ runCommand(async () => {
     throw new UsageError("Scoring needs questions, each with its evidence. --ranks needs none.");
   }
 
-  const models = await loadModels();
+  const models = await loadModels({ searchOnly: true });
   const search = createSearch(models);
   const scored: Scored[] = [];
   for (const asked of questions) {

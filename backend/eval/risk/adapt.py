@@ -1,48 +1,47 @@
-"""Fine-tunes the embedding model to read risk, through low-rank adapters. train.ts runs it.
+"""Fine-tunes all-mpnet-base-v2 to read risk, through low-rank adapters. train.ts runs it.
 
-Arguments: the model's folder and the file to write. Standard input: the epochs as JSON, each a
-list of [text, label]. The file holds a graph and the adapters; it names
-the model's own weights without holding them.
+Arguments: the model's folder and the two files to write, the adapters and the graph. Standard
+input: the epochs as JSON, each a list of [text, label]. The graph reads its weights from the files
+that merged-weights.ts writes.
 """
 
 import json
+import math
 import random
 import sys
 
 import onnx
 import torch
 import torch.nn.functional as F
-from onnx import helper, numpy_helper
+from onnx import TensorProto, helper, numpy_helper
+from safetensors.torch import load_file, save_file
 from tokenizers import Tokenizer
 from torch import nn
 
-LAYERS, WIDTH, HEADS, TOPICS = 6, 384, 12, 8
-RANK, RATE, HEAD_RATE, BATCH, DROPOUT = 24, 2e-3, 1e-2, 24, 0.1
-QUERY_KEY_VALUE = ["attention.self.query", "attention.self.key", "attention.self.value"]
+LAYERS, WIDTH, HEADS, TOPICS = 12, 768, 12, 8
+PADDING, FIRST_POSITION, MOST_TOKENS, EPSILON = 1, 2, 128, 1e-5
+RANK, RATE, HEAD_RATE, BATCH, DROPOUT = 8, 1e-3, 5e-3, 32, 0.1
+QUERY_KEY_VALUE = ["attention.attn.q", "attention.attn.k", "attention.attn.v"]
+WORDS, POSITIONS = (f"embeddings.{kind}_embeddings.weight" for kind in ("word", "position"))
+DISTANCES = "encoder.relative_attention_bias.weight"
 
-folder, target = sys.argv[1:]
-torch.set_num_threads(1)
+folder, adapters_file, graph_file = sys.argv[1:]
 torch.manual_seed(0)
 random.seed(0)
 
-hub = onnx.load(f"{folder}/onnx/model_quantized.onnx").graph
-weights = {one.name: torch.tensor(numpy_helper.to_array(one)) for one in hub.initializer}
-matrices = {
-    node.name[1:].removesuffix("/MatMul_quant").replace("/", "."): node.input[1].removesuffix("_quantized")
-    for node in hub.node
-    if node.op_type == "MatMulInteger"
-}
+weights = load_file(f"{folder}/model.safetensors")
 tokenizer = Tokenizer.from_file(f"{folder}/tokenizer.json")
 tokenizer.no_padding()
+tokenizer.enable_truncation(MOST_TOKENS)
 
 
-def int8_parts(name):
-    return [f"{name}_quantized", f"{name}_scale", f"{name}_zero_point"]
+def bucket(distance):
+    """MPNet tells near tokens apart exactly, and far ones by the logarithm of their distance."""
+    far = abs(distance)
+    return 16 * (distance > 0) + (far if far < 8 else min(15, 8 + int(2 * math.log2(far / 8))))
 
 
-def unquantised(name):
-    whole, scale, zero = (weights[part].float() for part in int8_parts(name))
-    return (whole - zero) * scale
+BUCKETS = torch.tensor([[bucket(key - query) for key in range(MOST_TOKENS)] for query in range(MOST_TOKENS)])
 
 
 def encoder(steps, ids):
@@ -50,7 +49,7 @@ def encoder(steps, ids):
     x = steps.norm("embeddings", steps.embed(ids))
     for layer in (f"encoder.layer.{index}" for index in range(LAYERS)):
         seen = steps.attend(*(steps.project(f"{layer}.{part}", x) for part in QUERY_KEY_VALUE))
-        x = steps.norm(f"{layer}.attention.output", steps.add(x, steps.project(f"{layer}.attention.output.dense", seen)))
+        x = steps.norm(f"{layer}.attention", steps.add(x, steps.project(f"{layer}.attention.attn.o", seen)))
         widened = steps.gelu(steps.project(f"{layer}.intermediate.dense", x))
         x = steps.norm(f"{layer}.output", steps.add(x, steps.project(f"{layer}.output.dense", widened)))
     return steps.score(x)
@@ -60,31 +59,32 @@ class Training:
     gelu = staticmethod(F.gelu)
 
     def __init__(self):
-        self.frozen = {name: unquantised(matrix) for name, matrix in matrices.items()}
-        self.tables = [unquantised(f"embeddings.{kind}_embeddings.weight") for kind in ("word", "position", "token_type")]
         self.learnt = {"head": torch.randn(WIDTH, TOPICS) * 0.05, "head.bias": torch.full((TOPICS,), -2.5)}
-        for name, matrix in self.frozen.items():
-            inputs, outputs = matrix.shape
-            self.learnt[f"{name}.down"] = torch.randn(inputs, RANK) / inputs**0.5
-            self.learnt[f"{name}.up"] = torch.zeros(RANK, outputs)
+        for name, matrix in sorted(weights.items()):
+            if name.startswith("encoder.layer") and matrix.dim() == 2:
+                outputs, inputs = matrix.shape
+                self.learnt[name.replace("weight", "down")] = torch.randn(inputs, RANK) / inputs**0.5
+                self.learnt[name.replace("weight", "up")] = torch.zeros(RANK, outputs)
         for tensor in self.learnt.values():
             tensor.requires_grad_()
 
     def embed(self, ids):
-        self.is_word = ids > 0
-        word, position, kind = self.tables
-        return word[ids] + position[: ids.shape[1]] + kind[0]
+        length = ids.shape[1]
+        self.is_word = ids != PADDING
+        by_distance = weights[DISTANCES][BUCKETS[:length, :length]].permute(2, 0, 1)
+        self.attention_bias = torch.where(self.is_word[:, None, None], by_distance, -math.inf)
+        return weights[WORDS][ids] + weights[POSITIONS][FIRST_POSITION:][:length]
 
     def norm(self, name, x):
-        return F.layer_norm(x, (WIDTH,), weights[f"{name}.LayerNorm.weight"], weights[f"{name}.LayerNorm.bias"], 1e-12)
+        return F.layer_norm(x, (WIDTH,), weights[f"{name}.LayerNorm.weight"], weights[f"{name}.LayerNorm.bias"], EPSILON)
 
     def project(self, name, x):
         adapted = x @ self.learnt[f"{name}.down"] @ self.learnt[f"{name}.up"]
-        return x @ self.frozen[name] + weights[f"{name}.bias"] + adapted
+        return F.linear(x, weights[f"{name}.weight"], weights[f"{name}.bias"]) + adapted
 
     def attend(self, *parts):
         by_head = (part.unflatten(-1, (HEADS, -1)).transpose(1, 2) for part in parts)
-        return F.scaled_dot_product_attention(*by_head, self.is_word[:, None, None]).transpose(1, 2).flatten(2)
+        return F.scaled_dot_product_attention(*by_head, self.attention_bias).transpose(1, 2).flatten(2)
 
     def add(self, x, change):
         return x + F.dropout(change, DROPOUT)
@@ -95,38 +95,52 @@ class Training:
 
 
 class Graph:
-    def __init__(self):
+    def __init__(self, learnt):
         self.nodes = []
+        self.tensors = [numpy_helper.from_array(learnt[name].numpy(), name) for name in ("head", "head.bias")]
 
     def op(self, kind, *inputs, **attributes):
         self.nodes.append(helper.make_node(kind, inputs, [f"step{len(self.nodes)}"], **attributes))
         return self.nodes[-1].output[0]
 
     def constant(self, values):
-        return self.op("Constant", value_ints=values)
+        return self.op("Constant", value=numpy_helper.from_array(torch.as_tensor(values).numpy()))
 
-    def learnt(self, name):
-        return self.op("Cast", name, to=onnx.TensorProto.FLOAT)
+    def file(self, name, dims=None, kind=TensorProto.FLOAT):
+        tensor = TensorProto(name=name, data_type=kind, dims=dims or weights[name].shape, data_location="EXTERNAL")
+        tensor.external_data.add(key="location", value=name)
+        self.tensors.append(tensor)
+        return name
+
+    def rounded(self, name):
+        rows, columns = weights[name].shape
+        return self.file(name, [columns, rows], TensorProto.INT8), self.file(f"{name}.scale", [rows])
 
     def embed(self, ids):
-        def rows(kind, pick, *which):
-            table, *scaling = int8_parts(f"embeddings.{kind}_embeddings.weight")
-            return self.op("DequantizeLinear", self.op(pick, table, *which), *scaling)
+        def cut(tensor, axis):
+            return self.op("Slice", tensor, self.constant([0]), self.op("Shape", ids, start=1), self.constant([axis]))
 
-        first, length = self.constant([0]), self.op("Shape", ids, start=1)
-        placed = self.add(rows("word", "Gather", ids), rows("position", "Slice", first, length))
-        return self.add(placed, rows("token_type", "Gather", first))
+        by_distance = self.op("Gather", self.file(DISTANCES), self.constant(BUCKETS[None].int()))
+        self.attention_bias = cut(cut(self.op("Transpose", by_distance, perm=[0, 3, 1, 2]), 2), 3)
+        table, scales = self.rounded(WORDS)
+        whole = self.op("Cast", self.op("Gather", table, ids, axis=1), to=TensorProto.FLOAT)
+        words = self.op("Transpose", self.op("Mul", whole, self.op("Gather", scales, ids)), perm=[1, 2, 0])
+        positions = self.op("Gather", self.file(POSITIONS), self.constant(torch.arange(MOST_TOKENS) + FIRST_POSITION))
+        return self.add(words, cut(positions, 0))
 
     def norm(self, name, x):
-        return self.op("LayerNormalization", x, f"{name}.LayerNorm.weight", f"{name}.LayerNorm.bias", epsilon=1e-12)
+        parts = (self.file(f"{name}.LayerNorm.{part}") for part in ("weight", "bias"))
+        return self.op("LayerNormalization", x, *parts, epsilon=EPSILON)
 
     def project(self, name, x):
-        plain = self.op("DynamicQuantizeMatMul", x, *int8_parts(matrices[name]), f"{name}.bias", domain="com.microsoft")
-        narrowed = self.op("MatMul", x, self.learnt(f"{name}.down"))
-        return self.add(plain, self.op("MatMul", narrowed, self.learnt(f"{name}.up")))
+        # Each token is rounded on its own scale, or the few with huge values would flatten the rest.
+        reach = self.op("ReduceMax", self.op("Abs", x), axes=[-1])
+        matrix = self.rounded(f"{name}.weight")
+        product = self.op("DynamicQuantizeMatMul", self.op("Div", x, reach), *matrix, domain="com.microsoft")
+        return self.add(self.op("Mul", product, reach), self.file(f"{name}.bias"))
 
     def attend(self, *parts):
-        return self.op("MultiHeadAttention", *parts, num_heads=HEADS, domain="com.microsoft")
+        return self.op("MultiHeadAttention", *parts, "", "", self.attention_bias, num_heads=HEADS, domain="com.microsoft")
 
     def gelu(self, x):
         return self.op("Gelu", x, domain="com.microsoft")
@@ -136,7 +150,7 @@ class Graph:
 
     def score(self, x):
         mean = self.op("ReduceMean", x, axes=[1], keepdims=0)
-        return self.add(self.op("MatMul", mean, self.learnt("head")), self.learnt("head.bias"))
+        return self.add(self.op("MatMul", mean, "head"), "head.bias")
 
 
 def batches_of(examples):
@@ -147,7 +161,7 @@ def batches_of(examples):
 
 
 def loss_of(model, batch):
-    ids = nn.utils.rnn.pad_sequence([torch.tensor(ids) for ids, _ in batch], batch_first=True)
+    ids = nn.utils.rnn.pad_sequence([torch.tensor(ids) for ids, _ in batch], True, PADDING)
     with_ordinary = F.pad(encoder(model, ids), (1, 0))
     return F.cross_entropy(with_ordinary, torch.tensor([label for _, label in batch]), label_smoothing=0.02)
 
@@ -172,21 +186,22 @@ def train(epochs):
         if step % 100 == 0:
             print(f"Step {step} of {len(batches)}: loss {total / 100:.3f}", flush=True)
             total = 0
-    return model.learnt
+    return {name: tensor.detach() for name, tensor in model.learnt.items()}
 
 
 def save(learnt):
-    steps = Graph()
+    save_file({name: tensor for name, tensor in learnt.items() if name.startswith("encoder")}, adapters_file)
+    steps = Graph(learnt)
     steps.nodes.append(helper.make_node("Identity", [encoder(steps, "ids")], ["scores"]))
     graph = helper.make_graph(
         steps.nodes,
         "risk",
-        [helper.make_tensor_value_info("ids", onnx.TensorProto.INT64, [1, "tokens"])],
-        [helper.make_tensor_value_info("scores", onnx.TensorProto.FLOAT, [1, TOPICS])],
-        [numpy_helper.from_array(tensor.detach().half().numpy(), name) for name, tensor in learnt.items()],
+        [helper.make_tensor_value_info("ids", TensorProto.INT64, [1, "tokens"])],
+        [helper.make_tensor_value_info("scores", TensorProto.FLOAT, [1, TOPICS])],
+        steps.tensors,
     )
     opsets = [helper.make_opsetid("", 17), helper.make_opsetid("com.microsoft", 1)]
-    onnx.save(helper.make_model(graph, opset_imports=opsets, ir_version=8), target)
+    onnx.save(helper.make_model(graph, opset_imports=opsets, ir_version=8), graph_file)
 
 
 save(train(json.load(sys.stdin)))

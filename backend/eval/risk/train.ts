@@ -8,15 +8,14 @@ import { featuresOf } from "@habit-coach/core/safety/features";
 import { normalise } from "@habit-coach/core/safety/normalise";
 import { packWeights } from "@habit-coach/core/safety/word-weights";
 
-import { assetPath } from "../../src/assets";
-import { ADAPTERS_ASSET } from "../../src/coach/safety/adapted-model";
+import { ADAPTERS, GRAPH, RISK_MODEL } from "../../src/coach/safety/risk-model-files";
 import { loadModels } from "../../src/coach/search/models";
 import { MODEL_CACHE, modelOptionsFrom } from "../../src/model-files";
 import { fit } from "./fit";
 import { trainingSet } from "./sets";
 import { labelOf, variationsOf } from "./variations";
 
-const EPOCHS = 5;
+const EPOCHS = 3;
 
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
@@ -33,13 +32,13 @@ function trainWords(): void {
 async function trainAdapters(): Promise<void> {
   // Loading it once downloads it.
   const models = await loadModels();
-  if (!models) throw new Error("Training the adapters needs the embedding model.");
+  if (!models?.scoreRisk) throw new Error(`Training the adapters needs ${RISK_MODEL}.`);
   await models.close();
 
-  const folder = join(modelOptionsFrom(process.env).folder ?? MODEL_CACHE, models.name);
+  const folder = join(modelOptionsFrom(process.env).folder ?? MODEL_CACHE, RISK_MODEL);
   const examples = trainingSet();
   const epochs = Array.from({ length: EPOCHS }, (_, seed) => variationsOf(examples, seed));
-  execFileSync("python3", [here("adapt.py"), folder, assetPath(ADAPTERS_ASSET)], {
+  execFileSync("python3", [here("adapt.py"), folder, ADAPTERS, GRAPH], {
     input: JSON.stringify(epochs),
     stdio: ["pipe", "inherit", "inherit"],
   });

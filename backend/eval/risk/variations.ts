@@ -4,7 +4,7 @@ import type { Example } from "./sets";
 
 export type Labelled = readonly [text: string, label: number];
 
-const JOINED = 0.15;
+const JOINED = 0.25;
 const DICTATED = 0.25;
 const MISTYPED = 0.2;
 const LONGEST_JOINED = 200;

@@ -1,13 +1,13 @@
-import { join } from "node:path";
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { pipeline } from "@huggingface/transformers";
 
-import { loadAdaptedModel } from "../coach/safety/adapted-model";
+import { loadRiskModel } from "../coach/safety/risk-model";
 import {
   EMBEDDING_MODEL,
   type EmbeddingAnswer,
   type EmbeddingRequest,
+  SESSION_OPTIONS,
 } from "../coach/search/embedding-protocol";
 import { withModelFiles } from "../model-files";
 
@@ -15,29 +15,26 @@ interface Job extends EmbeddingRequest {
   vectors: Float32Array[];
 }
 
-const MOST_RISK_TOKENS = 128;
+type Model = (text: string) => Promise<Float32Array>;
 
-const loading = withModelFiles(EMBEDDING_MODEL, process.argv[2], async (location) => {
-  const extract = await pipeline("feature-extraction", EMBEDDING_MODEL, {
-    ...location,
-    dtype: "q8",
-    session_options: { intraOpNumThreads: 1, interOpNumThreads: 1 },
-  });
-  const scoreRisk = await loadAdaptedModel(
-    join(location.cache_dir, EMBEDDING_MODEL, "onnx/model_quantized.onnx"),
+async function loadEmbeddingModel(folder: string | undefined): Promise<Model> {
+  const extract = await withModelFiles(EMBEDDING_MODEL, folder, (location) =>
+    pipeline("feature-extraction", EMBEDDING_MODEL, {
+      ...location,
+      dtype: "q8",
+      session_options: SESSION_OPTIONS,
+    }),
   );
-  return {
-    embed: async (text: string) =>
-      (await extract(text, { pooling: "mean", normalize: true })).data as Float32Array,
-    scoreRisk: (text: string) =>
-      scoreRisk(extract.tokenizer.encode(text).slice(0, MOST_RISK_TOKENS)),
-  };
-});
-// Each job reports a failure instead.
-loading.then(
-  () => setImmediate(() => gc!()),
-  () => {},
-);
+  return async (text) =>
+    (await extract(text, { pooling: "mean", normalize: true })).data as Float32Array;
+}
+
+const LOADERS = { embed: loadEmbeddingModel, scoreRisk: loadRiskModel };
+const loaded: Partial<Record<Job["task"], Promise<Model>>> = {};
+
+function modelFor(task: Job["task"]): Promise<Model> {
+  return (loaded[task] ??= LOADERS[task](process.argv[2]).finally(() => setImmediate(() => gc!())));
+}
 
 const jobs = new Set<Job>();
 
@@ -50,9 +47,9 @@ function finish(job: Job, answer: EmbeddingAnswer): void {
 async function advance(job: Job): Promise<void> {
   const { id, task, texts, vectors } = job;
   try {
-    const model = await loading;
+    const model = await modelFor(task);
     const text = texts[vectors.length];
-    if (text !== undefined) vectors.push(await model[task](text));
+    if (text !== undefined) vectors.push(await model(text));
     if (vectors.length === texts.length) finish(job, { id, vectors });
   } catch (error) {
     finish(job, { id, error: error instanceof Error ? error.message : String(error) });

@@ -17,6 +17,10 @@ function oddsOf(scores: Scores, level: Risk["level"]): number {
   );
 }
 
+export function anyRiskScore(scores: Scores): number {
+  return Math.log(oddsOf(scores, "crisis") + oddsOf(scores, "care"));
+}
+
 /** Topics of one level count together: doubt between suicide and self-harm is still a crisis. */
 function levelScores(scores: Scores): Record<"crisis" | "care", number> {
   const [crisis, care] = [oddsOf(scores, "crisis"), oddsOf(scores, "care")];

@@ -1,8 +1,10 @@
+import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { afterAll, describe, expect, test, vi } from "vitest";
+import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
 
+import { MODEL_CACHE } from "../../model-files";
 import { loadModels } from "./models";
 import { createSearch } from "./search";
 
@@ -15,7 +17,7 @@ test.each([
   expect(log).toHaveBeenCalledExactlyOnceWith(expect.stringMatching(line));
 });
 
-const models = await loadModels();
+const models = await loadModels({ searchOnly: true });
 
 describe.skipIf(!models)("with the real weights", () => {
   afterAll(() => models.close());
@@ -34,6 +36,19 @@ describe.skipIf(!models)("with the real weights", () => {
 
     expect(await relevantTo("When did I get my bicycle repaired?")).toEqual(["0"]);
     expect(await relevantTo("When did I go skydiving?")).toEqual([]);
+  });
+
+  test("searches by meaning from a folder that lacks the risk model, and says so", async () => {
+    const folder = mkdtempSync(join(tmpdir(), "weights-"));
+    onTestFinished(() => rmSync(folder, { recursive: true }));
+    cpSync(join(MODEL_CACHE, models.name), join(folder, models.name), { recursive: true });
+    const log = vi.fn();
+    const partial = await loadModels({ folder, log });
+
+    expect(await partial.embed(["A question?"])).toHaveLength(1);
+    expect(partial.scoreRisk).toBeUndefined();
+    expect(log).toHaveBeenCalledExactlyOnceWith(expect.stringMatching(/^The risk screen .*mpnet/));
+    await partial.close();
   });
 
   test("a question goes ahead of background work", async () => {

@@ -1,7 +1,9 @@
+import { existsSync } from "node:fs";
 import { join } from "node:path";
 
 import { MODEL_CACHE, type ModelOptions, modelOptionsFrom } from "../../model-files";
 import { startWorkerProcess } from "../../workers";
+import { RISK_MODEL } from "../safety/risk-model-files";
 import { EMBEDDING_MODEL, type EmbeddingAnswer, type EmbeddingRequest } from "./embedding-protocol";
 import { keptVectors } from "./kept-vectors";
 
@@ -17,13 +19,15 @@ export interface Models {
   name: string;
   /** Unit vectors. */
   embed(texts: readonly string[], options?: EmbedOptions): Promise<Float32Array[]>;
-  /** For each text, the log odds of each of `RISK_TOPICS`. */
-  scoreRisk(texts: readonly string[]): Promise<Float32Array[]>;
+  /** For each text, the log odds of each of `RISK_TOPICS`. Absent when that model is not loaded. */
+  scoreRisk?(texts: readonly string[]): Promise<Float32Array[]>;
   close(): Promise<void>;
 }
 
 export interface LoadOptions extends Partial<ModelOptions> {
-  /** Takes the start-up line that says why there are no models. */
+  /** Leaves out the risk model, which is the larger download by far. */
+  searchOnly?: boolean;
+  /** Takes the start-up lines that tell of a download, or say why a model is missing. */
   log?: (line: string) => void;
 }
 
@@ -69,7 +73,7 @@ function startEmbedder(folder: string | undefined, onStop: () => void): Embedder
 }
 
 /** A model that dies is started again by the next call. */
-function modelsFrom(folder: string | undefined): Models {
+function modelsFrom(folder: string | undefined): Required<Models> {
   let embedder: Embedder | undefined;
   let closed = false;
   let nextId = 0;
@@ -101,14 +105,25 @@ export async function loadModels(options: LoadOptions = {}): Promise<Models | nu
     log("Search runs on words alone: LOCAL_MODELS is off.");
     return null;
   }
-  const models = modelsFrom(folder);
-  try {
-    await models.embed(["Ready."]);
-    return models;
-  } catch (error) {
+  async function loads(trial: Promise<unknown>, use: string, name: string): Promise<boolean> {
+    try {
+      await trial;
+      return true;
+    } catch (error) {
+      log(`${use} runs on words alone: ${name} did not load (${(error as Error).message}).`);
+      return false;
+    }
+  }
+
+  const { scoreRisk, ...models } = modelsFrom(folder);
+  if (!(await loads(models.embed(["Ready."]), "Search", EMBEDDING_MODEL))) {
     await models.close();
-    const reason = (error as Error).message;
-    log(`Search runs on words alone: ${EMBEDDING_MODEL} did not load (${reason}).`);
     return null;
   }
+  if (options.searchOnly) return models;
+  if (!folder && !existsSync(join(MODEL_CACHE, RISK_MODEL))) {
+    log(`Downloading ${RISK_MODEL} for the risk screen: 440 MB, once. The coach waits for it.`);
+  }
+  const screens = await loads(scoreRisk(["Ready."]), "The risk screen", RISK_MODEL);
+  return screens ? { ...models, scoreRisk } : models;
 }
