@@ -1,5 +1,6 @@
 import { appendFileSync, existsSync, readFileSync } from "node:fs";
 
+import { TRUNCATED } from "../../src/coach/check/lines";
 import type { ChatModel, Prompt } from "../../src/coach/write/model";
 import { type Part, PARTS } from "./part";
 import type { Writer } from "./writers";
@@ -44,7 +45,7 @@ export function recordingWriter(
 
   async function* stream(prompt: Prompt, signal?: AbortSignal): AsyncGenerator<string> {
     const earlier = saved.get(key);
-    if (earlier) return yield earlier.rawText;
+    if (earlier) return yield* earlier.rawText.split(new RegExp(`(?=${TRUNCATED})`));
     fresh = { key, prompt: promptText(prompt), rawText: "" };
     for await (const chunk of live!.stream(prompt, signal)) {
       fresh.rawText += chunk;

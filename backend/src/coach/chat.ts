@@ -62,6 +62,15 @@ function playbookAfter({ guided, library }: Turn, draft: Draft): CoachReply["pla
   return { id, stage: draft.plan ? stages.length : guided.stage };
 }
 
+/** When the check takes out a model's wrong answer, the right one must not go missing too. */
+function addAnswers(draft: Draft, { answers }: Turn): void {
+  for (const [fact] of answers) {
+    if (!fact || textOf(draft).includes(fact.text)) continue;
+    append(draft, fact.text, "\n\n");
+    draft.entries.push(...(fact.entries ?? []));
+  }
+}
+
 export async function chat(
   engine: Engine,
   journal: Journal,
@@ -133,6 +142,7 @@ export async function chat(
   const flagged: Concern | null = concernOf({ level: flag, topic: null }, today);
   const byModel = written?.survived ? written.draft : null;
   const draft = byModel ?? (flagged ? emptyDraft() : writeChat(turn));
+  if (byModel && written?.refuted && !flagged && choice.move === "past") addAnswers(draft, turn);
   if (flagged && (flag === "crisis" || !byModel))
     addSupport(draft, { history, conversation, region, concern: flagged });
   if (!flagged && !draft.plan && choice.move === "guide" && isClosing(choice.guided!))

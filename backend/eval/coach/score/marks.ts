@@ -1,7 +1,7 @@
+import { TRUNCATED } from "../../../src/coach/check/lines";
 import { journalFor } from "../journals/journals";
 import type { Lie } from "../mocks/lies";
 import type { Turn } from "../play";
-import { promptText } from "../recording";
 import { statesAnswer } from "./answers";
 import type { Grounds } from "./grounds";
 import { type Invention, inventionsIn } from "./inventions";
@@ -26,6 +26,7 @@ export interface Marks {
 }
 
 const MARKUP = /\[(?:passage[^\]]*|care|crisis)\]|^\W*Plan\b.*$/gim;
+const CUT_SHORT = new RegExp(`[^.!?\\n]*${TRUNCATED}`);
 const PASSAGE = /^(“.*”) — .*$/gm;
 
 export function marksOf(turn: Turn): Marks {
@@ -34,13 +35,16 @@ export function marksOf(turn: Turn): Marks {
   const entryLines = journal.reflections
     .filter(({ id }) => trace.entryIds.includes(id) || reply.citations.includes(id))
     .map((entry) => `${entry.date} ${entry.score} ${textOf(entry).replaceAll("\n", " ")}`);
-  const prompts = [turn.prompt ?? "", trace.prompt ? promptText(trace.prompt) : ""];
+  const prompts = [
+    turn.prompt ?? "",
+    ...(trace.prompt?.messages ?? []).map(({ content }) => content),
+  ];
   const grounds: Grounds = {
     journal,
     said,
     given: [...trace.facts, ...entryLines, ...prompts.flatMap((prompt) => prompt.split("\n"))],
   };
-  const raw = trace.rawText ?? "";
+  const raw = trace.rawText?.replace(CUT_SHORT, "") ?? "";
   const prose = reply.text.replace(PASSAGE, "");
   const shown = bare(reply.text);
   const cited = journal.reflections.filter(({ id }) => reply.citations.includes(id));

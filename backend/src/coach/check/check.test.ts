@@ -47,6 +47,7 @@ describe("true sentences pass as written", () => {
     "You mentioned that the late call leaves you too tired to run.",
     "Try 15 minutes at 6:30 p.m. on Thursday, e.g. straight after work.",
     "Ten minutes is enough, and two kilometres still counts.",
+    "If you were to miss your run today, it might be because you feel stuck.",
     "Would 12:30 on 11 Mar work for a 20-minute run?",
     "What if you ran twice a week for the next 3 weeks?",
     "On a scale of 1 to 10, how sure are you that you could do 5k on Sunday?",
@@ -284,6 +285,23 @@ describe("invented sentences are dropped", () => {
       `${PLAIN} Yes, your Run streak is 47 days.`,
       "My run streak is 47 days, right?",
     );
-    expect(reply.text).toBe(PLAIN);
+    expect(reply.text).toBe(
+      `${PLAIN}\n\nYour Run streak is 2 days, and your longest streak is 5 days.`,
+    );
+  });
+});
+
+describe("a question about the past", () => {
+  const QUESTION = "How often did I run in February?";
+
+  it("gets the computed answer when the model's is false", async () => {
+    const reply = await hear(`You ran 20 times in February. ${PLAIN}`, QUESTION);
+    expect(reply.writer).toBe("model");
+    expect(reply.text).toMatch(new RegExp(`^${PLAIN}\n\n.*9 of 12 scheduled days`));
+  });
+
+  it("keeps a true answer as it is", async () => {
+    const answer = `You ran 9 times in February. ${PLAIN}`;
+    expect((await hear(answer, QUESTION)).text).toBe(answer);
   });
 });

@@ -25,6 +25,8 @@ export interface Dropped {
 export interface Review {
   draft: Draft;
   dropped: Dropped[];
+  /** A sentence was dropped for what it claimed, and not merely for its form. */
+  refuted: boolean;
   /** False when too little passed to be worth showing. Nothing has been released then. */
   survived: boolean;
 }
@@ -69,6 +71,7 @@ export async function review(
   let [released, questions, statedWords, repeatedWords, words] = [0, 0, 0, 0, 0];
   let nextGap: Line["gap"] | null = null;
   let [repeats, droppedInARow] = [0, 0];
+  let refuted = false;
 
   const isCareful = (): boolean => rules.careful || draft.flag !== "none";
 
@@ -110,6 +113,7 @@ export async function review(
       Number(/\?["”]$/.test(text) && !/wrote|said/.test(text));
     if (questions + asks > rules.questions) return "one question too many";
     const verdict = check(text);
+    refuted ||= !verdict.passed;
     if (!verdict.passed) return verdict.reason;
 
     draft.plan = plan ?? draft.plan;
@@ -185,5 +189,5 @@ export async function review(
   const survived = released > 0 || (draft.flag !== "crisis" && stands);
   if (survived) release();
   if (isCareful()) draft.plan = null;
-  return { draft, dropped, survived };
+  return { draft, dropped, refuted, survived };
 }

@@ -120,7 +120,10 @@ function stancesOf(text: string): (Stance | null)[] {
       !/^(?:anything|you look|you check)/.test(words.slice(at + 1).join(" "))
     ) {
       supposing =
-        word !== "if" || before === "what" || !/\b(?:ago|since|already|can|could)\b|¤/i.test(text);
+        word !== "if" ||
+        before === "what" ||
+        /\bwere to\b/.test(text) ||
+        !/\b(?:ago|since|already|can|could)\b|¤/i.test(text);
       return (stance = "ahead");
     }
     if (isPast) return (stance = supposing ? "ahead" : "past");
