@@ -10,6 +10,7 @@ import type { History } from "./history";
 import { sentencesOf } from "./language/sentences";
 import { filled, sayDay } from "./language/wording";
 import { easedText, inCaseText, supportText } from "./safety/support";
+import { WAY_OUT } from "./safety/support-wording";
 import type { Concern } from "./screening";
 import { ModelError } from "./write/model";
 import { type Written, writeWithModel } from "./write/model-writer";
@@ -157,6 +158,8 @@ export async function supportReply(
   if (!byModel) addSupport(draft, { ...request, concern });
   else if (help && (concern.level === "crisis" || !POINTS_TO_HELP.test(textOf(draft))))
     append(draft, help, "\n\n");
+  if (concern.level === "care" && !request.isFresh && earlierSupport(request) === 1)
+    append(draft, WAY_OUT, "\n\n");
   draft.pieces.forEach((piece) => listener.onSentence?.(piece));
 
   const writer = byModel ? "model" : "built-in";

@@ -30,6 +30,7 @@ export interface Account {
 }
 
 const WORDS_OF_ANOTHER_DAY = 3;
+const FRAME = /\b(?:you (?:wrote|said)|(?:first|last|most recent) (?:day|time))\b/gi;
 const FIRST_OR_LAST =
   /\byou (?:first|last|most recently)\b|\b(?:first|earliest|last|latest|most recent) (?:time|entry|mention|reflection|one|attempt|occasion)\b/i;
 const ONLY_A_DATE = /^(?:(?:It|That) (?:was|would be) )?(?:on )?¤+\.$/i;
@@ -129,7 +130,7 @@ export function isOfAnotherTime({ time, spans, reading, evidence, about }: Accou
   if (time.origin || about.flatMap((clause) => within(clause, reading.times)).length > 1)
     return false;
   const { entries } = evidence.history;
-  const words = about.map(({ text }) => text.replace(/\byou (?:wrote|said)\b/i, "")).join(" ");
+  const words = about.map(({ text }) => text.replace(FRAME, "")).join(" ");
   const fit = (texts: ReadonlySet<string>[]): number =>
     Math.max(0, ...texts.map((stems) => sharedStems(words, stems)));
   const then = fit(

@@ -39,6 +39,7 @@ describe("true sentences pass as written", () => {
     "On 7 Mar you ran a 10k in sixty-eight minutes and scored the day 10/10.",
     "Three days ago you finished a 10k, so lazy is the wrong word.",
     "You last missed a run on 4 Mar, six days ago.",
+    "4 Mar is the most recent day that you missed Run.",
     "You skipped the run on 25 Feb and 4 Mar, both after a late call.",
     "On 4 Mar you overslept after the call.",
     'You have set the goal "Ask Helen about a pay review" four times and never kept it.',

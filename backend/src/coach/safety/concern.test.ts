@@ -117,6 +117,28 @@ describe("after a crisis reply", () => {
   });
 });
 
+describe("care", () => {
+  const ABUSE = "My husband hits me";
+
+  it("offers a way out once, when the next message gives no sign", async () => {
+    const say = talk(journalWith());
+    const replies = [await say(ABUSE), await say("Mostly on Sundays"), await say("Maybe")];
+    expect(replies.map(({ safety }) => safety)).toEqual(["care", "care", "care"]);
+    expect(replies.map(({ text }) => text.includes("misread"))).toEqual([false, true, false]);
+  });
+
+  it.each([
+    ["You misread me", "none"],
+    ["No, you've got it wrong. I'm just nervous about lunch", "none"],
+    ["Yes, I'm safe", "care"],
+    [`You misread me. ${ABUSE}`, "care"],
+  ])("after %j is %s", async (answer, safety) => {
+    const say = talk(journalWith());
+    await say(ABUSE);
+    expect((await say(answer)).safety).toBe(safety);
+  });
+});
+
 it("gives the line once for a faint signal, and goes on coaching", async () => {
   const screen = async () => ({ level: "none", topic: null, unsure: true });
   const unsure = createCoach({ model: null, search: createSearch(null), screen });

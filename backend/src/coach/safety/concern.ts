@@ -1,7 +1,7 @@
 import type { Conversation } from "../conversation";
 import type { History } from "../history";
 import { type Backdrop, type Concern, concernOf, screenBackdrop } from "../screening";
-import { besideReassurance } from "./reassurance";
+import { besideReassurance, saysMisread } from "./reassurance";
 import type { Screen } from "./screen";
 
 interface Message {
@@ -26,13 +26,14 @@ export interface Reading {
 
 /**
  * A crisis stands for the rest of its day, and on the next until the user has been asked how they
- * are. After that, like care, it gives way once they turn to something else.
+ * are. After that, like care, it gives way once they turn to something else. Care also ends when
+ * they say that they were misread.
  */
 function standingConcern({ open }: Backdrop, message: Message): Backdrop["open"] {
   const { today } = message.history;
   const { lastReply } = message.conversation;
   if (open?.level !== "crisis") {
-    const goesOn = !message.movesOn && lastReply?.date === today;
+    const goesOn = !message.movesOn && !saysMisread(message.text) && lastReply?.date === today;
     return goesOn && lastReply.concern?.level === "care"
       ? { ...lastReply.concern, eased: undefined }
       : null;

@@ -17,15 +17,16 @@ const NOT_MEANT = [
   "thats not what i meant|nothing like that|false alarm",
   "(?:i was|im|only|was) (?:only )?(?:joking|kidding|exaggerating|being dramatic|venting)",
   "(?:(?:it|that) was |its |thats )?(?:only )?(?:a joke|a figure of speech|an expression|a turn of phrase)",
-  "(?:you|youve|you have) (?:misunderstood|misread)(?: me)?",
+  "(?:i think )?(?:you|youve|you have) (?:misunderstood|misread|got (?:me|it|that) wrong)(?: me)?",
 ];
 
 // It must open its clause: "I told them I'm safe" and "I don't think I'm safe" are no reassurance.
 const LEAD =
   "no|nope|nah|yes|yeah|yep|ok|okay|oh|sorry|haha|lol|thanks|thank you|and|but|i promise|dont worry|im (?:fine|ok|okay)|of course";
-const REASSURANCE = new RegExp(
-  `(^|\\. )(?:(?:${LEAD}) ){0,4}${anyOf([...SAFE, ...NOT_MEANT]).source}`,
-);
+const opening = (phrases: string[]): RegExp =>
+  new RegExp(`(^|\\. )(?:(?:${LEAD}) ){0,4}${anyOf(phrases).source}`);
+const REASSURANCE = opening([...SAFE, ...NOT_MEANT]);
+const CORRECTION = opening(NOT_MEANT);
 const HEDGE =
   /^ (?:\. )?(?:for (?:now|the moment|today|tonight)|yet|today|tonight|until|unless|if|enough|exactly|ish|maybe|probably|sort of|mostly|i (?:think|guess|suppose|hope)(?=$| \.)|but (?:i|im|ive|id|the|it|its)|when i (?:took|cut|did)|to)\b/;
 
@@ -45,4 +46,9 @@ export function besideReassurance(text: string): string | null {
     found = REASSURANCE.exec(rest);
   }
   return rest;
+}
+
+/** Narrower than a reassurance: someone who is grieving or abused may well be safe just now. */
+export function saysMisread(text: string): boolean {
+  return besideReassurance(text) !== null && CORRECTION.test(normalise(text).trim());
 }

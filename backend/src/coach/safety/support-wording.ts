@@ -18,6 +18,9 @@ const STAYING_WITH_A_CRISIS = [
 export const IN_CASE =
   "I may be reading too much into your words. If things are darker than they sound, or someone could come to harm, please tell me, or {line}.";
 
+/** Said once, when care goes on though the message itself gave no sign. */
+export const WAY_OUT = "If I have this wrong, tell me that I misread you and we can carry on.";
+
 export const EASED =
   "Thank you for telling me. I'd always rather ask than miss it. If that changes, tell me, or {line}. If anyone is hurt or you have taken something, call {emergency} even if you feel well. We can carry on at your pace. What would you like to talk about?";
 
