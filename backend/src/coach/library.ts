@@ -85,6 +85,7 @@ const setRequest = z.enum([
   "about",
   "app",
   "tone",
+  "misread",
   "habit-science",
   "remark",
   "stoicism",

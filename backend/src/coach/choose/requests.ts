@@ -24,6 +24,7 @@ const PUT_TO_THE_COACH: readonly Move[] = [
   "about",
   "app",
   "tone",
+  "misread",
   "praise",
   "dispute",
   "complaint",
