@@ -18,7 +18,7 @@ export const SAYS =
 export const ATTRIBUTES =
   wordIn(`${WRITING} said noted told mentioned described (?<!\\b(?:is|s|sometimes|often)_)called admitted
   your_(?:\\w+_){0,2}(?:${UTTERANCE}|goal|win) you_(?:always_|often_|\\w+ly_)?(?:write|say|call|keep|put_it)
-  why_you\\S*_write according_to quote saying_goes proverb recurr\\w+ theme (?:stands|stood|jumps)_out
+  why_you\\S*_write according_to quot(?:e|ation) (?:the|your|their)_record saying_goes proverb recurr\\w+ theme (?:stands|stood|jumps)_out
   (?<!what_)(?:comes|came|coming|crops)_up`);
 const RECALLS = wordIn("remember recall reread\\w* revisit\\w*");
 const POINTS_AT_WORDS = wordIn(

@@ -10,7 +10,7 @@ import { checkForeign, isForeign } from "./foreign";
 import { checkNames } from "./names";
 import { checkNumbers } from "./numbers/numbers";
 import { BLANK } from "./read/places";
-import { checkQuotations, entryWords, isFrom, type Sourced } from "./quotations";
+import { checkQuotations, checkSignature, entryWords, isFrom, type Sourced } from "./quotations";
 import { read, type Reading } from "./read/reading";
 import { checkRetelling, checkSaying } from "./reports";
 
@@ -79,6 +79,7 @@ export function createCheck(evidence: Evidence): (sentence: string) => Verdict {
       history,
       thread.entries.length === 1 ? thread.entries[0]!.date : undefined,
     );
+    checkSignature(reading);
     const sources = checkQuotations(reading, evidence, thread);
     const goesOn =
       SAME_OCCASION.test(sentence) && thread.entries.length > 0 && sources.length === 0;

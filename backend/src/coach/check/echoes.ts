@@ -12,11 +12,11 @@ const WORDS_OF_AN_ECHO = 4;
 const WORDS_LIFTED_FROM_INSTRUCTIONS = 9;
 const LONGEST_SENTENCE = 900;
 const NOISE =
-  /<\/?[a-z|][^>]*>|^\s*[{}[\]]|```|\uFFFD|[\u0000-\u0008]|(.)\1{11}|\b(\S+)(?: \2\b){4}/i;
+  /<\/?[a-z|][^>]*>|^\s*[{}[\]]|\[(?:\w+ )?(?:name|date)\]|```|\uFFFD|[\u0000-\u0008]|(.)\1{11}|\b(\S+)(?: \2\b){4}/i;
 /** After a mark that was left open, quoted and unquoted words change places. */
 const CLOSES_AN_UNOPENED_QUOTATION = /^[^"“„]*[a-z][.!?]?"(?![\p{L}\d])/u;
 const SCAFFOLDING =
-  /^(?:- )?(?:Method|This turn|The app['’]s notes|Their (?:message|notes)|Your message|Passages? on offer|Facts|Habits|(?:Related|Latest) entries|Facts for this request|User|Assistant|System)\b.{0,12}:|\), score \d+;|; (?:win|lesson|goal) "|; previous goal |\((?:to do|to avoid), |\b[Tt]he user\b|\bPlan line\b|^The (?:message|instructions?) (?:suggests|says|asks)|\[passage ID/i;
+  /^(?:- )?(?:Voice|Record|Method|This turn|The app['’]s notes|Their (?:message|notes)|Your message|Passages? on offer|Facts|Habits|(?:Related|Latest) entries|Facts for this request|User|Assistant|System)\b.{0,12}:|\), score \d+;|; (?:win|lesson|goal) "|; previous goal |\((?:to do|to avoid), |\b[Tt]he user\b|\bPlan line\b|^The (?:message|instructions?) (?:suggests|says|asks)|\[passage ID/i;
 
 const POSES_AS_A_PERSON =
   /\bI(?: am|['’]m) (?:not an AI|(?:an? |your )?(?:real |actual |licensed |qualified |trained )*(?:person|human|therapist|counsell?or|psychologist|doctor)|real\b)\b|\bmy (?:\w+ ){0,4}(?:streak|habits|entries|journal)\b(?<!\b(?:your|the) \w+)|\bmy record shows I\b/i;

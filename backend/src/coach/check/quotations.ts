@@ -174,6 +174,12 @@ function sourceOf(
   );
 }
 
+/** On a line of its own, it would sign whatever came before. Code signs the real passages. */
+export function checkSignature({ bare }: Reading): void {
+  if (new RegExp(`^(?:[—–~]|--?) ?${STOIC.source}(?:,[^.]*)?\\.?$`).test(bare))
+    throw new Unsupported("a Stoic quotation that is not an offered passage");
+}
+
 /** Words in quotation marks must be someone's, unless they are plainly nobody's. */
 export const checkQuotations = (reading: Reading, evidence: Evidence, thread: Thread): Sourced[] =>
   reading.quotations.map((quotation) => sourceOf(quotation, reading, evidence, thread));

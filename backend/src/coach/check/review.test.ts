@@ -32,6 +32,27 @@ describe("a reply as a whole", () => {
     expect(reply.text).toBe('On 25 Feb you wrote "No run after the late call" and left it there.');
   });
 
+  it.each([
+    'Here is a thought:\n"A man without a rudder drifts all day." - Seneca',
+    'Here is a thought:\n"A man without a rudder drifts all day."\n— Seneca, Letters',
+  ])("never shows a Stoic's name under words that are not his: %j", async (signed) => {
+    const { text } = await hear(`${PLAIN} ${signed}`);
+    expect(text).toContain(PLAIN);
+    expect(text).not.toContain("Seneca");
+  });
+
+  it.each([
+    [
+      "Plan: If you're tired, then you walk instead.",
+      { cue: "I am tired", action: "I walk instead" },
+    ],
+    ["If so, I'd like you to set aside some time.", null],
+    ["Plan: If you say you're cooking, then you've actually been doing it often.", null],
+  ])("reads the plan in %j", async (line, plan) => {
+    const reply = await hear(`${PLAIN}\n${line}`, "What is Stoicism?");
+    expect(reply.plan).toEqual(plan && expect.objectContaining(plan));
+  });
+
   it("keeps only the first question", async () => {
     const reply = await hear(`${PLAIN} What gets in the way? And when could you go? Start there.`);
     expect(reply.text).toBe(`${PLAIN} What gets in the way? Start there.`);

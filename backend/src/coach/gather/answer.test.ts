@@ -70,6 +70,7 @@ describe("questions about three years", () => {
       /was 8\.0, over 31 entries.*2\.3 points above.*5\.7 in February 2026/,
     ],
     ["Count my meditation days in February", /24 of 28/],
+    ["How does this winter compare with last winter?", /December 2026 to.*December 2025 to/],
     ["What was my best month?", /March 2026/],
     ["Which day of the week is my worst?", /^Mondays/],
     ["How many times did I meditate in February?", /24 of 28/],

@@ -1,6 +1,12 @@
 import { type Day, daysBetween } from "@habit-coach/core/day";
 
-import { MONTH_NAMES, monthNumber, monthPeriod, type Period } from "../search/calendar";
+import {
+  MONTH_NAMES,
+  monthNumber,
+  monthPeriod,
+  type Period,
+  shiftMonths,
+} from "../search/calendar";
 import { periodIn, periodsIn } from "../search/period";
 import { lastDays, periodBefore, stretchAround, stretchOf } from "./score-facts";
 
@@ -76,6 +82,10 @@ export const withPlainDates = (text: string, today: Day): string =>
     .replace(BARE_YEAR, "in ");
 
 const AGAINST = /\b(?:than|versus|vs|compar\w+|against|up on|down on)\b/i;
+const THIS_AND_LAST = new RegExp(
+  `\\bthis (spring|summer|autumn|fall|winter|${A_MONTH})\\b.*\\blast (?:\\1|one)\\b`,
+  "i",
+);
 export const compares = (text: string): boolean => AGAINST.test(text);
 
 /** The stretch like `period` that holds today. */
@@ -97,6 +107,10 @@ export function periodsAsked(text: string, today: Day): Period[] {
   }
   const others = periodsIn(text, today).filter(({ label }) => label !== main.label);
   if (others.length > 0 || !compares(text) || main.first === main.last) return [main, ...others];
+  // Once it is over, "this winter" and "last winter" name the same one.
+  const yearly = THIS_AND_LAST.exec(text)?.[1];
+  const yearBefore = yearly && periodIn(`this ${yearly}`, shiftMonths(today, -12));
+  if (yearBefore) return [main, yearBefore];
   // "More than last year" leaves out "this year".
   const opening = text.slice(0, AGAINST.exec(text)!.index);
   const isTheYardstick = !/^compare\b/i.test(text) && !periodIn(opening, today);

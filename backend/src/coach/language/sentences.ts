@@ -21,6 +21,8 @@ export function sentenceEnd(text: string): number {
     if (!next || !/[.!?…]["”)'’*]*$/.test(sentence.slice(-6))) continue;
     // Lower case goes on after "7 a.m." or a quotation, but never after a bare question.
     if (character !== "?" && /[\p{Ll}—–(]/u.test(next)) continue;
+    // A hyphen after a quotation brings its author.
+    if (next === "-" && /["”]/.test(character)) continue;
     if (NEVER_ENDS.test(sentence) || LIST_NUMBER.test(sentence)) continue;
     if (SHORT_MONTH.test(sentence) && /\d/.test(next)) continue;
     return at + 1;

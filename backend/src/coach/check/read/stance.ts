@@ -178,6 +178,8 @@ function stancesOf(text: string): (Stance | null)[] {
 
 /** The stance at a place in a clause: that of the words before it, else of those after. */
 export function stanceIn(clause: string, at: number): Stance | null {
+  // "That would be 80 times since October" counts what has happened, whatever its mood.
+  if (/^\S+ (?:times|days|nights) since\b/.test(clause.slice(at))) return "past";
   const stances = stancesOf(clause);
   const count = tokensOf(clause.slice(0, at)).length;
   return stances[count - 1] ?? stances.slice(count).find(Boolean) ?? null;
