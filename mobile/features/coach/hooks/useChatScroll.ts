@@ -29,8 +29,9 @@ function createChatScroll(onAway: (away: boolean) => void): ChatScroll {
     list?.scrollTo({ y, animated: false });
   }
 
+  // Scrolling a list that is not yet measured would only force an early layout.
   function settle(): void {
-    if (following) scrollTo(restingOffset());
+    if (following && height.content > 0) scrollTo(restingOffset());
   }
 
   // A tab that is out of sight measures 0, which says nothing about its content.
