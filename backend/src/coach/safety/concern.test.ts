@@ -41,6 +41,7 @@ it.each([
   "I wish I could say I was joking",
   "I'm not joking",
   "It's not a joke",
+  "You've got it wrong, it's much worse than that",
   "I'm only joking if that makes you stop",
 ])("does not take %j as reassurance", (text) => {
   expect(besideReassurance(text)).toBeNull();
