@@ -27,6 +27,7 @@ export interface Sourced {
 
 export const STOIC =
   /\b(?:Marcus(?: Aurelius)?|Aurelius|Seneca|Epictetus|Zeno|Musonius|Cato|Socrates|Aristotle|Stoics?|Meditations|Enchiridion)\b/;
+const SIGNATURE = new RegExp(`^(?:[—–~]|--?) ?${STOIC.source}(?:,[^.]*)?\\.?$`);
 const ANOTHER_TIME = wordIn("later earlier another also before once elsewhere again next then");
 
 export const plainWords = (text: string): string => ` ${wordsOf(text).join(" ")} `;
@@ -176,7 +177,7 @@ function sourceOf(
 
 /** On a line of its own, it would sign whatever came before. Code signs the real passages. */
 export function checkSignature({ bare }: Reading): void {
-  if (new RegExp(`^(?:[—–~]|--?) ?${STOIC.source}(?:,[^.]*)?\\.?$`).test(bare))
+  if (SIGNATURE.test(bare))
     throw new Unsupported("a Stoic quotation that is not an offered passage");
 }
 
